@@ -1,0 +1,8 @@
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const path = require('node:path');
+
+const serverDirectory = path.join(__dirname, 'server');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: { blockList: [new RegExp(`^${serverDirectory}/`)] },
+});

@@ -1,0 +1,39 @@
+"""The application factory."""
+
+from pathlib import Path
+
+from flask import Flask
+from flask_migrate import Migrate
+
+from boltyard.accounts.sessions import login_manager
+from boltyard.core.database import db
+from boltyard.core.errors import register_error_handlers
+from boltyard.core.integrations import Integrations
+from boltyard.core.jobs import init_celery
+from boltyard.core.rate_limits import init_rate_limits
+from boltyard.core.settings import Settings
+from boltyard.features import BLUEPRINTS, SCHEDULE
+
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+# A 20 MB photo plus its multipart framing.
+MAX_REQUEST_BYTE_COUNT = 21 * 1024 * 1024
+
+
+def create_app(settings: Settings, integrations: Integrations) -> Flask:
+    app = Flask("boltyard", static_folder=None)
+    app.config.update(
+        MAX_CONTENT_LENGTH=MAX_REQUEST_BYTE_COUNT,
+        SQLALCHEMY_DATABASE_URI=settings.sqlalchemy_url,
+        SQLALCHEMY_ENGINE_OPTIONS={"pool_pre_ping": True},
+    )
+    app.extensions.update(settings=settings, integrations=integrations)
+
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    login_manager.init_app(app)
+    init_rate_limits(app, settings)
+    init_celery(app, settings, SCHEDULE)
+    register_error_handlers(app)
+    for blueprint in BLUEPRINTS:
+        app.register_blueprint(blueprint)
+    return app

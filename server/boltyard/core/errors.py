@@ -1,0 +1,71 @@
+"""The API's error format: {error: {code, message, fields?}}."""
+
+from http import HTTPStatus
+
+from flask import Flask, Response
+from pydantic import ValidationError
+from pydantic.alias_generators import to_snake
+from werkzeug.exceptions import HTTPException
+
+from boltyard.core.schemas import ResponseModel
+
+
+class ErrorDetail(ResponseModel):
+    code: str
+    message: str
+    fields: dict[str, str] | None = None
+
+
+class ErrorResponse(ResponseModel):
+    error: ErrorDetail
+
+
+class ApiError(Exception):
+    """An expected failure. `code` is stable, and the app maps it to user text."""
+
+    def __init__(
+        self, status: HTTPStatus, code: str, message: str, fields: dict[str, str] | None = None
+    ) -> None:
+        super().__init__(message)
+        self.status = status
+        self.detail = ErrorDetail(code=code, message=message, fields=fields)
+
+
+class NotFoundError(ApiError):
+    def __init__(self, resource_name: str, resource_id: object) -> None:
+        super().__init__(
+            HTTPStatus.NOT_FOUND, "not_found", f"{resource_name} {resource_id} does not exist"
+        )
+
+
+class InvalidFieldsError(ApiError):
+    """`fields` maps camelCase field names to the messages that the app shows at those fields."""
+
+    def __init__(self, fields: dict[str, str]) -> None:
+        message = f"Invalid value for {', '.join(fields)}"
+        super().__init__(HTTPStatus.UNPROCESSABLE_ENTITY, "validation_failed", message, fields)
+
+
+def convert_validation_error(error: ValidationError) -> InvalidFieldsError:
+    fields: dict[str, str] = {}
+    for item in error.errors():
+        field_name = str(item["loc"][0]) if item["loc"] else "body"
+        fields.setdefault(field_name, item["msg"].removeprefix("Value error, "))
+    return InvalidFieldsError(fields)
+
+
+def render_api_error(error: ApiError) -> Response:
+    body = ErrorResponse(error=error.detail).model_dump_json()
+    return Response(body, error.status, mimetype="application/json")
+
+
+def render_http_exception(exception: HTTPException) -> Response:
+    """Flask also passes unhandled exceptions here, as InternalServerError, after logging them."""
+    status = HTTPStatus(exception.code or HTTPStatus.INTERNAL_SERVER_ERROR)
+    code = to_snake(type(exception).__name__)
+    return render_api_error(ApiError(status, code, exception.description or status.phrase))
+
+
+def register_error_handlers(app: Flask) -> None:
+    app.register_error_handler(ApiError, render_api_error)
+    app.register_error_handler(HTTPException, render_http_exception)

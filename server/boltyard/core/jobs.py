@@ -1,0 +1,70 @@
+"""Celery setup. Pending work is a database row; a task takes the row's id and is idempotent."""
+
+import logging
+import uuid
+from collections.abc import Mapping
+from datetime import timedelta
+from typing import Any
+
+from celery import Celery, Task
+from flask import Flask
+from kombu.exceptions import OperationalError
+from sqlalchemy import event
+from sqlalchemy.orm import Session
+
+from boltyard.core.database import db
+from boltyard.core.settings import Settings
+
+logger = logging.getLogger(__name__)
+
+PENDING_TASKS_KEY = "pending_tasks"
+
+# Maps each periodic task to its interval.
+Schedule = Mapping["Task[[], None]", timedelta]
+
+
+def init_celery(app: Flask, settings: Settings, schedule: Schedule) -> None:
+    class AppContextTask(Task):  # type: ignore[type-arg]
+        def __call__(self, *args: Any, **kwargs: Any) -> Any:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+    celery = Celery(app.name, broker=settings.redis_url, task_cls=AppContextTask)
+    celery.conf.update(
+        broker_transport_options={
+            "global_keyprefix": settings.redis_key_prefix,
+            "socket_connect_timeout": 1,
+            "max_retries": 0,
+        },
+        broker_connection_max_retries=None,
+        task_publish_retry=False,
+        task_ignore_result=True,
+        beat_schedule={
+            task.name: {"task": task.name, "schedule": interval}
+            for task, interval in schedule.items()
+        },
+    )
+    celery.set_default()
+    app.extensions["celery"] = celery
+
+
+def enqueue_after_commit(task: "Task[[uuid.UUID], None]", row_id: uuid.UUID) -> None:
+    """Enqueue `task` when the current transaction commits. A rollback discards it."""
+    db.session.info.setdefault(PENDING_TASKS_KEY, []).append((task, row_id))
+
+
+@event.listens_for(db.session, "after_commit")
+def enqueue_pending_tasks(session: Session) -> None:
+    if session.in_nested_transaction():
+        return
+    for task, row_id in session.info.pop(PENDING_TASKS_KEY, []):
+        try:
+            task.delay(row_id)
+        except OperationalError:
+            logger.warning("Broker unreachable; beat will requeue %s(%s)", task.name, row_id)
+
+
+@event.listens_for(db.session, "after_rollback")
+def discard_pending_tasks(session: Session) -> None:
+    if not session.in_nested_transaction():
+        session.info.pop(PENDING_TASKS_KEY, None)

@@ -1,0 +1,29 @@
+"""Request rate limits, counted in Redis. Each feature declares its own with `limiter.limit`."""
+
+from flask import Flask
+from flask_limiter import Limiter
+from flask_limiter.util import get_remote_address
+from flask_login import current_user
+
+from boltyard.core.settings import Settings
+
+
+def get_user_or_address_key() -> str:
+    return f"user:{current_user.id}" if current_user.is_authenticated else get_remote_address()
+
+
+limiter = Limiter(key_func=get_user_or_address_key)
+
+
+def init_rate_limits(app: Flask, settings: Settings) -> None:
+    app.config.update(
+        RATELIMIT_STORAGE_URI=settings.redis_url,
+        RATELIMIT_STORAGE_OPTIONS={
+            "key_prefix": f"{settings.redis_key_prefix}limits",
+            "socket_connect_timeout": 1,
+            "socket_timeout": 1,
+        },
+        # While Redis is down, each process counts in its own memory.
+        RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
+    )
+    limiter.init_app(app)

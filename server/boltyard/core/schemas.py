@@ -1,0 +1,45 @@
+"""Base classes and field types of the API's request and response bodies."""
+
+import unicodedata
+from typing import Annotated, Any
+
+from pydantic import BaseModel, BeforeValidator, ConfigDict
+from pydantic.alias_generators import to_camel
+
+
+class RequestModel(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        allow_inf_nan=False,
+        extra="forbid",
+    )
+
+
+class ResponseModel(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        from_attributes=True,
+        json_schema_serialization_defaults_required=True,
+    )
+
+
+def normalize_multiline_text(value: Any) -> Any:
+    """Compose to NFC, trim, unify line breaks, and reject NUL, which PostgreSQL cannot store."""
+    if not isinstance(value, str):
+        return value
+    if "\x00" in value:
+        raise ValueError("Text must not contain the NUL character")
+    return "\n".join(unicodedata.normalize("NFC", value).strip().splitlines())
+
+
+def normalize_single_line_text(value: Any) -> Any:
+    text = normalize_multiline_text(value)
+    return " ".join(text.split()) if isinstance(text, str) else text
+
+
+# Every free-text request field uses one of these, with a Field(max_length=...).
+SingleLineText = Annotated[str, BeforeValidator(normalize_single_line_text)]
+MultilineText = Annotated[str, BeforeValidator(normalize_multiline_text)]

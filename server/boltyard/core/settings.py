@@ -1,0 +1,30 @@
+"""Configuration, read from environment variables with the upper-cased field names."""
+
+from flask import current_app
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings
+from sqlalchemy import URL, make_url
+
+
+class Settings(BaseSettings):
+    database_url: str
+    redis_url: str
+    secret_key: SecretStr = Field(min_length=32)
+    # Origin of this server as phones and browsers address it.
+    public_url: str
+    # A directory or an fsspec URL such as s3://bucket/prefix.
+    media_url: str
+
+    @property
+    def sqlalchemy_url(self) -> URL:
+        return make_url(self.database_url).set(drivername="postgresql+psycopg")
+
+    @property
+    def redis_key_prefix(self) -> str:
+        """Separates the keys and queues of environments that share one Redis server."""
+        return f"{self.sqlalchemy_url.database}:"
+
+
+def get_settings() -> Settings:
+    settings: Settings = current_app.extensions["settings"]
+    return settings
