@@ -1,0 +1,47 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page, test } from '@playwright/test';
+import path from 'node:path';
+
+import { ROOT_DIRECTORY } from '../../../scripts/environment';
+
+const FAILING_IMPACTS = ['serious', 'critical'];
+
+/** A lazy image outside the viewport never loads, so it is not awaited. */
+async function waitForFontsAndImages(page: Page) {
+  await page.waitForFunction(
+    () =>
+      document.fonts.status === 'loaded' &&
+      Array.from(document.images).every(
+        image =>
+          image.complete || image.getBoundingClientRect().top > innerHeight,
+      ),
+  );
+}
+
+async function listAccessibilityViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ iframes: false, resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(({ impact }) => FAILING_IMPACTS.includes(impact ?? ''))
+    .flatMap(({ id, nodes }) =>
+      nodes.map(node => `${id}: ${node.failureSummary} in ${node.html}`),
+    );
+}
+
+/**
+ * Writes screenshots/<size>/<name>.png. An accessibility violation fails the
+ * test without stopping it, so that its later screens are still captured.
+ */
+export async function captureScreen(page: Page, name: string) {
+  const size = test.info().project.name;
+  await waitForFontsAndImages(page);
+  await page.screenshot({
+    path: path.join(ROOT_DIRECTORY, 'screenshots', size, `${name}.png`),
+    animations: 'disabled',
+  });
+  expect
+    .soft(await listAccessibilityViolations(page), `axe violations on ${name}`)
+    .toEqual([]);
+}

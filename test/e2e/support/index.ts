@@ -1,0 +1,14 @@
+export { expect } from '@playwright/test';
+
+export { createApiClient, listOutboxMessages, waitForCode } from './api';
+export { captureScreen } from './captureScreen';
+export { test } from './fixtures';
+export { createListing, PHOTO_PATHS, uploadPhoto } from './listings';
+export { choosePhotos, openApp } from './preview';
+export {
+  createUnverifiedUser,
+  createUser,
+  PASSWORD,
+  signInDemoUser,
+  type TestUser,
+} from './users';

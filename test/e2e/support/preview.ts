@@ -1,0 +1,45 @@
+import type { Page } from '@playwright/test';
+
+import { PREVIEW_URL } from './settings';
+
+type Permission = 'location' | 'camera' | 'photos' | 'notifications';
+
+export type AppOptions = {
+  /** Omitted for a guest. */
+  user?: { token: string };
+  /** The device's position. The preview's default is Torrance, California. */
+  position?: { lat: number; lng: number };
+  deniedPermissions?: Permission[];
+  /** A deep link's path, such as /listings/<id>. */
+  path?: string;
+};
+
+/** Replaces the device's storage once, so a reload keeps what the app stored. */
+export async function openApp(page: Page, options: AppOptions = {}) {
+  const { user, position, deniedPermissions, path = '/' } = options;
+  const localStorage = Object.entries({
+    'boltyard.installed': 'true',
+    'boltyard.token': user?.token,
+    'preview.position': position && JSON.stringify(position),
+    'preview.deniedPermissions':
+      deniedPermissions && JSON.stringify(deniedPermissions),
+  }).flatMap(([name, value]) => (value ? [{ name, value }] : []));
+  await page.context().setStorageState({
+    cookies: [],
+    origins: [{ origin: PREVIEW_URL, localStorage }],
+  });
+  await page.goto(path);
+}
+
+/** Answers the photo picker or camera that `openPicker` opens. */
+export async function choosePhotos(
+  page: Page,
+  openPicker: () => Promise<void>,
+  photoPaths: string[],
+) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    openPicker(),
+  ]);
+  await fileChooser.setFiles(photoPaths);
+}
