@@ -1,10 +1,19 @@
 """The routes and periodic tasks that the feature packages contribute to the application."""
 
+from datetime import timedelta
+
 from boltyard.core.jobs import Schedule
 from boltyard.health import routes as health_routes
+from boltyard.listings import routes as listing_routes
+from boltyard.media import routes as media_routes
+from boltyard.media import tasks as media_tasks
 
 BLUEPRINTS = [
     health_routes.blueprint,
+    listing_routes.blueprint,
+    media_routes.blueprint,
 ]
 
-SCHEDULE: Schedule = {}
+SCHEDULE: Schedule = {
+    media_tasks.delete_expired_images: timedelta(hours=1),
+}

@@ -4,7 +4,7 @@ from http import HTTPStatus
 
 from flask import Flask, Response
 from pydantic import ValidationError
-from pydantic.alias_generators import to_snake
+from pydantic.alias_generators import to_camel, to_snake
 from werkzeug.exceptions import HTTPException
 
 from boltyard.core.schemas import ResponseModel
@@ -50,6 +50,9 @@ def convert_validation_error(error: ValidationError) -> InvalidFieldsError:
     fields: dict[str, str] = {}
     for item in error.errors():
         field_name = str(item["loc"][0]) if item["loc"] else "body"
+        if item["type"] != "extra_forbidden":
+            # Pydantic reports an invalid default under the attribute name instead of the alias.
+            field_name = to_camel(field_name)
         fields.setdefault(field_name, item["msg"].removeprefix("Value error, "))
     return InvalidFieldsError(fields)
 

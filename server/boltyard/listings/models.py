@@ -1,0 +1,188 @@
+import uuid
+from datetime import datetime
+from enum import StrEnum
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, text
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from boltyard.accounts.models import User
+from boltyard.core.clock import get_current_time
+from boltyard.core.database import Base, Entity
+from boltyard.media.models import Image
+
+
+class Category(StrEnum):
+    OEM = "oem"
+    OEM_JDM = "oem_jdm"
+    AFTERMARKET = "aftermarket"
+    WHEELS = "wheels"
+    CUSTOM = "custom"
+    CAR_AUDIO = "car_audio"
+    VEHICLES = "vehicles"
+
+
+class WheelPieces(StrEnum):
+    ONE = "one"
+    TWO = "two"
+    THREE = "three"
+
+
+class MileageUnit(StrEnum):
+    KM = "km"
+    MI = "mi"
+
+
+class PriceType(StrEnum):
+    FIXED = "fixed"
+    NEGOTIABLE = "negotiable"
+    FREE = "free"
+
+
+class ListingStatus(StrEnum):
+    ACTIVE = "active"
+    SOLD = "sold"
+    HIDDEN = "hidden"
+    DELETED = "deleted"
+
+
+class SocialShareStatus(StrEnum):
+    PENDING = "pending"
+    SENT = "sent"
+    FAILED = "failed"
+
+
+class ListingImage(Base):
+    __tablename__ = "listing_images"
+    __table_args__ = (
+        # Deferred, so that one transaction can swap two positions.
+        UniqueConstraint("listing_id", "position", deferrable=True, initially="DEFERRED"),
+        CheckConstraint("position BETWEEN 0 AND 9", name="position_range"),
+    )
+
+    image_id: Mapped[uuid.UUID] = mapped_column(
+        ForeignKey("images.id", ondelete="CASCADE"), primary_key=True
+    )
+    listing_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("listings.id", ondelete="CASCADE"))
+    # The image at position 0 is the cover.
+    position: Mapped[int]
+
+    image: Mapped[Image] = relationship(lazy="joined", innerjoin=True)
+
+
+class ListingViewCount(Base):
+    """Separate from `listings`, whose index-only scans slow down when its rows are rewritten."""
+
+    __tablename__ = "listing_view_counts"
+    __table_args__ = (CheckConstraint("view_count >= 0", name="view_count_range"),)
+
+    listing_id: Mapped[uuid.UUID] = mapped_column(
+        ForeignKey("listings.id", ondelete="CASCADE"), primary_key=True
+    )
+    view_count: Mapped[int]
+
+
+LISTING_CHECKS = {
+    "title_length": "char_length(title) BETWEEN 5 AND 80",
+    "description_length": "char_length(description) <= 5000",
+    "wheel_fields": "(category = 'wheels') = (wheel_pieces IS NOT NULL)",
+    "vehicle_fields": (
+        "CASE WHEN category = 'vehicles'"
+        " THEN num_nulls(vehicle_year, vehicle_make, vehicle_model) = 0"
+        " ELSE num_nonnulls(vehicle_year, vehicle_make, vehicle_model, vehicle_mileage) = 0 END"
+    ),
+    "vehicle_year_range": "vehicle_year >= 1900",
+    "vehicle_mileage_range": "vehicle_mileage BETWEEN 0 AND 2000000",
+    "mileage_fields_together": "(vehicle_mileage IS NULL) = (mileage_unit IS NULL)",
+    "price_range": (
+        "CASE WHEN price_type = 'free' THEN price_cents = 0"
+        " ELSE price_cents BETWEEN 1 AND 100000000 END"
+    ),
+    "currency_format": "currency ~ '^[A-Z]{3}$'",
+    "youtube_video_id_format": "youtube_video_id ~ '^[A-Za-z0-9_-]{11}$'",
+    "tag_count": "cardinality(tags) <= 10",
+    "coordinate_range": "lat BETWEEN -90 AND 90 AND lng BETWEEN -180 AND 180",
+    "coordinates_rounded": "scale(lat::numeric) <= 2 AND scale(lng::numeric) <= 2",
+    "rating_range": "rating_sum BETWEEN rating_count AND 5 * rating_count",
+}
+
+
+class Listing(Entity):
+    __tablename__ = "listings"
+    __table_args__ = (
+        Index(
+            "uq_listings_idempotency_key",
+            "seller_id",
+            "idempotency_key",
+            unique=True,
+            postgresql_where=text("idempotency_key IS NOT NULL"),
+        ),
+        Index("ix_listings_seller_id_created_at", "seller_id", "created_at"),
+        *(CheckConstraint(condition, name=name) for name, condition in LISTING_CHECKS.items()),
+    )
+
+    seller_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("users.id"))
+    idempotency_key: Mapped[str | None]
+    title: Mapped[str]
+    description: Mapped[str] = mapped_column(default="")
+    category: Mapped[Category]
+    wheel_pieces: Mapped[WheelPieces | None]
+    vehicle_year: Mapped[int | None]
+    vehicle_make: Mapped[str | None]
+    vehicle_model: Mapped[str | None]
+    vehicle_mileage: Mapped[int | None]
+    mileage_unit: Mapped[MileageUnit | None]
+    price_type: Mapped[PriceType]
+    # Minor units of `currency`; JPY has none, so 85000 is ¥85,000.
+    price_cents: Mapped[int]
+    currency: Mapped[str]
+    youtube_video_id: Mapped[str | None]
+    tags: Mapped[list[str]] = mapped_column(default=list)
+    place_name: Mapped[str]
+    lat: Mapped[float]
+    lng: Mapped[float]
+    # The C collation orders by byte, so that a prefix is one index range.
+    geohash: Mapped[str] = mapped_column(Text(collation="C"))
+    keywords: Mapped[list[str]]
+    status: Mapped[ListingStatus] = mapped_column(default=ListingStatus.ACTIVE)
+    featured_until: Mapped[datetime | None]
+    rating_sum: Mapped[int] = mapped_column(default=0)
+    rating_count: Mapped[int] = mapped_column(default=0)
+    social_share_status: Mapped[SocialShareStatus] = mapped_column(
+        default=SocialShareStatus.PENDING
+    )
+    updated_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    seller: Mapped[User] = relationship(foreign_keys=seller_id)
+    listing_images: Mapped[list[ListingImage]] = relationship(
+        order_by=ListingImage.position, cascade="all, delete-orphan"
+    )
+    view_counter: Mapped[ListingViewCount | None] = relationship(cascade="all, delete-orphan")
+
+    @property
+    def images(self) -> list[Image]:
+        return [listing_image.image for listing_image in self.listing_images]
+
+    @property
+    def image_ids(self) -> list[uuid.UUID]:
+        return [listing_image.image_id for listing_image in self.listing_images]
+
+    @property
+    def cover_image_id(self) -> uuid.UUID | None:
+        """None once the images of a deleted listing have expired."""
+        return next(iter(self.image_ids), None)
+
+    @property
+    def view_count(self) -> int:
+        return self.view_counter.view_count if self.view_counter else 0
+
+    @property
+    def is_featured(self) -> bool:
+        return (
+            self.status is ListingStatus.ACTIVE
+            and self.featured_until is not None
+            and self.featured_until > get_current_time()
+        )
+
+    @property
+    def is_business_seller(self) -> bool:
+        return self.seller.is_business

@@ -1,0 +1,58 @@
+import uuid
+from http import HTTPStatus
+
+from flask_login import current_user
+
+from boltyard.core.access import Access
+from boltyard.core.rate_limits import limiter
+from boltyard.core.routing import ApiBlueprint
+from boltyard.listings import service
+from boltyard.listings.requests import ListingChanges, ListingCreation
+from boltyard.listings.schemas import ListingDetail
+from boltyard.listings.service import Permission
+from boltyard.listings.status import StatusAction
+
+CREATION_RATE_LIMIT = "60 per hour;300 per day"
+CHANGE_RATE_LIMIT = "600 per hour"
+
+blueprint = ApiBlueprint("listings", __name__)
+limit_changes = limiter.shared_limit(CHANGE_RATE_LIMIT, scope="listing_changes")
+
+
+@blueprint.add_route("POST", "/listings", access=Access.VERIFIED, status=HTTPStatus.CREATED)
+@limiter.limit(CREATION_RATE_LIMIT)
+def create_listing(json: ListingCreation) -> ListingDetail:
+    return ListingDetail.model_validate(service.create_listing(current_user, json))
+
+
+@blueprint.add_route("GET", "/listings/<uuid:listing_id>", access=Access.PUBLIC)
+def get_listing(listing_id: uuid.UUID) -> ListingDetail:
+    viewer = current_user if current_user.is_authenticated else None
+    return ListingDetail.model_validate(service.load_listing(listing_id, viewer))
+
+
+@blueprint.add_route("PATCH", "/listings/<uuid:listing_id>", access=Access.VERIFIED)
+@limit_changes
+def update_listing(listing_id: uuid.UUID, json: ListingChanges) -> ListingDetail:
+    listing = service.load_listing(listing_id, current_user, Permission.MANAGE)
+    return ListingDetail.model_validate(service.update_listing(listing, json))
+
+
+@blueprint.add_route("DELETE", "/listings/<uuid:listing_id>")
+@limit_changes
+def delete_listing(listing_id: uuid.UUID) -> None:
+    service.delete_listing(service.load_listing(listing_id, current_user, Permission.MANAGE))
+
+
+@blueprint.add_route("POST", "/listings/<uuid:listing_id>/mark-sold")
+@limit_changes
+def mark_listing_sold(listing_id: uuid.UUID) -> ListingDetail:
+    listing = service.load_listing(listing_id, current_user, Permission.MANAGE)
+    return ListingDetail.model_validate(service.change_status(listing, StatusAction.MARK_SOLD))
+
+
+@blueprint.add_route("POST", "/listings/<uuid:listing_id>/relist", access=Access.VERIFIED)
+@limit_changes
+def relist_listing(listing_id: uuid.UUID) -> ListingDetail:
+    listing = service.load_listing(listing_id, current_user, Permission.MANAGE)
+    return ListingDetail.model_validate(service.change_status(listing, StatusAction.RELIST))

@@ -1,0 +1,74 @@
+"""Response bodies. The request bodies are in requests.py."""
+
+import uuid
+from datetime import datetime
+from typing import Annotated
+
+from pydantic import Field, computed_field
+
+from boltyard.accounts.schemas import PublicUser
+from boltyard.core.schemas import ResponseModel
+from boltyard.listings.models import (
+    Category,
+    ListingStatus,
+    MileageUnit,
+    PriceType,
+    SocialShareStatus,
+    WheelPieces,
+)
+from boltyard.media.models import ImageVariant
+from boltyard.media.schemas import ImageDetail, build_image_url
+
+# The null fields of other categories would add a fifth to the size of a feed page.
+OMITTED_IF_NULL = Field(exclude_if=lambda value: value is None)
+
+
+class ListingCard(ResponseModel):
+    """What a list shows of a listing."""
+
+    id: uuid.UUID
+    title: str
+    category: Category
+    wheel_pieces: Annotated[WheelPieces | None, OMITTED_IF_NULL] = None
+    vehicle_year: Annotated[int | None, OMITTED_IF_NULL] = None
+    vehicle_make: Annotated[str | None, OMITTED_IF_NULL] = None
+    vehicle_model: Annotated[str | None, OMITTED_IF_NULL] = None
+    vehicle_mileage: Annotated[int | None, OMITTED_IF_NULL] = None
+    mileage_unit: Annotated[MileageUnit | None, OMITTED_IF_NULL] = None
+    price_type: PriceType
+    price_cents: int
+    currency: str
+    place_name: str
+    lat: float
+    lng: float
+    status: ListingStatus
+    is_featured: bool
+    is_business_seller: bool
+    created_at: datetime
+    cover_image_id: uuid.UUID | None = Field(exclude=True)
+
+    @computed_field
+    def thumbnail_url(self) -> str | None:
+        return self.build_cover_url(ImageVariant.THUMBNAIL)
+
+    @computed_field
+    def cover_url(self) -> str | None:
+        return self.build_cover_url(ImageVariant.LARGE)
+
+    def build_cover_url(self, variant: ImageVariant) -> str | None:
+        return build_image_url(self.cover_image_id, variant) if self.cover_image_id else None
+
+
+class ListingDetail(ListingCard):
+    description: str
+    tags: list[str]
+    youtube_video_id: str | None
+    images: list[ImageDetail]
+    seller_id: uuid.UUID
+    seller: PublicUser
+    featured_until: datetime | None
+    view_count: int
+    rating_sum: int
+    rating_count: int
+    social_share_status: SocialShareStatus
+    updated_at: datetime

@@ -1,0 +1,38 @@
+"""The only way in which a listing's status changes."""
+
+from enum import StrEnum
+from http import HTTPStatus
+
+from boltyard.core.clock import get_current_time
+from boltyard.core.database import db
+from boltyard.core.errors import ApiError
+from boltyard.listings.models import Listing, ListingStatus
+from boltyard.listings.signals import listing_status_changed
+
+
+class StatusAction(StrEnum):
+    MARK_SOLD = "mark_sold"
+    RELIST = "relist"
+    DELETE = "delete"
+
+
+# (action, current status) → next status
+STATUS_TRANSITIONS = {
+    (StatusAction.MARK_SOLD, ListingStatus.ACTIVE): ListingStatus.SOLD,
+    (StatusAction.RELIST, ListingStatus.SOLD): ListingStatus.ACTIVE,
+    (StatusAction.DELETE, ListingStatus.ACTIVE): ListingStatus.DELETED,
+    (StatusAction.DELETE, ListingStatus.SOLD): ListingStatus.DELETED,
+    (StatusAction.DELETE, ListingStatus.HIDDEN): ListingStatus.DELETED,
+}
+
+
+def apply_status_action(listing: Listing, action: StatusAction) -> None:
+    """The caller holds the listing's row lock and commits."""
+    previous_status = listing.status
+    if (action, previous_status) not in STATUS_TRANSITIONS:
+        message = f"Action {action} does not apply to a listing with status {previous_status}"
+        raise ApiError(HTTPStatus.CONFLICT, "invalid_status_transition", message)
+    listing.status = STATUS_TRANSITIONS[action, previous_status]
+    listing.updated_at = get_current_time()
+    db.session.flush()
+    listing_status_changed.send(listing, previous_status=previous_status)

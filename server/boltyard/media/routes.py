@@ -1,0 +1,29 @@
+import uuid
+from http import HTTPStatus
+
+from flask import Response
+from flask_login import current_user
+
+from boltyard.core.access import Access
+from boltyard.core.rate_limits import limiter
+from boltyard.core.routing import ApiBlueprint
+from boltyard.media import service
+from boltyard.media.models import ImageVariant
+from boltyard.media.schemas import ImageDetail, ImageUpload
+
+UPLOAD_RATE_LIMIT = "300 per hour;1500 per day"
+
+blueprint = ApiBlueprint("media", __name__)
+
+
+@blueprint.add_route("POST", "/images", access=Access.VERIFIED, status=HTTPStatus.CREATED)
+@limiter.limit(UPLOAD_RATE_LIMIT)
+def upload_image(form: ImageUpload) -> ImageDetail:
+    return ImageDetail.model_validate(service.create_image(form.file.stream, current_user.id))
+
+
+@blueprint.add_route(
+    "GET", "/images/<uuid:image_id>/<any(large, thumbnail):variant>.jpg", access=Access.PUBLIC
+)
+def get_image_file(image_id: uuid.UUID, variant: str) -> Response:
+    return service.build_image_response(service.get_public_image(image_id), ImageVariant(variant))
