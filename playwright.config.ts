@@ -37,6 +37,8 @@ const serverOptions = {
     DATABASE_URL: E2E_DATABASE_URL,
     MEDIA_URL: path.join(SERVER_DIRECTORY, 'var', 'e2e', 'media'),
     PUBLIC_URL: API_URL,
+    // Celery otherwise warns at every start under root, as in CI.
+    PYTHONWARNINGS: 'ignore:::celery.platforms',
   },
 };
 

@@ -35,7 +35,7 @@ export async function createListing(
     body: {
       title: 'Aluminium radiator for Miata NA',
       description: 'Two-row core, pressure tested, no leaks.',
-      category: 'engine',
+      category: 'aftermarket',
       priceType: 'fixed',
       priceCents: 18_000,
       currency: 'USD',
