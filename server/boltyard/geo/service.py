@@ -1,0 +1,71 @@
+"""Forward and reverse geocoding."""
+
+import re
+from collections.abc import Iterator
+
+from boltyard.geo import gazetteer
+from boltyard.geo.gazetteer import NameMatch
+from boltyard.geo.geometry import compute_bounding_box, compute_distance_km
+from boltyard.geo.normalization import normalize_place_name
+from boltyard.geo.places import Place
+from boltyard.geo.schemas import PlaceResponse
+
+MAX_SUGGESTION_COUNT = 8
+ZIP_CODE_PATTERN = re.compile(r"(\d{1,5})(?: ?\d{1,4})?")
+POSTAL_CODE_PATTERN = re.compile(r"\b\d{4,}\b")
+# Ranks "Richmond, CA" in California above any Richmond in Canada, whose country code is CA.
+STATE_CODE_FACTOR = 1000
+
+# No point on Earth is farther from a town than the last radius.
+REVERSE_SEARCH_RADII_KM = (25, 100, 400, 1600, 6400)
+MIN_RANKED_POPULATION = 500
+POPULATION_EXPONENT = 0.3
+
+
+def suggest_places(query: str) -> list[PlaceResponse]:
+    """Return the best places for a partly typed town or US ZIP code, each with a unique name."""
+    suggestions: dict[str, Place] = {}
+    for place in find_places(query):
+        first_namesake = suggestions.setdefault(place.short_name, place)
+        if first_namesake.region != place.region:
+            suggestions.setdefault(place.distinct_name, place)
+    return [
+        PlaceResponse(place_name=name, lat=place.lat, lng=place.lng)
+        for name, place in list(suggestions.items())[:MAX_SUGGESTION_COUNT]
+    ]
+
+
+def find_places(query: str) -> list[Place]:
+    if zip_code_match := ZIP_CODE_PATTERN.fullmatch(normalize_place_name(query)):
+        return gazetteer.find_by_postal_code_prefix(zip_code_match[1])
+    # Beside a town the postal code is dropped, since that of "80331 München" is not a ZIP code.
+    words = normalize_place_name(POSTAL_CODE_PATTERN.sub("", query)).split()
+    if not words:
+        return []
+    matches = [*gazetteer.find_by_name_prefix(" ".join(words)), *find_qualified_names(words)]
+    return [match.place for match in sorted(matches, reverse=True)]
+
+
+def find_qualified_names(words: list[str]) -> Iterator[NameMatch]:
+    """Try each split of `words` into a town and its state or country, as in "torrance ca"."""
+    for index in range(1, len(words)):
+        name, qualifier = " ".join(words[:index]), " ".join(words[index:])
+        for score, place in gazetteer.find_by_exact_name(name):
+            if words[index] == place.state_code.lower():
+                score *= STATE_CODE_FACTOR
+            if place.matches_qualifier(qualifier):
+                yield NameMatch(score, place)
+
+
+def reverse_geocode(lat: float, lng: float) -> PlaceResponse:
+    """Return the town by which people would describe a point, with the town's coordinates."""
+    boxes = (compute_bounding_box(lat, lng, radius_km) for radius_km in REVERSE_SEARCH_RADII_KM)
+    towns = next(towns for box in boxes if (towns := gazetteer.find_largest_towns(box)))
+    town = min(towns, key=lambda town: compute_weighted_distance(town, lat, lng))
+    return PlaceResponse(place_name=town.short_name, lat=town.lat, lng=town.lng)
+
+
+def compute_weighted_distance(town: Place, lat: float, lng: float) -> float:
+    """Favor large towns, because the nearest place alone often has an obscure name."""
+    weight: float = max(town.population, MIN_RANKED_POPULATION) ** POPULATION_EXPONENT
+    return (compute_distance_km(lat, lng, town.lat, town.lng) + 1) / weight
