@@ -3,6 +3,7 @@
 from datetime import timedelta
 
 from boltyard.core.jobs import Schedule
+from boltyard.geo import routes as geo_routes
 from boltyard.health import routes as health_routes
 from boltyard.listings import routes as listing_routes
 from boltyard.media import routes as media_routes
@@ -10,6 +11,7 @@ from boltyard.media import tasks as media_tasks
 
 BLUEPRINTS = [
     health_routes.blueprint,
+    geo_routes.blueprint,
     listing_routes.blueprint,
     media_routes.blueprint,
 ]
