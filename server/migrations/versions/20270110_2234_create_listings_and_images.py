@@ -102,7 +102,8 @@ def upgrade() -> None:
         sa.CheckConstraint(
             "CASE WHEN category = 'vehicles'"
             " THEN num_nulls(vehicle_year, vehicle_make, vehicle_model) = 0"
-            " ELSE num_nonnulls(vehicle_year, vehicle_make, vehicle_model, vehicle_mileage) = 0 END",
+            " ELSE num_nonnulls(vehicle_year, vehicle_make, vehicle_model, vehicle_mileage) = 0"
+            " END",
             name=op.f("ck_listings_vehicle_fields"),
         ),
         sa.CheckConstraint(

@@ -1,0 +1,24 @@
+"""Fills an empty database with demo data: `python -m dev.seed`."""
+
+from sqlalchemy import select
+
+from boltyard.accounts.models import User
+from boltyard.core.database import db
+from dev.seed.listings import seed_listings
+from dev.seed.users import seed_users
+
+
+def seed_database() -> None:
+    if db.session.scalar(select(User.id).limit(1)) is not None:
+        return
+    users = seed_users()
+    listings = seed_listings(users)
+    print(f"Seeded {len(users)} users and {len(listings)} listings")
+
+
+if __name__ == "__main__":
+    # Imported here, because the import creates the development application.
+    from dev.app import app
+
+    with app.app_context():
+        seed_database()
