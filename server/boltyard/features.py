@@ -2,6 +2,9 @@
 
 from datetime import timedelta
 
+from boltyard.accounts import delivery as account_delivery
+from boltyard.accounts import routes as account_routes
+from boltyard.accounts import tasks as account_tasks
 from boltyard.core.jobs import Schedule
 from boltyard.geo import routes as geo_routes
 from boltyard.health import routes as health_routes
@@ -10,6 +13,7 @@ from boltyard.media import routes as media_routes
 from boltyard.media import tasks as media_tasks
 
 BLUEPRINTS = [
+    account_routes.blueprint,
     health_routes.blueprint,
     geo_routes.blueprint,
     listing_routes.blueprint,
@@ -17,5 +21,7 @@ BLUEPRINTS = [
 ]
 
 SCHEDULE: Schedule = {
+    account_delivery.requeue_pending_codes: timedelta(seconds=30),
+    account_tasks.delete_expired_account_rows: timedelta(minutes=10),
     media_tasks.delete_expired_images: timedelta(hours=1),
 }

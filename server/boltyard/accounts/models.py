@@ -3,7 +3,7 @@ from datetime import datetime
 from enum import StrEnum
 
 from flask_login import UserMixin
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from boltyard.core.database import Entity
@@ -25,9 +25,26 @@ class BusinessType(StrEnum):
     MANUFACTURER = "manufacturer"
 
 
+class CodePurpose(StrEnum):
+    EMAIL_VERIFICATION = "email_verification"
+    PHONE_VERIFICATION = "phone_verification"
+    PASSWORD_RESET = "password_reset"
+
+
+class CodeDeliveryStatus(StrEnum):
+    PENDING = "pending"
+    SENT = "sent"
+    FAILED = "failed"
+
+
 class User(UserMixin, Entity):  # type: ignore[misc]
+    """An address or number is unique only once verified, so a stranger cannot reserve it."""
+
     __tablename__ = "users"
     __table_args__ = (
+        Index(
+            "uq_users_verified_email", "email", unique=True, postgresql_where=text("email_verified")
+        ),
         Index(
             "uq_users_verified_phone", "phone", unique=True, postgresql_where=text("phone_verified")
         ),
@@ -37,7 +54,7 @@ class User(UserMixin, Entity):  # type: ignore[misc]
         ),
     )
 
-    email: Mapped[str] = mapped_column(unique=True)
+    email: Mapped[str] = mapped_column(index=True)
     email_verified: Mapped[bool] = mapped_column(default=False)
     password_hash: Mapped[str]
     phone: Mapped[str | None]
@@ -73,3 +90,28 @@ class UserSession(Entity):
     expires_at: Mapped[datetime]
 
     user: Mapped[User] = relationship(lazy="joined", innerjoin=True)
+
+
+class VerificationCode(Entity):
+    """A user's current code for one purpose. The row is deleted when it is used or replaced."""
+
+    __tablename__ = "verification_codes"
+    __table_args__ = (UniqueConstraint("user_id", "purpose"),)
+
+    user_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    purpose: Mapped[CodePurpose]
+    destination: Mapped[str]
+    # Null until the worker generates the code, which therefore never enters the database or broker.
+    code_hash: Mapped[str | None]
+    failed_attempt_count: Mapped[int] = mapped_column(default=0)
+    delivery_status: Mapped[CodeDeliveryStatus] = mapped_column(default=CodeDeliveryStatus.PENDING)
+    expires_at: Mapped[datetime]
+
+
+class ThrottleEvent(Entity):
+    """One code send or sign-in attempt, counted against the limit that `key_hash` identifies."""
+
+    __tablename__ = "throttle_events"
+
+    key_hash: Mapped[str] = mapped_column(index=True)
+    expires_at: Mapped[datetime]

@@ -6,8 +6,10 @@ from datetime import timedelta
 import jwt
 from flask import Request, g
 from flask_login import LoginManager, current_user
+from sqlalchemy import ColumnElement, delete
 
 from boltyard.accounts.models import User, UserSession
+from boltyard.accounts.signals import sessions_ended
 from boltyard.core.clock import get_current_time
 from boltyard.core.database import db
 from boltyard.core.settings import get_settings
@@ -26,6 +28,14 @@ def create_session_token(user: User) -> str:
     db.session.flush()
     claims = {"sub": str(user.id), "sid": str(session.id), "exp": session.expires_at}
     return jwt.encode(claims, get_settings().secret_key.get_secret_value(), JWT_ALGORITHM)
+
+
+def end_sessions(*conditions: ColumnElement[bool]) -> None:
+    """Revoke the matching sessions in the current transaction, and send `sessions_ended`."""
+    statement = delete(UserSession).where(*conditions).returning(UserSession.id)
+    session_ids = db.session.scalars(statement).all()
+    if session_ids:
+        sessions_ended.send(session_ids=session_ids)
 
 
 def find_session(token: str) -> UserSession | None:

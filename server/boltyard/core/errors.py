@@ -1,9 +1,9 @@
-"""The API's error format: {error: {code, message, fields?}}."""
+"""The API's error format: {error: {code, message, fields?, retryAfterSeconds?}}."""
 
 from http import HTTPStatus
 
 from flask import Flask, Response
-from pydantic import ValidationError
+from pydantic import Field, ValidationError
 from pydantic.alias_generators import to_camel, to_snake
 from werkzeug.exceptions import HTTPException
 
@@ -14,6 +14,7 @@ class ErrorDetail(ResponseModel):
     code: str
     message: str
     fields: dict[str, str] | None = None
+    retry_after_seconds: int | None = Field(default=None, exclude_if=lambda value: value is None)
 
 
 class ErrorResponse(ResponseModel):
@@ -44,6 +45,13 @@ class InvalidFieldsError(ApiError):
     def __init__(self, fields: dict[str, str]) -> None:
         message = f"Invalid value for {', '.join(fields)}"
         super().__init__(HTTPStatus.UNPROCESSABLE_ENTITY, "validation_failed", message, fields)
+
+
+class RateLimitError(ApiError):
+    def __init__(self, retry_after_seconds: int) -> None:
+        message = f"Rate limit exceeded; retry after {retry_after_seconds} seconds"
+        super().__init__(HTTPStatus.TOO_MANY_REQUESTS, "rate_limit_exceeded", message)
+        self.detail.retry_after_seconds = retry_after_seconds
 
 
 def convert_validation_error(error: ValidationError) -> InvalidFieldsError:

@@ -1,0 +1,5 @@
+"""Events that higher features react to. Each is sent inside the transaction that causes it."""
+
+from blinker import Signal
+
+sessions_ended = Signal("Sessions were revoked or expired. Argument: session_ids, a list of UUIDs")
