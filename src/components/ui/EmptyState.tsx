@@ -1,0 +1,34 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { tw } from '../../constants/theme';
+import { IconCircle, type IconCircleProps } from './IconCircle';
+import { Text } from './Text';
+
+export type EmptyStateProps = PropsWithChildren<
+  Pick<IconCircleProps, 'icon' | 'tone'> & { title: string; message: string }
+>;
+
+/** The children are the buttons that fill the screen. */
+export function EmptyState({
+  icon,
+  tone,
+  title,
+  message,
+  children,
+}: EmptyStateProps): ReactElement {
+  return (
+    <View style={tw`grow items-center justify-center gap-2.5 px-7 py-8`}>
+      <IconCircle icon={icon} tone={tone} size={88} />
+      <Text role="heading" variant="section" style={tw`mt-2 text-center`}>
+        {title}
+      </Text>
+      <Text color="secondary" style={tw`text-center`}>
+        {message}
+      </Text>
+      {children && (
+        <View style={tw`mt-2.5 min-w-28 max-w-full gap-2`}>{children}</View>
+      )}
+    </View>
+  );
+}

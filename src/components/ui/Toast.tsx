@@ -1,0 +1,90 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  useContext,
+  useEffect,
+  useState,
+} from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { tw } from '../../constants/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+import { useAnnouncement } from './useAnnouncement';
+
+const TOAST_DURATION_MS = 4000;
+/** Clears the tab bar with its raised button, and a screen's action bar. */
+const BOTTOM_OFFSET = 108;
+
+export type ToastContent = {
+  message: string;
+  isError?: boolean;
+  action?: { label: string; onPress: () => void };
+};
+
+const ToastContext = createContext<(content: ToastContent) => void>(() => {
+  throw new Error('useShowToast requires a ToastProvider');
+});
+
+/** A toast appears under an open sheet, so a sheet shows its own errors with ErrorText. */
+export function useShowToast(): (content: ToastContent) => void {
+  return useContext(ToastContext);
+}
+
+type ToastProps = { content: ToastContent; onDismiss: () => void };
+
+function Toast({ content, onDismiss }: ToastProps): ReactElement {
+  const { message, isError, action } = content;
+  const insets = useSafeAreaInsets();
+  useAnnouncement(message);
+  return (
+    <View
+      role="status"
+      pointerEvents={action ? 'box-none' : 'none'}
+      style={[
+        tw`absolute inset-x-margin min-h-13 flex-row items-center gap-2.5 rounded-card border border-border-strong bg-surface-elevated px-4 py-2.5`,
+        { bottom: insets.bottom + BOTTOM_OFFSET },
+      ]}
+    >
+      <Icon
+        glyph={isError ? CircleAlert : CircleCheck}
+        color={isError ? 'danger' : 'success'}
+      />
+      <Text style={tw`flex-1 font-strong text-[14px] leading-[19px]`}>
+        {message}
+      </Text>
+      {action && (
+        <TextButton
+          label={action.label}
+          onPress={() => {
+            onDismiss();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+export function ToastProvider({ children }: PropsWithChildren): ReactElement {
+  const [content, setContent] = useState<ToastContent | null>(null);
+  useEffect(() => {
+    if (content) {
+      const timer = setTimeout(() => setContent(null), TOAST_DURATION_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [content]);
+  return (
+    <ToastContext value={setContent}>
+      {children}
+      {content && (
+        <Toast content={content} onDismiss={() => setContent(null)} />
+      )}
+    </ToastContext>
+  );
+}
