@@ -18,7 +18,9 @@ export type AppOptions = {
 export async function openApp(page: Page, options: AppOptions = {}) {
   const { user, position, deniedPermissions, path = '/' } = options;
   const localStorage = Object.entries({
-    'boltyard.installed': 'true',
+    // redux-persist stores each property of a slice as its own JSON text.
+    'persist:session':
+      user && JSON.stringify({ userId: JSON.stringify(user.id) }),
     'boltyard.token': user?.token,
     'preview.position': position && JSON.stringify(position),
     'preview.deniedPermissions':

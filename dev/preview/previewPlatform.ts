@@ -1,0 +1,19 @@
+import type { PlatformServices } from '../../src/platform/types';
+import { locale, location, network, permissions } from './device';
+import { PreviewImage } from './PreviewImage';
+import { storage, tokenStorage } from './storage';
+
+/** Defined by vite.config.mts. */
+declare const PREVIEW_API_URL: string;
+
+export const previewPlatform: PlatformServices = {
+  apiUrl: PREVIEW_API_URL,
+  storage,
+  tokenStorage,
+  network,
+  locale,
+  permissions,
+  location,
+  hideSplashScreen: () => undefined,
+  CachedImage: PreviewImage,
+};

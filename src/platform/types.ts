@@ -1,0 +1,65 @@
+import type { ComponentType } from 'react';
+
+export type Coordinates = { lat: number; lng: number };
+
+export type KeyValueStorage = {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+};
+
+export type TokenStorage = {
+  loadToken: () => Promise<string | null>;
+  saveToken: (token: string) => Promise<void>;
+  deleteToken: () => Promise<void>;
+};
+
+export type Network = {
+  /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
+  subscribe: (listener: (isConnected: boolean) => void) => () => void;
+};
+
+export type Locale = {
+  /** ISO 3166-1 alpha-2. */
+  countryCode: string;
+  /** ISO 4217. */
+  currencyCode: string;
+  decimalSeparator: string;
+};
+
+export type PermissionName = 'location' | 'camera' | 'photos' | 'notifications';
+export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
+
+export type Permissions = {
+  /** Never shows a system prompt. */
+  getStatus: (name: PermissionName) => Promise<PermissionStatus>;
+  request: (name: PermissionName) => Promise<PermissionStatus>;
+  openSettings: () => Promise<void>;
+};
+
+export type Location = {
+  /** Requires the location permission. Rejects when no position is available in time. */
+  getPosition: () => Promise<Coordinates>;
+};
+
+/** The image fills its parent. */
+export type CachedImageProps = {
+  uri: string;
+  headers?: Record<string, string>;
+  resizeMode?: 'cover' | 'contain';
+  onLoad?: () => void;
+  onError?: () => void;
+};
+
+/** Every capability that needs a phone or a vendor. Each entry point supplies one set. */
+export type PlatformServices = {
+  apiUrl: string;
+  storage: KeyValueStorage;
+  tokenStorage: TokenStorage;
+  network: Network;
+  locale: Locale;
+  permissions: Permissions;
+  location: Location;
+  hideSplashScreen: () => void;
+  CachedImage: ComponentType<CachedImageProps>;
+};

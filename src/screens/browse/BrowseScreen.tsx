@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '../../components/layout/Screen';
+import { TabHeader } from '../../components/layout/TabHeader';
+
+export function BrowseScreen(): ReactElement {
+  return (
+    <Screen>
+      <TabHeader title="Browse" />
+    </Screen>
+  );
+}

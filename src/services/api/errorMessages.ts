@@ -1,0 +1,11 @@
+export const FALLBACK_ERROR_MESSAGE =
+  'Something went wrong on our side. Please try again.';
+
+/** User text by the server's error code. */
+export const ERROR_MESSAGES: Record<string, string> = {
+  authentication_required: 'Sign in to continue.',
+  not_found: 'This is no longer available.',
+  offline: 'You’re offline. Check your connection and try again.',
+  too_many_requests: 'That was a lot at once. Wait a moment and try again.',
+  verification_required: 'Verify your e-mail and phone first.',
+};

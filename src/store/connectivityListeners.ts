@@ -1,0 +1,44 @@
+import { api } from '../services/api/api';
+import { selectIsOffline } from './connectivitySlice';
+import type { AppStartListening, RootState } from './types';
+
+const HEALTH_CHECK_INTERVAL_MS = 5000;
+
+function isServerUnreachable({ connectivity }: RootState): boolean {
+  return connectivity.isNetworkConnected && !connectivity.isServerReachable;
+}
+
+export function hasReconnected(
+  _action: unknown,
+  state: RootState,
+  previousState: RootState,
+): boolean {
+  return selectIsOffline(previousState) && !selectIsOffline(state);
+}
+
+/** Polls an unreachable server, and refetches the visible data when the connection returns. */
+export function listenForConnectivity(startListening: AppStartListening): void {
+  startListening({
+    predicate: (_action, state, previousState) =>
+      isServerUnreachable(state) && !isServerUnreachable(previousState),
+    effect: async (_action, listener) => {
+      listener.cancelActiveListeners();
+      await listener.delay(HEALTH_CHECK_INTERVAL_MS);
+      while (isServerUnreachable(listener.getState())) {
+        await listener.dispatch(
+          api.endpoints.getHealth.initiate(undefined, {
+            subscribe: false,
+            forceRefetch: true,
+          }),
+        );
+        await listener.delay(HEALTH_CHECK_INTERVAL_MS);
+      }
+    },
+  });
+  startListening({
+    predicate: hasReconnected,
+    effect: (_action, { dispatch }) => {
+      dispatch(api.internalActions.onOnline());
+    },
+  });
+}

@@ -1,0 +1,9 @@
+import { listenForConnectivity } from './connectivityListeners';
+import { listenForSessionExpiry } from './sessionThunks';
+import type { AppStartListening } from './types';
+
+/** Starts the side effects that run outside React. */
+export function startListeners(startListening: AppStartListening): void {
+  listenForConnectivity(startListening);
+  listenForSessionExpiry(startListening);
+}

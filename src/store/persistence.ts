@@ -1,0 +1,45 @@
+import type { Reducer } from '@reduxjs/toolkit';
+import {
+  createMigrate,
+  type MigrationManifest,
+  persistReducer,
+} from 'redux-persist';
+import * as v from 'valibot';
+
+import type { KeyValueStorage } from '../platform/types';
+
+export type SlicePersistence = {
+  /** Lists the stored properties, and validates them on load. */
+  schema: v.ObjectSchema<v.ObjectEntries, undefined>;
+  /** Raise it, and add a migration under the new number, when the stored shape changes. */
+  version: number;
+  migrations?: MigrationManifest;
+};
+
+/** Stores a slice under its own key. A value that fails validation gives way to the initial state. */
+export function persistSlice<State>(
+  slice: { name: string; reducer: Reducer<State> },
+  storage: KeyValueStorage,
+  { schema, version, migrations = {} }: SlicePersistence,
+): Reducer<State> {
+  const migrate = createMigrate(migrations);
+  const reducer = persistReducer(
+    {
+      key: slice.name,
+      storage,
+      version,
+      whitelist: Object.keys(schema.entries),
+      // After its default timeout, redux-persist would overwrite the stored value with the initial state.
+      timeout: 0,
+      migrate: async (storedState, currentVersion) => {
+        const state = await migrate(storedState, currentVersion);
+        const result = v.safeParse(schema, state);
+        return state && result.success
+          ? { ...state, ...result.output }
+          : undefined;
+      },
+    },
+    slice.reducer,
+  );
+  return reducer as unknown as Reducer<State>;
+}

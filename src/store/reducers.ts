@@ -1,0 +1,28 @@
+import { combineReducers, type Reducer } from '@reduxjs/toolkit';
+
+import type { KeyValueStorage } from '../platform/types';
+import { api } from '../services/api/api';
+import { persistApiCache } from './apiCachePersistence';
+import { connectivitySlice } from './connectivitySlice';
+import { persistSlice } from './persistence';
+import { sessionSlice, storedSessionSchema } from './sessionSlice';
+
+export type RootState = {
+  api: ReturnType<typeof api.reducer>;
+  connectivity: ReturnType<typeof connectivitySlice.reducer>;
+  session: ReturnType<typeof sessionSlice.reducer>;
+};
+
+export function createRootReducer(
+  storage: KeyValueStorage,
+): Reducer<RootState> {
+  const reducer = combineReducers({
+    api: api.reducer,
+    connectivity: connectivitySlice.reducer,
+    session: persistSlice(sessionSlice, storage, {
+      schema: storedSessionSchema,
+      version: 1,
+    }),
+  });
+  return persistApiCache<RootState>(reducer, storage);
+}
