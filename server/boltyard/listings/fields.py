@@ -30,12 +30,14 @@ Item = TypeVar("Item")
 
 
 def replace_error_message(message: str) -> WrapValidator:
-    """Report any failure of the preceding constraints with `message`."""
+    """Report a failed type or range with `message`. A validator's own message is kept."""
 
     def validate(value: Any, handler: ValidatorFunctionWrapHandler) -> Any:
         try:
             return handler(value)
         except ValidationError as error:
+            if error.errors()[0]["type"] == "value_error":
+                raise
             raise ValueError(message) from error
 
     return WrapValidator(validate)

@@ -1,6 +1,7 @@
 """Converts an uploaded photo to upright sRGB JPEG files without metadata."""
 
 import io
+from contextlib import suppress
 from dataclasses import dataclass
 from http import HTTPStatus
 from typing import IO
@@ -21,6 +22,7 @@ LARGE_QUALITY = 82
 THUMBNAIL_QUALITY = 72
 # Pillow's JPEG decoder also opens MPO files.
 ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP", "HEIF"]
+SRGB_PROFILE = ImageCms.createProfile("sRGB")
 
 register_heif_opener(thumbnails=False)
 # check_pixel_count replaces Pillow's limit, which only warns up to twice its value.
@@ -51,31 +53,38 @@ def check_pixel_count(photo: Image.Image) -> None:
         raise ImageTooLargeError(f"file has {pixel_count} pixels; the limit is {MAX_PIXEL_COUNT}")
 
 
-def convert_to_srgb(photo: Image.Image) -> Image.Image:
-    """Apply the embedded color profile, since the output has none. Transparency becomes white."""
-    if photo.mode == "I;16":
-        photo = photo.point(lambda value: value / 256)
-    if photo.mode in ("RGB", "CMYK") and (profile := photo.info.get("icc_profile")):
-        srgb_profile = ImageCms.createProfile("sRGB")
-        converted = ImageCms.profileToProfile(
-            photo, io.BytesIO(profile), srgb_profile, outputMode="RGB"
-        )
-        photo = converted or photo
+def apply_color_profile(photo: Image.Image) -> None:
+    """Convert to sRGB in place. As in a browser, an unreadable profile has no effect."""
+    if profile := photo.info.get("icc_profile"):
+        with suppress(ImageCms.PyCMSError):
+            ImageCms.profileToProfile(photo, io.BytesIO(profile), SRGB_PROFILE, inPlace=True)
+
+
+def copy_onto_white(photo: Image.Image) -> Image.Image:
+    """The copy has no transparency and none of the source's metadata."""
     foreground = photo.convert("RGBA")
-    # A new image carries none of the source's metadata.
     result = Image.new("RGB", photo.size, "white")
     result.paste(foreground, mask=foreground)
     return result
+
+
+def normalize_photo(photo: Image.Image) -> Image.Image:
+    if photo.mode == "I;16":
+        # convert() clips 16-bit samples instead of scaling them.
+        photo = photo.point(lambda value: value / 256).convert("L")
+    photo.thumbnail((LARGE_SIZE, LARGE_SIZE))
+    upright_photo = ImageOps.exif_transpose(photo)
+    apply_color_profile(upright_photo)
+    return copy_onto_white(upright_photo)
 
 
 def decode_photo(stream: IO[bytes]) -> Image.Image:
     try:
         photo = Image.open(stream, formats=ACCEPTED_FORMATS)
         check_pixel_count(photo)
-        photo.thumbnail((LARGE_SIZE, LARGE_SIZE))
-        return convert_to_srgb(ImageOps.exif_transpose(photo))
+        return normalize_photo(photo)
     # The decoders of Pillow and libheif report corrupt data with all of these types.
-    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError, ImageCms.PyCMSError) as error:
+    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
         message = f"file is not a complete image in one of {', '.join(ACCEPTED_FORMATS)}"
         raise ApiError(HTTPStatus.UNPROCESSABLE_ENTITY, "invalid_image", message) from error
 

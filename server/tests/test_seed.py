@@ -1,0 +1,28 @@
+from datetime import timedelta
+
+from sqlalchemy import select
+
+from boltyard.core.clock import get_current_time
+from boltyard.core.database import db
+from boltyard.listings.models import Category, Listing
+from dev.seed.__main__ import seed_database
+from tests.factories.accounts import UserFactory
+
+
+def test_seed_publishes_the_demo_listings():
+    seed_database()
+
+    listings = db.session.scalars(select(Listing)).all()
+    featured_ends = [listing.featured_until for listing in listings if listing.is_featured]
+    assert len(listings) == 31
+    assert {listing.category for listing in listings} == set(Category)
+    assert len(featured_ends) == 2
+    assert max(featured_ends) < get_current_time() + timedelta(days=6)
+
+
+def test_seed_leaves_a_database_with_users_unchanged():
+    UserFactory()
+
+    seed_database()
+
+    assert db.session.query(Listing).count() == 0
