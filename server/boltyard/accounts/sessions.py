@@ -21,13 +21,17 @@ login_manager = LoginManager()
 login_manager.session_protection = None
 
 
+def load_signing_key() -> jwt.Key:
+    return jwt.Key.load(get_settings().secret_key.get_secret_value(), JWT_ALGORITHM)
+
+
 def create_session_token(user: User) -> str:
     """Add a session for `user` to the current transaction and return its bearer token."""
     session = UserSession(user=user, expires_at=get_current_time() + SESSION_LIFETIME)
     db.session.add(session)
     db.session.flush()
     claims = {"sub": str(user.id), "sid": str(session.id), "exp": session.expires_at}
-    return jwt.encode(claims, get_settings().secret_key.get_secret_value(), JWT_ALGORITHM)
+    return jwt.encode(claims, load_signing_key(), JWT_ALGORITHM)
 
 
 def end_sessions(*conditions: ColumnElement[bool]) -> None:
@@ -40,7 +44,7 @@ def end_sessions(*conditions: ColumnElement[bool]) -> None:
 
 def find_session(token: str) -> UserSession | None:
     try:
-        claims = jwt.decode(token, get_settings().secret_key.get_secret_value(), [JWT_ALGORITHM])
+        claims = jwt.decode(token, load_signing_key(), [JWT_ALGORITHM])
     except jwt.InvalidTokenError:
         return None
     return db.session.get(UserSession, uuid.UUID(claims["sid"]))

@@ -1,0 +1,54 @@
+"""The production entry: `app` for gunicorn and the flask command, `celery` for worker and beat."""
+
+from typing import TypeVar
+
+from flask import Flask
+from flask_mail import Mail
+from pydantic import NonNegativeInt, ValidationError
+from pydantic_settings import BaseSettings
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from boltyard.accounts.jasmin import JasminSettings, JasminSmsSender
+from boltyard.accounts.smtp import SmtpEmailSender, SmtpSettings
+from boltyard.app import create_app
+from boltyard.core.integrations import Integrations
+from boltyard.core.settings import Settings
+
+SettingsType = TypeVar("SettingsType", bound=BaseSettings)
+
+
+class ProductionSettings(Settings):
+    # Proxies in front of this server that append to X-Forwarded-For. It has no default: too few
+    # makes all clients share one rate limit, and too many lets a client forge its address.
+    trusted_proxy_count: NonNegativeInt
+
+
+def load_settings(settings_type: type[SettingsType]) -> SettingsType:
+    """Read the environment, or exit naming each missing, empty or invalid variable."""
+    try:
+        return settings_type(_env_ignore_empty=True)
+    except ValidationError as error:
+        prefix = settings_type.model_config.get("env_prefix", "")
+        lines = [f"{prefix}{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        # The ValidationError is dropped because its text quotes the values, secrets included.
+        raise SystemExit("\n".join(["Invalid environment variables:", *lines])) from None
+
+
+def create_integrations() -> Integrations:
+    return Integrations(
+        email_sender=SmtpEmailSender(load_settings(SmtpSettings)),
+        sms_sender=JasminSmsSender(load_settings(JasminSettings)),
+    )
+
+
+def create_production_app() -> Flask:
+    settings = load_settings(ProductionSettings)
+    app = create_app(settings, create_integrations())
+    Mail(app)
+    proxy_count = settings.trusted_proxy_count
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+    return app
+
+
+app = create_production_app()
+celery = app.extensions["celery"]

@@ -1,0 +1,95 @@
+import runpy
+import subprocess
+import sys
+
+import pytest
+from flask import Flask, request
+
+from boltyard.accounts.jasmin import JasminSmsSender
+from boltyard.accounts.smtp import SmtpEmailSender
+from dev.settings import SERVER_DIRECTORY
+
+# Every required variable. Starting the entry opens no connection.
+ENVIRONMENT = {
+    "DATABASE_URL": "postgresql:///boltyard",
+    "REDIS_URL": "redis://redis.invalid",
+    "SECRET_KEY": "x" * 32,
+    "PUBLIC_URL": "https://boltyard.example",
+    "MEDIA_URL": "memory://media",
+    "TRUSTED_PROXY_COUNT": "1",
+    "SMTP_HOST": "smtp.invalid",
+    "SMTP_USERNAME": "boltyard",
+    "SMTP_PASSWORD": "smtp-password",
+    "SMTP_SENDER": "no-reply@boltyard.example",
+    "JASMIN_URL": "https://jasmin.invalid",
+    "JASMIN_USERNAME": "boltyard",
+    "JASMIN_PASSWORD": "jasmin-password",
+}
+
+
+@pytest.fixture(autouse=True)
+def environment(monkeypatch):
+    """A second real application would rebind the extensions that the other tests share."""
+    monkeypatch.setattr("boltyard.app.create_app", create_bare_app)
+    for name, value in ENVIRONMENT.items():
+        monkeypatch.setenv(name, value)
+
+
+def create_bare_app(settings, integrations):
+    app = Flask(__name__)
+    app.extensions.update(settings=settings, integrations=integrations, celery=None)
+    return app
+
+
+def load_entry():
+    return runpy.run_module("boltyard.production")["app"]
+
+
+def test_the_entry_exports_the_application_and_celery():
+    script = "from boltyard.production import app, celery; print(app.name, celery.main)"
+
+    output = subprocess.check_output(
+        [sys.executable, "-c", script], cwd=SERVER_DIRECTORY, text=True
+    )
+
+    assert output.split() == ["boltyard", "boltyard"]
+
+
+def test_the_entry_uses_the_real_senders():
+    integrations = load_entry().extensions["integrations"]
+
+    assert isinstance(integrations.email_sender, SmtpEmailSender)
+    assert isinstance(integrations.sms_sender, JasminSmsSender)
+
+
+@pytest.mark.parametrize("name", ENVIRONMENT)
+def test_a_missing_variable_is_named(monkeypatch, name):
+    monkeypatch.delenv(name)
+
+    with pytest.raises(SystemExit, match=f"\n{name}: "):
+        load_entry()
+
+
+def test_an_empty_variable_counts_as_missing(monkeypatch):
+    monkeypatch.setenv("SMTP_PASSWORD", "")
+
+    with pytest.raises(SystemExit, match="SMTP_PASSWORD"):
+        load_entry()
+
+
+def test_a_short_secret_key_is_refused_without_being_printed(monkeypatch):
+    monkeypatch.setenv("SECRET_KEY", "short-secret")
+
+    with pytest.raises(SystemExit, match="SECRET_KEY") as exception_info:
+        load_entry()
+
+    assert "short-secret" not in str(exception_info.value)
+
+
+def test_the_client_address_is_the_one_that_the_trusted_proxy_appended():
+    app = load_entry()
+    app.add_url_rule("/address", "address", lambda: request.remote_addr)
+
+    headers = {"X-Forwarded-For": "198.51.100.1, 203.0.113.9"}
+
+    assert app.test_client().get("/address", headers=headers).text == "203.0.113.9"
