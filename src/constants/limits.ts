@@ -1,0 +1,14 @@
+/** The server's input limits, under their JSON Schema keywords. A test compares them with server/openapi.json. */
+export const LIMITS = {
+  placeQuery: { maxLength: 100 },
+  imageIds: { minItems: 1, maxItems: 10 },
+  title: { minLength: 5, maxLength: 80 },
+  vehicleYear: { minimum: 1900 },
+  vehicleMake: { maxLength: 40 },
+  vehicleModel: { maxLength: 40 },
+  vehicleMileage: { minimum: 0, maximum: 2_000_000 },
+  priceCents: { maximum: 100_000_000 },
+  description: { maxLength: 5000 },
+  tags: { maxItems: 10, items: { minLength: 2, maxLength: 24 } },
+  youtubeUrl: { maxLength: 500 },
+} as const;
