@@ -4,6 +4,7 @@ from typing import NamedTuple
 
 from boltyard.core.bundled_data import DATA_DIRECTORY, query_sqlite_file
 from boltyard.geo.geometry import BoundingBox
+from boltyard.geo.normalization import normalize_place_name
 from boltyard.geo.places import Place
 
 GAZETTEER_PATH = DATA_DIRECTORY / "gazetteer.sqlite"
@@ -24,6 +25,11 @@ NAME_PREFIX_QUERY = f"""
 EXACT_NAME_QUERY = f"""
     SELECT weight * {EXACT_NAME_FACTOR}, {PLACE_COLUMNS}
     FROM names JOIN places ON id = place_id WHERE name = :name
+"""
+LARGEST_NAMESAKE_QUERY = """
+    SELECT region FROM names JOIN places ON id = place_id
+    WHERE name = :name AND town = :town AND country_code = :country_code
+    ORDER BY weight DESC, region DESC LIMIT 1
 """
 POSTAL_CODE_QUERY = f"""
     SELECT town, region, 'US', lat, lng, 0 FROM postal_codes
@@ -50,6 +56,17 @@ def find_by_name_prefix(prefix: str) -> list[NameMatch]:
 def find_by_exact_name(name: str) -> list[NameMatch]:
     rows = query_sqlite_file(GAZETTEER_PATH, EXACT_NAME_QUERY, name=name)
     return [NameMatch(score, Place(*columns)) for score, *columns in rows]
+
+
+def find_region_of_largest_namesake(place: Place) -> str:
+    rows = query_sqlite_file(
+        GAZETTEER_PATH,
+        LARGEST_NAMESAKE_QUERY,
+        name=normalize_place_name(place.town),
+        town=place.town,
+        country_code=place.country_code,
+    )
+    return rows[0][0] if rows else place.region
 
 
 def find_by_postal_code_prefix(prefix: str) -> list[Place]:

@@ -41,10 +41,7 @@ class Place(NamedTuple):
         return f"{self.town}, {self.region if self.state_code else self.country_name}"
 
     @property
-    def distinct_name(self) -> str:
-        """A name with the region in it, which separates the namesakes within a country."""
-        if self.state_code or not self.region:
-            return self.short_name
+    def long_name(self) -> str:
         return f"{self.town}, {self.region}, {self.country_name}"
 
     def matches_qualifier(self, qualifier: str) -> bool:

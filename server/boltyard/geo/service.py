@@ -26,13 +26,21 @@ def suggest_places(query: str) -> list[PlaceResponse]:
     """Return the best places for a partly typed town or US ZIP code, each with a unique name."""
     suggestions: dict[str, Place] = {}
     for place in find_places(query):
-        first_namesake = suggestions.setdefault(place.short_name, place)
-        if first_namesake.region != place.region:
-            suggestions.setdefault(place.distinct_name, place)
+        suggestions.setdefault(format_place_name(place), place)
+        if len(suggestions) == MAX_SUGGESTION_COUNT:
+            break
     return [
         PlaceResponse(place_name=name, lat=place.lat, lng=place.lng)
-        for name, place in list(suggestions.items())[:MAX_SUGGESTION_COUNT]
+        for name, place in suggestions.items()
     ]
+
+
+def format_place_name(place: Place) -> str:
+    """Of the namesakes within a country, all but the largest also name their region."""
+    if place.state_code or not place.region:
+        return place.short_name
+    largest_region = gazetteer.find_region_of_largest_namesake(place)
+    return place.short_name if place.region == largest_region else place.long_name
 
 
 def find_places(query: str) -> list[Place]:
@@ -62,7 +70,7 @@ def reverse_geocode(lat: float, lng: float) -> PlaceResponse:
     boxes = (compute_bounding_box(lat, lng, radius_km) for radius_km in REVERSE_SEARCH_RADII_KM)
     towns = next(towns for box in boxes if (towns := gazetteer.find_largest_towns(box)))
     town = min(towns, key=lambda town: compute_weighted_distance(town, lat, lng))
-    return PlaceResponse(place_name=town.short_name, lat=town.lat, lng=town.lng)
+    return PlaceResponse(place_name=format_place_name(town), lat=town.lat, lng=town.lng)
 
 
 def compute_weighted_distance(town: Place, lat: float, lng: float) -> float:
