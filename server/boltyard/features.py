@@ -9,12 +9,14 @@ from boltyard.core.jobs import Schedule
 from boltyard.geo import routes as geo_routes
 from boltyard.health import routes as health_routes
 from boltyard.listings import routes as listing_routes
+from boltyard.maps import routes as maps_routes
 from boltyard.media import routes as media_routes
 from boltyard.media import tasks as media_tasks
 
 BLUEPRINTS = [
     account_routes.blueprint,
     health_routes.blueprint,
+    maps_routes.blueprint,
     geo_routes.blueprint,
     listing_routes.blueprint,
     media_routes.blueprint,
