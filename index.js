@@ -1,0 +1,15 @@
+import { AppRegistry } from 'react-native';
+
+import { name } from './app.json';
+import { App } from './src/App';
+import { createNativePlatform } from './src/platform/native/nativePlatform';
+
+// Babel inlines this variable when the bundle is built.
+const apiUrl = process.env.BOLTYARD_API_URL;
+if (!apiUrl) {
+  throw new Error('BOLTYARD_API_URL was not set when this bundle was built');
+}
+
+const platform = createNativePlatform(apiUrl);
+
+AppRegistry.registerComponent(name, () => () => <App platform={platform} />);

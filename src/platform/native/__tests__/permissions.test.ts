@@ -1,0 +1,32 @@
+import { check, request } from 'react-native-permissions';
+
+import { createPermissions } from '../permissions';
+
+jest.mock('react-native-permissions', () =>
+  jest.requireActual<unknown>('react-native-permissions/mock'),
+);
+
+it.each([
+  ['granted', 'granted'],
+  ['limited', 'granted'],
+  ['denied', 'undetermined'],
+  ['blocked', 'denied'],
+  ['unavailable', 'denied'],
+] as const)(
+  'reports the system status %s as %s',
+  async (systemStatus, expected) => {
+    jest.mocked(check).mockResolvedValue(systemStatus);
+
+    expect(await createPermissions().getStatus('camera')).toBe(expected);
+  },
+);
+
+it('reports a refused permission as denied although the system could ask again', async () => {
+  jest.mocked(check).mockResolvedValue('denied');
+  jest.mocked(request).mockResolvedValue('denied');
+  const permissions = createPermissions();
+
+  await permissions.request('location');
+
+  expect(await permissions.getStatus('location')).toBe('denied');
+});
