@@ -1,0 +1,24 @@
+import type { Schemas } from '../services/api/types';
+
+/** In the order in which the categories are offered. */
+export const CATEGORY_LABELS: Record<Schemas['Category'], string> = {
+  wheels: 'Wheels',
+  vehicles: 'Vehicles',
+  oem_jdm: 'OEM JDM',
+  aftermarket: 'Aftermarket',
+  oem: 'OEM',
+  custom: 'Custom',
+  car_audio: 'Car audio',
+};
+
+export const PRICE_TYPE_LABELS: Record<Schemas['PriceType'], string> = {
+  fixed: 'Fixed',
+  negotiable: 'Negotiable',
+  free: 'Free',
+};
+
+export const WHEEL_PIECES_LABELS: Record<Schemas['WheelPieces'], string> = {
+  one: '1-piece',
+  two: '2-piece',
+  three: '3-piece',
+};
