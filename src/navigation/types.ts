@@ -12,6 +12,7 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  ListingDetail: { listingId: string };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> =
