@@ -12,6 +12,9 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Auth: { reason?: string; initialForm?: 'signUp' | 'signIn' } | undefined;
+  Profile: undefined;
+  Legal: { documentName: 'terms' | 'privacy' };
   ListingDetail: { listingId: string };
 };
 

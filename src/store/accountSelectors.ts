@@ -1,0 +1,23 @@
+import { accountsApi, type CurrentUser } from '../services/api/accountsApi';
+import { selectUserId } from './sessionSlice';
+import type { RootState } from './types';
+
+const selectMeResult = accountsApi.endpoints.getMe.select();
+
+/** Null for a guest, and until the account has loaded. */
+export function selectCurrentUser(state: RootState): CurrentUser | null {
+  return selectUserId(state) === null
+    ? null
+    : (selectMeResult(state).data ?? null);
+}
+
+/** True when every step of the sign-up is complete. */
+export function selectIsVerified(state: RootState): boolean {
+  const user = selectCurrentUser(state);
+  return (
+    user !== null &&
+    user.emailVerified &&
+    user.phoneVerified &&
+    user.profileCompleted
+  );
+}
