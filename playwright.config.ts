@@ -28,7 +28,7 @@ const viteOptions = `${VITE_CONFIG_OPTION} --outDir "${previewDirectory}" --logL
 const apiCommand = `${GUNICORN} --bind 127.0.0.1:${E2E_API_PORT} --log-level warning "dev.e2e.app:create_e2e_app()"`;
 // The reset route relies on the solo pool, which runs tasks in order.
 const workerCommand = `${CELERY} --app dev.e2e.app:celery worker --pool solo --loglevel error ${SINGLE_WORKER_OPTIONS}`;
-const previewCommand = `npx vite build ${viteOptions} --emptyOutDir && npx vite preview ${viteOptions} --port ${E2E_PREVIEW_PORT} --strictPort`;
+const previewCommand = `npx vite build ${viteOptions} && npx vite preview ${viteOptions} --port ${E2E_PREVIEW_PORT}`;
 
 const serverOptions = {
   cwd: SERVER_DIRECTORY,
@@ -69,7 +69,7 @@ export default defineConfig({
     {
       name: 'preview',
       command: previewCommand,
-      env: { API_PORT: E2E_API_PORT, PUBLIC_URL: API_URL },
+      env: { API_PORT: E2E_API_PORT },
       url: PREVIEW_URL,
       timeout: 300_000,
     },

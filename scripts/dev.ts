@@ -49,7 +49,7 @@ const serverCommands = [
 
 const previewCommand = {
   name: 'preview',
-  command: `vite ${VITE_CONFIG_OPTION} --port ${PREVIEW_PORT} --strictPort`,
+  command: `vite ${VITE_CONFIG_OPTION}`,
 };
 
 const metroCommand = {

@@ -50,5 +50,5 @@ export async function waitForCode(recipient: string, index = 0) {
     codes = messages.flatMap(({ body }) => body.match(CODE_PATTERN) ?? []);
     expect(codes.length, `codes sent to ${recipient}`).toBeGreaterThan(index);
   }).toPass({ intervals: [50], timeout: 15_000 });
-  return codes[index];
+  return codes[index]!;
 }

@@ -10,7 +10,7 @@ type ListingFields =
 
 const PHOTO_DIRECTORY = path.join(SERVER_DIRECTORY, 'dev', 'seed', 'photos');
 
-export const PHOTO_PATHS = [
+export const PHOTO_PATHS: [string, string] = [
   path.join(PHOTO_DIRECTORY, 'aluminium-radiator-1.jpg'),
   path.join(PHOTO_DIRECTORY, 'aluminium-radiator-2.jpg'),
 ];
