@@ -13,38 +13,42 @@ from tests.factories.media import ImageFactory, upload_photo
 
 
 @pytest.fixture
-def image(client):
+def uploaded_image(client):
     return upload_photo(client)
 
 
-def test_urls_start_with_the_public_url(image):
-    assert image["url"] == f"https://boltyard.example/images/{image['id']}/large.jpg"
+def test_urls_start_with_the_public_url(uploaded_image):
+    assert (
+        uploaded_image["url"] == f"https://boltyard.example/images/{uploaded_image['id']}/large.jpg"
+    )
 
 
-def test_guest_gets_the_file_with_immutable_cache_headers(guest_client, image):
-    response = guest_client.get(image["thumbnailUrl"])
+def test_guest_gets_the_file_with_immutable_cache_headers(guest_client, uploaded_image):
+    response = guest_client.get(uploaded_image["thumbnailUrl"])
 
     assert response.mimetype == "image/jpeg"
     assert response.headers["Cache-Control"] == "public, max-age=31536000, immutable"
 
 
-def test_private_image_is_not_served_at_the_public_url(guest_client, user, image):
-    attach_images([uuid.UUID(image["id"])], user.id, ImageVisibility.PRIVATE)
+def test_private_image_is_not_served_at_the_public_url(guest_client, user, uploaded_image):
+    attach_images([uuid.UUID(uploaded_image["id"])], user.id, ImageVisibility.PRIVATE)
     db.session.commit()
 
-    assert guest_client.get(image["url"]).status_code == 404
+    assert guest_client.get(uploaded_image["url"]).status_code == 404
 
 
-def test_unattached_upload_is_kept_for_7_days(guest_client, image, time_machine):
+def test_unattached_upload_is_kept_for_7_days(guest_client, uploaded_image, time_machine):
     time_machine.move_to(get_current_time() + timedelta(days=6, hours=23))
 
     delete_expired_images.delay()
 
-    assert guest_client.get(image["url"]).status_code == 200
+    assert guest_client.get(uploaded_image["url"]).status_code == 200
 
 
-def test_unattached_upload_and_its_files_are_deleted_after_7_days(settings, image, time_machine):
-    directory = Path(settings.media_url, db.session.get(Image, image["id"]).storage_path)
+def test_unattached_upload_and_its_files_are_deleted_after_7_days(
+    settings, uploaded_image, time_machine
+):
+    directory = Path(settings.media_url, db.session.get(Image, uploaded_image["id"]).storage_path)
     assert directory.exists()
     time_machine.move_to(get_current_time() + timedelta(days=7, minutes=1))
 
@@ -54,14 +58,14 @@ def test_unattached_upload_and_its_files_are_deleted_after_7_days(settings, imag
     assert not directory.exists()
 
 
-def test_attached_image_does_not_expire(guest_client, user, image, time_machine):
-    attach_images([uuid.UUID(image["id"])], user.id)
+def test_attached_image_does_not_expire(guest_client, user, uploaded_image, time_machine):
+    attach_images([uuid.UUID(uploaded_image["id"])], user.id)
     db.session.commit()
     time_machine.move_to(get_current_time() + timedelta(days=400))
 
     delete_expired_images.delay()
 
-    assert guest_client.get(image["url"]).status_code == 200
+    assert guest_client.get(uploaded_image["url"]).status_code == 200
 
 
 def test_expired_row_without_files_is_deleted():
