@@ -19,6 +19,7 @@ VIN_PATTERNS_QUERY = """
     JOIN Make ON Make.Id = Make_Model.MakeId
     JOIN Wmi_VinSchema ON Wmi_VinSchema.VinSchemaId = Pattern.VinSchemaId
     JOIN Wmi ON Wmi.Id = Wmi_VinSchema.WmiId
+    WHERE Wmi.VehicleTypeId IN (2, 3, 7) -- passenger cars, trucks, multipurpose vehicles
     ORDER BY 1, 2, 3, 4, 5, 6
 """
 
