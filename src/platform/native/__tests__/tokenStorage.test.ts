@@ -1,8 +1,9 @@
 import { tokenStorage } from '../tokenStorage';
 
+type Options = { service: string };
+
 jest.mock('react-native-keychain', () => {
   const passwords = new Map<string, string>();
-  type Options = { service: string };
   return {
     ACCESSIBLE: {},
     setGenericPassword: (
