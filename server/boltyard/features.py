@@ -12,6 +12,7 @@ from boltyard.listings import routes as listing_routes
 from boltyard.maps import routes as maps_routes
 from boltyard.media import routes as media_routes
 from boltyard.media import tasks as media_tasks
+from boltyard.search import routes as search_routes
 
 BLUEPRINTS = [
     account_routes.blueprint,
@@ -20,6 +21,7 @@ BLUEPRINTS = [
     geo_routes.blueprint,
     listing_routes.blueprint,
     media_routes.blueprint,
+    search_routes.blueprint,
 ]
 
 SCHEDULE: Schedule = {

@@ -1,0 +1,49 @@
+"""Loading of ListingCards in one query. Selecting columns costs half as much as ORM entities."""
+
+import uuid
+from collections.abc import Mapping, Sequence
+from typing import Any
+
+from sqlalchemy import ARRAY, Select, Uuid, and_, any_, bindparam, func, select
+
+from boltyard.accounts.models import User
+from boltyard.core.clock import get_current_time
+from boltyard.core.database import db
+from boltyard.listings.models import Listing, ListingImage, ListingStatus
+from boltyard.listings.schemas import ListingCard
+
+IS_FEATURED = and_(
+    Listing.status == ListingStatus.ACTIVE, Listing.featured_until > bindparam("now")
+)
+
+# Callers add their own joins, conditions and order, and pass the result to `fetch_cards`.
+CARD_STATEMENT = select(
+    *(column for column in Listing.__table__.c if column.name in ListingCard.model_fields),
+    func.coalesce(IS_FEATURED, False).label("is_featured"),
+    select(User.business_name.is_not(None))
+    .where(User.id == Listing.seller_id)
+    .correlate(Listing)
+    .label("is_business_seller"),
+    select(ListingImage.image_id)
+    .where(ListingImage.listing_id == Listing.id, ListingImage.position == 0)
+    .correlate(Listing)
+    .label("cover_image_id"),
+)
+HAS_LISTED_ID = Listing.id == any_(bindparam("listing_ids", type_=ARRAY(Uuid)))
+CARDS_BY_ID_STATEMENT = CARD_STATEMENT.where(HAS_LISTED_ID)
+
+
+def fetch_cards(
+    statement: Select[*tuple[Any, ...]], parameters: Mapping[str, Any] | None = None
+) -> list[ListingCard]:
+    """Run a statement derived from CARD_STATEMENT."""
+    result = db.session.execute(statement, {"now": get_current_time(), **(parameters or {})})
+    names = list(result.keys())
+    return [ListingCard.model_validate(dict(zip(names, row, strict=True))) for row in result.all()]
+
+
+def load_cards(listing_ids: Sequence[uuid.UUID]) -> list[ListingCard]:
+    """Return the cards in the order of `listing_ids`, whatever their status."""
+    cards = fetch_cards(CARDS_BY_ID_STATEMENT, {"listing_ids": list(listing_ids)})
+    cards_by_id = {card.id: card for card in cards}
+    return [cards_by_id[listing_id] for listing_id in listing_ids if listing_id in cards_by_id]

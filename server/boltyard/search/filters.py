@@ -1,0 +1,53 @@
+"""The SQL condition of each filter. A new filter is a field of ListingFilters and an entry here."""
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, bindparam, case, func, or_
+
+from boltyard.listings.models import Listing, MileageUnit
+from boltyard.search.criteria import Condition, Criteria
+from boltyard.search.models import IS_ACTIVE, IS_FREE
+from boltyard.search.requests import ListingFilters
+
+KM_PER_MILE = 1.609344
+
+
+def convert_to_km(
+    distance: SQLColumnExpression[int | None], unit: SQLColumnExpression[MileageUnit | None]
+) -> ColumnElement[float]:
+    return case((unit == MileageUnit.MI, KM_PER_MILE), else_=1.0) * distance
+
+
+IS_IN_CURRENCY = or_(Listing.currency == bindparam("currency"), IS_FREE)
+
+# Keyed by field of ListingFilters. A condition can use any field as a named parameter.
+FILTER_CONDITIONS: dict[str, Condition] = {
+    "category": Listing.category == bindparam("category"),
+    "wheel_pieces": Listing.wheel_pieces == bindparam("wheel_pieces"),
+    "min_year": Listing.vehicle_year >= bindparam("min_year"),
+    "max_year": Listing.vehicle_year <= bindparam("max_year"),
+    "make": func.normalize_name(Listing.vehicle_make) == func.normalize_name(bindparam("make")),
+    # The first word alone also matches, so that "Skyline" finds a "Skyline GT-R".
+    "model": func.normalize_name(bindparam("model")).in_(
+        [
+            func.normalize_name(Listing.vehicle_model),
+            func.normalize_name(func.split_part(Listing.vehicle_model, " ", 1)),
+        ]
+    ),
+    "max_mileage": convert_to_km(Listing.vehicle_mileage, Listing.mileage_unit)
+    <= convert_to_km(
+        bindparam("max_mileage"), bindparam("mileage_unit", type_=Listing.mileage_unit.type)
+    ),
+    "price_type": Listing.price_type == bindparam("price_type"),
+    "min_price_cents": and_(Listing.price_cents >= bindparam("min_price_cents"), IS_IN_CURRENCY),
+    "max_price_cents": and_(Listing.price_cents <= bindparam("max_price_cents"), IS_IN_CURRENCY),
+    "seller_id": Listing.seller_id == bindparam("seller_id"),
+}
+
+
+def list_applied_filters(filters: ListingFilters) -> list[str]:
+    return [name for name in FILTER_CONDITIONS if getattr(filters, name) not in (None, "")]
+
+
+def build_filter_criteria(filters: ListingFilters) -> Criteria:
+    """Select the active listings that pass every filter. `q` and the area are not included."""
+    conditions = (FILTER_CONDITIONS[name] for name in list_applied_filters(filters))
+    return Criteria((IS_ACTIVE, *conditions), filters.model_dump(exclude_none=True))

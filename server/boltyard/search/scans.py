@@ -1,0 +1,82 @@
+"""The choice of statement shape. It affects speed only; docs/search.md gives the reasons."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Any
+
+from sqlalchemy import Row, any_
+from sqlalchemy.dialects.postgresql import array
+
+from boltyard.core.database import db
+from boltyard.search import statements
+from boltyard.search.area import Area
+from boltyard.search.criteria import Criteria, bind_conditions
+from boltyard.search.matching import KeywordMatch
+from boltyard.search.models import CELL
+from boltyard.search.ordering import FEATURED, NEAREST, SortOrder
+from boltyard.search.statements import CELLS, PROBE_ROW_COUNT, Statement
+
+Rows = Sequence[Row[*tuple[Any, ...]]]
+
+# The same test in the two forms that the B-tree indexes and the keyword index can evaluate.
+IS_IN_CELLS = any_(CELLS) == CELL
+OVERLAPS_CELLS = array([CELL]).overlap(CELLS)
+
+
+@dataclass(frozen=True)
+class Scan:
+    """The listings that pass `filters`, lie in `area`, and match `keywords`."""
+
+    filters: Criteria
+    area: Area
+    keywords: KeywordMatch | None
+
+    @property
+    def criteria(self) -> Criteria:
+        criteria = self.filters & self.area.criteria & bind_conditions(cells=self.area.cells)
+        return criteria & self.keywords.criteria if self.keywords else criteria
+
+    @property
+    def candidate_criteria(self) -> Criteria:
+        if self.area.cells is None:
+            return self.criteria
+        return self.criteria & bind_conditions(OVERLAPS_CELLS if self.keywords else IS_IN_CELLS)
+
+    @property
+    def is_empty(self) -> bool:
+        return self.keywords is not None and self.keywords.max_listing_count == 0
+
+    def fetch_rows(self, window: Criteria, order: SortOrder, limit: int) -> Rows:
+        """Return the sort keys of the first `limit` matches within `window`, a range of `order`."""
+        if self.is_empty:
+            return []
+        parameters = {**(self.criteria & window).parameters, "limit": limit}
+        if self.needs_probe(order):
+            probe = statements.build_probe(window.conditions, self.criteria.conditions, order)
+            rows = db.session.execute(probe, parameters).all()
+            if len(rows) == limit:
+                return rows
+        return db.session.execute(self.choose_statement(window, order), parameters).all()
+
+    def needs_probe(self, order: SortOrder) -> bool:
+        """Common keywords usually fill a worldwide page from the first rows in sort order."""
+        is_common = self.keywords is not None and self.keywords.max_listing_count > PROBE_ROW_COUNT
+        return is_common and self.area.cells is None and order not in (FEATURED, NEAREST)
+
+    def choose_statement(self, window: Criteria, order: SortOrder) -> Statement:
+        conditions = self.criteria.conditions + window.conditions
+        if order is FEATURED:
+            return statements.build_ordered_scan(conditions, order)
+        if order is NEAREST or self.keywords:
+            candidate_conditions = self.candidate_criteria.conditions + window.conditions
+            return statements.build_candidate_scan(candidate_conditions, order)
+        if self.area.cells:
+            return statements.build_cell_scan(conditions, order)
+        return statements.build_ordered_scan(conditions, order)
+
+    def count_rows(self, limit: int) -> int:
+        if self.is_empty:
+            return 0
+        criteria = self.candidate_criteria
+        statement = statements.build_count(criteria.conditions)
+        return db.session.scalars(statement, {**criteria.parameters, "limit": limit}).one()
