@@ -28,7 +28,14 @@ def read_generations(source_directory: Path) -> list[list[object]]:
     paths = sorted(source_directory.glob("node_modules/car-json-datasets/data/*/*.json"))
     makes = [json.loads(path.read_bytes()) for path in paths]
     return [
-        [make["make"], model["name"], series["name"], series["startYear"], series["endYear"] or ""]
+        [
+            make["make"],
+            # The source repeats the make in some model names, such as "Audi 100".
+            model["name"].removeprefix(f"{make['make']} "),
+            series["name"],
+            series["startYear"],
+            series["endYear"] or "",
+        ]
         for make in makes
         for model in make["models"]
         for series in model["series"]
