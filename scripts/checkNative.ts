@@ -130,6 +130,7 @@ function checkCodegen(platform: Platform): void {
   console.log(`${platform}: codegen wrote ${entryCount} files and directories`);
 }
 
+process.env.BOLTYARD_API_URL ??= 'https://boltyard.example';
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 const config = JSON.parse(

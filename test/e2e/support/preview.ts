@@ -6,13 +6,21 @@ type Permission = 'location' | 'camera' | 'photos' | 'notifications';
 
 export type AppOptions = {
   /** Omitted for a guest. */
-  user?: { token: string };
+  user?: { id: string; token: string };
   /** The device's position. The preview's default is Torrance, California. */
   position?: { lat: number; lng: number };
   deniedPermissions?: Permission[];
   /** A deep link's path, such as /listings/<id>. */
   path?: string;
 };
+
+/** The session slice as redux-persist stores it. The app discards a token without it. */
+function serializeSession(userId: string) {
+  return JSON.stringify({
+    userId: JSON.stringify(userId),
+    _persist: JSON.stringify({ version: 1, rehydrated: true }),
+  });
+}
 
 /** Replaces the device's storage once, so a reload keeps what the app stored. */
 export async function openApp(page: Page, options: AppOptions = {}) {
