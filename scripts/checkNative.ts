@@ -47,7 +47,6 @@ function buildBundle(platform: Platform): string {
       '--sourcemap-output',
       `${bundlePath}.map`,
     ],
-    ...['--sourcemap-sources-root', ROOT_DIRECTORY],
     ...['--assets-dest', path.join(OUTPUT_DIRECTORY, `${platform}-assets`)],
   );
   return bundlePath;
@@ -57,11 +56,14 @@ function checkModules(platform: Platform, bundlePath: string): void {
   const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as {
     sources: string[];
   };
-  if (!sources.includes('src/App.tsx')) {
+  const modulePaths = sources.map(source =>
+    path.relative(ROOT_DIRECTORY, source),
+  );
+  if (!modulePaths.includes('src/App.tsx')) {
     exitWithError(`The ${platform} bundle does not contain src/App.tsx`);
   }
-  const developmentModules = sources.filter(source =>
-    DEVELOPMENT_MODULE_PATTERN.test(source),
+  const developmentModules = modulePaths.filter(modulePath =>
+    DEVELOPMENT_MODULE_PATTERN.test(modulePath),
   );
   if (developmentModules.length > 0) {
     exitWithError(
