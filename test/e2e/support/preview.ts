@@ -14,14 +14,6 @@ export type AppOptions = {
   path?: string;
 };
 
-/** The session slice as redux-persist stores it. The app discards a token without it. */
-function serializeSession(userId: string) {
-  return JSON.stringify({
-    userId: JSON.stringify(userId),
-    _persist: JSON.stringify({ version: 1, rehydrated: true }),
-  });
-}
-
 /** Replaces the device's storage once, so a reload keeps what the app stored. */
 export async function openApp(page: Page, options: AppOptions = {}) {
   const { user, position, deniedPermissions, path = '/' } = options;
