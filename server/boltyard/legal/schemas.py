@@ -1,0 +1,16 @@
+from boltyard.core.schemas import ResponseModel
+
+
+class LegalSection(ResponseModel):
+    heading: str
+    paragraphs: list[str]
+
+
+class LegalDocument(ResponseModel):
+    title: str
+    sections: list[LegalSection]
+
+
+class LegalDocuments(ResponseModel):
+    terms: LegalDocument
+    privacy: LegalDocument

@@ -1,0 +1,23 @@
+"""The terms of use and the privacy policy, for the app and for public pages."""
+
+import tomllib
+from pathlib import Path
+
+from boltyard.core.settings import get_settings
+from boltyard.legal.schemas import LegalDocuments
+
+DOCUMENTS_PATH = Path(__file__).with_name("documents.toml")
+
+
+def insert_operator_details(paragraph: str) -> str:
+    settings = get_settings()
+    return paragraph.format(
+        operator_name=settings.operator_name, contact_email=settings.contact_email
+    )
+
+
+def load_documents() -> LegalDocuments:
+    documents = LegalDocuments.model_validate(tomllib.loads(DOCUMENTS_PATH.read_text("utf-8")))
+    for section in [*documents.terms.sections, *documents.privacy.sections]:
+        section.paragraphs = list(map(insert_operator_details, section.paragraphs))
+    return documents

@@ -1,0 +1,67 @@
+import { usePreventRemove } from '@react-navigation/native';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { FieldValues, FormState } from 'react-hook-form';
+import { View } from 'react-native';
+import { ActionBar } from '../../components/layout/ActionBar';
+import { FormScrollView } from '../../components/layout/FormScrollView';
+import { Screen } from '../../components/layout/Screen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { Button } from '../../components/ui/Button';
+import { ErrorText } from '../../components/ui/ErrorText';
+import { Text } from '../../components/ui/Text';
+import { useAnnouncement } from '../../components/ui/useAnnouncement';
+import { tw } from '../../constants/theme';
+import { selectIsOffline } from '../../store/connectivitySlice';
+import { useAppSelector } from '../../store/hooks';
+import { SIGN_UP_STEPS, type SignUpStep, StepProgress } from './StepProgress';
+
+export type StepLayoutProps = PropsWithChildren<{
+  /** Omitted outside the sign-up, which hides the progress bar. */
+  step?: SignUpStep;
+  title: string;
+  description: ReactNode;
+  formState: Pick<FormState<FieldValues>, 'errors' | 'isSubmitting'>;
+  submitLabel: string;
+  isSubmitDisabled?: boolean;
+  onSubmit: () => void;
+  /** Replaces closing the screen, for the Back button and for the system's back gesture. */
+  onBack?: () => void;
+}>;
+
+export function StepLayout({
+  step, title, description, formState, submitLabel, isSubmitDisabled = false, onSubmit, onBack, children,
+}: StepLayoutProps): ReactElement {
+  const isOffline = useAppSelector(selectIsOffline);
+  const stepNumber = step && SIGN_UP_STEPS.indexOf(step) + 1;
+  usePreventRemove(onBack !== undefined, () => onBack?.());
+  useAnnouncement(title);
+
+  return (
+    <Screen offlineDetail="Connect to continue">
+      <StackHeader>
+        {stepNumber && (
+          <Text aria-hidden variant="figure" color="secondary" style={tw`flex-1 text-right font-mono`}>
+            {stepNumber} / {SIGN_UP_STEPS.length}
+          </Text>
+        )}
+      </StackHeader>
+      {stepNumber && <StepProgress stepNumber={stepNumber} />}
+      <FormScrollView>
+        <View style={tw`mb-1.5 mt-5.5 gap-2.5`}>
+          <Text role="heading" variant="title">{title}</Text>
+          <Text color="secondary">{description}</Text>
+        </View>
+        {children}
+      </FormScrollView>
+      <ActionBar>
+        <ErrorText message={formState.errors.root?.message} />
+        <Button
+          label={submitLabel}
+          isLoading={formState.isSubmitting}
+          isDisabled={isSubmitDisabled || isOffline}
+          onPress={onSubmit}
+        />
+      </ActionBar>
+    </Screen>
+  );
+}
