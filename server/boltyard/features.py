@@ -8,6 +8,7 @@ from boltyard.accounts import tasks as account_tasks
 from boltyard.core.jobs import Schedule
 from boltyard.geo import routes as geo_routes
 from boltyard.health import routes as health_routes
+from boltyard.legal import routes as legal_routes
 from boltyard.listings import routes as listing_routes
 from boltyard.maps import routes as maps_routes
 from boltyard.media import routes as media_routes
@@ -19,6 +20,7 @@ BLUEPRINTS = [
     health_routes.blueprint,
     maps_routes.blueprint,
     geo_routes.blueprint,
+    legal_routes.blueprint,
     listing_routes.blueprint,
     media_routes.blueprint,
     search_routes.blueprint,

@@ -18,4 +18,6 @@ class DevSettings(Settings):
     redis_url: str = "redis://localhost:6379/0"
     secret_key: SecretStr = SecretStr("development-secret-key-for-local-use-only")
     public_url: str = "http://localhost:8000"
+    operator_name: str = "the operator of this development server"
+    contact_email: str = "contact@example.com"
     media_url: str = str(SERVER_DIRECTORY / "var" / "media")

@@ -15,6 +15,8 @@ ENVIRONMENT = {
     "REDIS_URL": "redis://redis.invalid",
     "SECRET_KEY": "x" * 32,
     "PUBLIC_URL": "https://boltyard.example",
+    "OPERATOR_NAME": "Example Operator",
+    "CONTACT_EMAIL": "contact@example.com",
     "MEDIA_URL": "memory://media",
     "TRUSTED_PROXY_COUNT": "1",
     "SMTP_HOST": "smtp.invalid",

@@ -14,7 +14,9 @@ export function useFormSubmit<Values extends FieldValues>(
       return;
     }
     isPending.current = true;
-    const submit = form.handleSubmit(values => save(values).catch(error => setFormErrors(form, error)));
+    const submit = form.handleSubmit(values =>
+      save(values).catch(error => setFormErrors(form, error)),
+    );
     void submit().finally(() => {
       isPending.current = false;
     });

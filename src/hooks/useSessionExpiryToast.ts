@@ -17,7 +17,11 @@ export function useSessionExpiryToast(): void {
         showToast({
           message: 'Your session has ended.',
           isError: true,
-          action: { label: 'Sign in', onPress: () => navigation.navigate('Auth', { initialForm: 'signIn' }) },
+          action: {
+            label: 'Sign in',
+            onPress: () =>
+              navigation.navigate('Auth', { initialForm: 'signIn' }),
+          },
         }),
     };
     dispatch(addListener(listener));

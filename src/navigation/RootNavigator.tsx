@@ -1,17 +1,26 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { useSessionExpiryToast } from '../hooks/useSessionExpiryToast';
+import { AuthScreen } from '../screens/auth/AuthScreen';
+import { LegalScreen } from '../screens/legal/LegalScreen';
 import { ListingDetailScreen } from '../screens/listingDetail/ListingDetailScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator(): ReactElement {
+  useSessionExpiryToast();
+
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="ListingDetail" component={ListingDetailScreen} />
+      <Stack.Screen name="Auth" component={AuthScreen} />
+      <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="Legal" component={LegalScreen} />
     </Stack.Navigator>
   );
 }

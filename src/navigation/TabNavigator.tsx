@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { useCurrentUser } from '../hooks/useCurrentUser';
+import { useVerifiedAction } from '../hooks/useVerifiedAction';
 import { BrowseScreen } from '../screens/browse/BrowseScreen';
 import { SellScreen } from '../screens/sell/SellScreen';
 import { FloatingTabBar } from './FloatingTabBar';
@@ -9,13 +11,29 @@ import type { TabParamList } from './types';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
+  const { isVerified } = useCurrentUser();
+  const runVerified = useVerifiedAction(
+    'Sell parts and cars for free. Signing up takes about a minute.',
+  );
+
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
       tabBar={props => <FloatingTabBar {...props} />}
     >
       <Tab.Screen name="Browse" component={BrowseScreen} />
-      <Tab.Screen name="Sell" component={SellScreen} />
+      <Tab.Screen
+        name="Sell"
+        component={SellScreen}
+        listeners={({ navigation }) => ({
+          tabPress: event => {
+            if (!isVerified) {
+              event.preventDefault();
+              runVerified(() => navigation.navigate('Sell'));
+            }
+          },
+        })}
+      />
     </Tab.Navigator>
   );
 }

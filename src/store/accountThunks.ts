@@ -5,7 +5,10 @@ import { endSession, startSession } from './sessionThunks';
 import type { AppThunk } from './types';
 
 /** Starts the session that a sign-up, sign-in or password reset returned. */
-export function openSession({ token, user }: Schemas['SessionResponse']): AppThunk<Promise<void>> {
+export function openSession({
+  token,
+  user,
+}: Schemas['SessionResponse']): AppThunk<Promise<void>> {
   return async dispatch => {
     await dispatch(startSession(user.id, token));
     dispatch(cacheCurrentUser(user));
@@ -17,7 +20,9 @@ export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { httpClient }) => {
     const headers = { Authorization: `Bearer ${selectToken(getState())}` };
     // Not an endpoint, since clearing the API state aborts the endpoints' requests.
-    const revocation = httpClient.post('/auth/sign-out', undefined, { headers }).catch(() => null);
+    const revocation = httpClient
+      .post('/auth/sign-out', undefined, { headers })
+      .catch(() => null);
     await dispatch(endSession());
     await revocation;
   };

@@ -14,6 +14,9 @@ class Settings(BaseSettings):
     public_url: str
     # A directory or an fsspec URL such as s3://bucket/prefix.
     media_url: str
+    # Named in the terms of use and the privacy policy.
+    operator_name: str = Field(min_length=1)
+    contact_email: str = Field(min_length=1)
 
     @property
     def sqlalchemy_url(self) -> URL:

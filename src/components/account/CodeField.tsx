@@ -1,6 +1,11 @@
 import { parseDigits } from 'libphonenumber-js/min';
 import type { ReactElement } from 'react';
-import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
 import { View } from 'react-native';
 import { CodeField as CodeInput } from 'react-native-confirmation-code-field';
 import { tw } from '../../constants/theme';
@@ -15,7 +20,9 @@ const CODE_PATTERN = new RegExp(`\\d{${CODE_LENGTH}}`);
 
 /** Accepts separators, full-width digits, and a whole pasted message that contains other numbers. */
 function parseCode(text: string): string {
-  return CODE_PATTERN.exec(text)?.[0] ?? parseDigits(text).slice(0, CODE_LENGTH);
+  return (
+    CODE_PATTERN.exec(text)?.[0] ?? parseDigits(text).slice(0, CODE_LENGTH)
+  );
 }
 
 export type CodeFieldProps<Values extends FieldValues> = {
@@ -25,7 +32,11 @@ export type CodeFieldProps<Values extends FieldValues> = {
   onComplete: () => void;
 };
 
-export function CodeField<Values extends FieldValues>({ control, name, onComplete }: CodeFieldProps<Values>): ReactElement {
+export function CodeField<Values extends FieldValues>({
+  control,
+  name,
+  onComplete,
+}: CodeFieldProps<Values>): ReactElement {
   const {
     field: { ref, value, onChange },
     fieldState: { error },
@@ -60,9 +71,16 @@ export function CodeField<Values extends FieldValues>({ control, name, onComplet
           <View
             key={index}
             aria-hidden
-            style={[getInputBoxStyle(Boolean(error), isFocused), tw`min-h-15.5 flex-1 justify-center px-0`]}
+            style={[
+              getInputBoxStyle(Boolean(error), isFocused),
+              tw`min-h-15.5 flex-1 justify-center px-0`,
+            ]}
           >
-            {isFocused ? <View style={tw`h-6.5 w-0.5 bg-accent`} /> : <Text variant="priceLarge">{symbol}</Text>}
+            {isFocused ? (
+              <View style={tw`h-6.5 w-0.5 bg-accent`} />
+            ) : (
+              <Text variant="priceLarge">{symbol}</Text>
+            )}
           </View>
         )}
       />

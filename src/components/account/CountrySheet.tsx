@@ -3,7 +3,11 @@ import type { CountryCode } from 'libphonenumber-js/min';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useState } from 'react';
 import { tw } from '../../constants/theme';
-import { type Country, getCountry, searchCountries } from '../../utils/countries';
+import {
+  type Country,
+  getCountry,
+  searchCountries,
+} from '../../utils/countries';
 import { Icon } from '../ui/Icon';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
@@ -11,9 +15,17 @@ import { TextField } from '../ui/TextField';
 import { Touchable } from '../ui/Touchable';
 import type { SheetController } from '../ui/useSheet';
 
-type CountryRowProps = { country: Country; isSelected: boolean; onPress: () => void };
+type CountryRowProps = {
+  country: Country;
+  isSelected: boolean;
+  onPress: () => void;
+};
 
-function CountryRow({ country, isSelected, onPress }: CountryRowProps): ReactElement {
+function CountryRow({
+  country,
+  isSelected,
+  onPress,
+}: CountryRowProps): ReactElement {
   return (
     <Touchable
       role="radio"
@@ -23,7 +35,11 @@ function CountryRow({ country, isSelected, onPress }: CountryRowProps): ReactEle
       style={tw`min-h-13 flex-row items-center gap-3 py-2`}
     >
       <Text variant="section">{country.flag}</Text>
-      <Text variant="input" color={isSelected ? 'accent' : 'primary'} style={tw`flex-1`}>
+      <Text
+        variant="input"
+        color={isSelected ? 'accent' : 'primary'}
+        style={tw`flex-1`}
+      >
         {country.name}
       </Text>
       <Text variant="figure" color={isSelected ? 'accent' : 'secondary'}>
@@ -33,12 +49,17 @@ function CountryRow({ country, isSelected, onPress }: CountryRowProps): ReactEle
   );
 }
 
-type CountryListProps = { value: CountryCode; onChange: (country: CountryCode) => void };
+type CountryListProps = {
+  value: CountryCode;
+  onChange: (country: CountryCode) => void;
+};
 
 function CountryList({ value, onChange }: CountryListProps): ReactElement {
   const [query, setQuery] = useState('');
   const matches = searchCountries(query);
-  const countries = query ? matches : [getCountry(value), ...matches.filter(({ code }) => code !== value)];
+  const countries = query
+    ? matches
+    : [getCountry(value), ...matches.filter(({ code }) => code !== value)];
 
   return (
     <>
@@ -57,7 +78,11 @@ function CountryList({ value, onChange }: CountryListProps): ReactElement {
         keyExtractor={country => country.code}
         keyboardShouldPersistTaps="handled"
         renderItem={({ item }) => (
-          <CountryRow country={item} isSelected={item.code === value} onPress={() => onChange(item.code)} />
+          <CountryRow
+            country={item}
+            isSelected={item.code === value}
+            onPress={() => onChange(item.code)}
+          />
         )}
         ListEmptyComponent={
           <Text color="secondary" style={tw`py-6 text-center`}>
@@ -71,7 +96,11 @@ function CountryList({ value, onChange }: CountryListProps): ReactElement {
 
 export type CountrySheetProps = CountryListProps & { sheet: SheetController };
 
-export function CountrySheet({ sheet, value, onChange }: CountrySheetProps): ReactElement {
+export function CountrySheet({
+  sheet,
+  value,
+  onChange,
+}: CountrySheetProps): ReactElement {
   return (
     <Sheet sheet={sheet} title="Country" isFullHeight>
       <CountryList

@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { FormTextField, type FormTextFieldProps } from '../ui/FormTextField';
 
-export function EmailField<Values extends FieldValues>(props: Omit<FormTextFieldProps<Values>, 'label' | 'rules'>): ReactElement {
+export function EmailField<Values extends FieldValues>(
+  props: Omit<FormTextFieldProps<Values>, 'label' | 'rules'>,
+): ReactElement {
   return (
     <FormTextField
       label="E-mail"

@@ -6,12 +6,18 @@ import { tw } from '../../constants/theme';
 import { FormTextField, type FormTextFieldProps } from '../ui/FormTextField';
 import { IconButton } from '../ui/IconButton';
 
-export type PasswordFieldProps<Values extends FieldValues> = Omit<FormTextFieldProps<Values>, 'rules'> & {
+export type PasswordFieldProps<Values extends FieldValues> = Omit<
+  FormTextFieldProps<Values>,
+  'rules'
+> & {
   /** Has the password manager suggest a password instead of filling a saved one. */
   isNew?: boolean;
 };
 
-export function PasswordField<Values extends FieldValues>({ isNew = false, ...props }: PasswordFieldProps<Values>): ReactElement {
+export function PasswordField<Values extends FieldValues>({
+  isNew = false,
+  ...props
+}: PasswordFieldProps<Values>): ReactElement {
   const [isVisible, setIsVisible] = useState(false);
 
   return (

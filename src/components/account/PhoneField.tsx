@@ -5,7 +5,12 @@ import { View } from 'react-native';
 import MaskInput from 'react-native-mask-input';
 import { tw } from '../../constants/theme';
 import { getCountry } from '../../utils/countries';
-import { convertToE164, createPhoneMask, parsePhoneInput, type PhoneInput } from '../../utils/phoneNumbers';
+import {
+  convertToE164,
+  createPhoneMask,
+  parsePhoneInput,
+  type PhoneInput,
+} from '../../utils/phoneNumbers';
 import { Field, getInputBoxStyle } from '../ui/Field';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -18,23 +23,36 @@ const LABEL = 'Mobile number';
 
 export type PhoneValues = { phone: PhoneInput };
 
-export type PhoneFieldProps = { control: Control<PhoneValues>; onSubmit: () => void };
+export type PhoneFieldProps = {
+  control: Control<PhoneValues>;
+  onSubmit: () => void;
+};
 
-export function PhoneField({ control, onSubmit }: PhoneFieldProps): ReactElement {
+export function PhoneField({
+  control,
+  onSubmit,
+}: PhoneFieldProps): ReactElement {
   const {
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({
     control,
     name: 'phone',
-    rules: { validate: phone => convertToE164(phone) !== null || 'Enter your full mobile number' },
+    rules: {
+      validate: phone =>
+        convertToE164(phone) !== null || 'Enter your full mobile number',
+    },
   });
   const sheet = useSheet();
   const [isFocused, setIsFocused] = useState(false);
   const country = getCountry(value.country);
 
   return (
-    <Field label={LABEL} error={error?.message} hint="Other people never see your number.">
+    <Field
+      label={LABEL}
+      error={error?.message}
+      hint="Other people never see your number."
+    >
       <View style={getInputBoxStyle(Boolean(error), isFocused)}>
         <Touchable
           aria-label={`Country: ${country.name} ${country.callingCode}`}
@@ -66,7 +84,12 @@ export function PhoneField({ control, onSubmit }: PhoneFieldProps): ReactElement
       <CountrySheet
         sheet={sheet}
         value={value.country}
-        onChange={code => onChange({ country: code, digits: value.digits.startsWith('+') ? '' : value.digits })}
+        onChange={code =>
+          onChange({
+            country: code,
+            digits: value.digits.startsWith('+') ? '' : value.digits,
+          })
+        }
       />
     </Field>
   );

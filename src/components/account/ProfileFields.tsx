@@ -44,7 +44,10 @@ function BusinessFields({ control }: ProfileFieldsProps): ReactElement {
 }
 
 export function ProfileFields({ control }: ProfileFieldsProps): ReactElement {
-  const { field: isBusinessField } = useController({ control, name: 'isBusiness' });
+  const { field: isBusinessField } = useController({
+    control,
+    name: 'isBusiness',
+  });
 
   return (
     <>

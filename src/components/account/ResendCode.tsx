@@ -20,9 +20,14 @@ function formatRemainingTime(seconds: number): string {
   return seconds > 60 ? `${Math.ceil(seconds / 60)}m` : String(seconds);
 }
 
-export type ResendCodeProps = { resendTime: number; onResend: () => Promise<void> };
+export type ResendCodeProps = {
+  resendTime: number;
+  onResend: () => Promise<void>;
+};
 
-function ResendButton({ onResend }: Pick<ResendCodeProps, 'onResend'>): ReactElement {
+function ResendButton({
+  onResend,
+}: Pick<ResendCodeProps, 'onResend'>): ReactElement {
   const showToast = useShowToast();
   const isOffline = useAppSelector(selectIsOffline);
   const [isSending, setIsSending] = useState(false);
@@ -54,13 +59,19 @@ function ResendButton({ onResend }: Pick<ResendCodeProps, 'onResend'>): ReactEle
 }
 
 function ResendTimer({ resendTime, onResend }: ResendCodeProps): ReactElement {
-  const [delaySeconds, setDelaySeconds] = useState(() => getResendDelaySeconds(resendTime));
+  const [delaySeconds, setDelaySeconds] = useState(() =>
+    getResendDelaySeconds(resendTime),
+  );
 
   if (delaySeconds === 0) {
     return <ResendButton onResend={onResend} />;
   }
   return (
-    <View accessible role="timer" style={tw`min-h-10 flex-row items-center gap-2.5`}>
+    <View
+      accessible
+      role="timer"
+      style={tw`min-h-10 flex-row items-center gap-2.5`}
+    >
       <CountdownCircleTimer
         isPlaying
         duration={delaySeconds}
@@ -78,7 +89,9 @@ function ResendTimer({ resendTime, onResend }: ResendCodeProps): ReactElement {
         )}
       </CountdownCircleTimer>
       <Text variant="secondary" color="secondary" style={tw`flex-1`}>
-        {delaySeconds > 60 ? 'You can ask for a new code later' : 'You can ask for a new code soon'}
+        {delaySeconds > 60
+          ? 'You can ask for a new code later'
+          : 'You can ask for a new code soon'}
       </Text>
     </View>
   );

@@ -17,7 +17,12 @@ export function createProfileValues(user: CurrentUser): ProfileValues {
   };
 }
 
-export function convertToProfileUpdate({ displayName, isBusiness, businessName, businessType }: ProfileValues): Schemas['ProfileUpdate'] {
+export function convertToProfileUpdate({
+  displayName,
+  isBusiness,
+  businessName,
+  businessType,
+}: ProfileValues): Schemas['ProfileUpdate'] {
   return isBusiness
     ? { displayName, businessName, businessType }
     : { displayName, businessName: null, businessType: null };

@@ -6,7 +6,10 @@ export type SentCode = {
   resendTime: number;
 };
 
-export function createSentCode({ destination, resendAfterSeconds }: Schemas['CodeSentResponse']): SentCode {
+export function createSentCode({
+  destination,
+  resendAfterSeconds,
+}: Schemas['CodeSentResponse']): SentCode {
   return { destination, resendTime: Date.now() + resendAfterSeconds * 1000 };
 }
 

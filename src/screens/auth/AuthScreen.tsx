@@ -11,7 +11,10 @@ import { PhoneStep } from './PhoneStep';
 import { ProfileStep } from './ProfileStep';
 
 /** Shows the account's first missing step, so a sign-up resumes anywhere. Closes when none is left. */
-export function AuthScreen({ navigation, route }: RootScreenProps<'Auth'>): ReactElement {
+export function AuthScreen({
+  navigation,
+  route,
+}: RootScreenProps<'Auth'>): ReactElement {
   const { reason, initialForm = 'signUp' } = route.params ?? {};
   const { user, isGuest, isVerified } = useCurrentUser();
   const [sentEmailCode, setSentEmailCode] = useState<SentCode | null>(null);
@@ -23,7 +26,13 @@ export function AuthScreen({ navigation, route }: RootScreenProps<'Auth'>): Reac
   }, [isVerified, navigation]);
 
   if (isGuest) {
-    return <GuestForms initialForm={initialForm} reason={reason} onCodeSent={setSentEmailCode} />;
+    return (
+      <GuestForms
+        initialForm={initialForm}
+        reason={reason}
+        onCodeSent={setSentEmailCode}
+      />
+    );
   }
   if (!user || isVerified) {
     return (
@@ -34,7 +43,12 @@ export function AuthScreen({ navigation, route }: RootScreenProps<'Auth'>): Reac
     );
   }
   if (!user.emailVerified) {
-    return <EmailStep sentCode={sentEmailCode ?? { destination: user.email, resendTime: 0 }} onCodeSent={setSentEmailCode} />;
+    return (
+      <EmailStep
+        sentCode={sentEmailCode ?? { destination: user.email, resendTime: 0 }}
+        onCodeSent={setSentEmailCode}
+      />
+    );
   }
   if (!user.phoneVerified) {
     return <PhoneStep pendingPhone={user.phone} />;

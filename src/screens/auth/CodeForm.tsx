@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { CODE_LENGTH, CodeField } from '../../components/account/CodeField';
-import { ResendCode, type ResendCodeProps } from '../../components/account/ResendCode';
+import {
+  ResendCode,
+  type ResendCodeProps,
+} from '../../components/account/ResendCode';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { isApiError } from '../../services/api/errors';
 import { CodeDescription, type CodeDescriptionProps } from './CodeDescription';
@@ -11,7 +14,15 @@ export type CodeFormProps = Pick<StepLayoutProps, 'step' | 'title'> &
   Pick<CodeDescriptionProps, 'destination' | 'onChangeDestination'> &
   ResendCodeProps & { onConfirm: (code: string) => Promise<unknown> };
 
-export function CodeForm({ step, title, destination, onChangeDestination, resendTime, onResend, onConfirm }: CodeFormProps): ReactElement {
+export function CodeForm({
+  step,
+  title,
+  destination,
+  onChangeDestination,
+  resendTime,
+  onResend,
+  onConfirm,
+}: CodeFormProps): ReactElement {
   const form = useForm({ defaultValues: { code: '' } });
   const code = useWatch({ control: form.control, name: 'code' });
   const submit = useFormSubmit(form, async values => {
@@ -30,14 +41,22 @@ export function CodeForm({ step, title, destination, onChangeDestination, resend
     <StepLayout
       step={step}
       title={title}
-      description={<CodeDescription destination={destination} onChangeDestination={onChangeDestination} />}
+      description={
+        <CodeDescription
+          destination={destination}
+          onChangeDestination={onChangeDestination}
+        />
+      }
       formState={form.formState}
       submitLabel="Continue"
       isSubmitDisabled={code.length < CODE_LENGTH}
       onSubmit={submit}
     >
       <CodeField control={form.control} name="code" onComplete={submit} />
-      <ResendCode resendTime={resendTime} onResend={() => onResend().then(() => form.reset())} />
+      <ResendCode
+        resendTime={resendTime}
+        onResend={() => onResend().then(() => form.reset())}
+      />
     </StepLayout>
   );
 }

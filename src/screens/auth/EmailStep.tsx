@@ -1,12 +1,24 @@
 import { type ReactElement, useState } from 'react';
-import { createSentCode, type SentCode } from '../../components/account/sentCode';
-import { useConfirmEmailVerificationMutation, useRequestEmailVerificationMutation } from '../../services/api/accountsApi';
+import {
+  createSentCode,
+  type SentCode,
+} from '../../components/account/sentCode';
+import {
+  useConfirmEmailVerificationMutation,
+  useRequestEmailVerificationMutation,
+} from '../../services/api/accountsApi';
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
 
-export type EmailStepProps = { sentCode: SentCode; onCodeSent: (sentCode: SentCode) => void };
+export type EmailStepProps = {
+  sentCode: SentCode;
+  onCodeSent: (sentCode: SentCode) => void;
+};
 
-export function EmailStep({ sentCode, onCodeSent }: EmailStepProps): ReactElement {
+export function EmailStep({
+  sentCode,
+  onCodeSent,
+}: EmailStepProps): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
   const [requestCode] = useRequestEmailVerificationMutation();
   const [confirmCode] = useConfirmEmailVerificationMutation();

@@ -7,7 +7,12 @@ export type InlineLinkProps = { label: string; onPress: () => void };
 /** A link inside a sentence. */
 export function InlineLink({ label, onPress }: InlineLinkProps): ReactElement {
   return (
-    <Text role="link" color="accent" onPress={() => onPress()} style={tw`font-title`}>
+    <Text
+      role="link"
+      color="accent"
+      onPress={() => onPress()}
+      style={tw`font-title`}
+    >
       {label}
     </Text>
   );

@@ -12,15 +12,26 @@ import { useAppDispatch } from '../../store/hooks';
 import { CodeDescription } from './CodeDescription';
 import { StepLayout } from './StepLayout';
 
-export type NewPasswordFormProps = { sentCode: SentCode; onResend: () => Promise<void>; onChangeEmail: () => void };
+export type NewPasswordFormProps = {
+  sentCode: SentCode;
+  onResend: () => Promise<void>;
+  onChangeEmail: () => void;
+};
 
-export function NewPasswordForm({ sentCode, onResend, onChangeEmail }: NewPasswordFormProps): ReactElement {
+export function NewPasswordForm({
+  sentCode,
+  onResend,
+  onChangeEmail,
+}: NewPasswordFormProps): ReactElement {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const [confirmReset] = useConfirmPasswordResetMutation();
   const form = useForm({ defaultValues: { code: '', password: '' } });
   const submit = useFormSubmit(form, async values => {
-    const session = await confirmReset({ email: sentCode.destination, ...values }).unwrap();
+    const session = await confirmReset({
+      email: sentCode.destination,
+      ...values,
+    }).unwrap();
     await dispatch(openSession(session));
     showToast({ message: 'Password changed. You’re signed in.' });
   });
@@ -28,15 +39,34 @@ export function NewPasswordForm({ sentCode, onResend, onChangeEmail }: NewPasswo
   return (
     <StepLayout
       title="Choose a new password"
-      description={<CodeDescription prefix="If you have an account, we sent" destination={sentCode.destination} onChangeDestination={onChangeEmail} />}
+      description={
+        <CodeDescription
+          prefix="If you have an account, we sent"
+          destination={sentCode.destination}
+          onChangeDestination={onChangeEmail}
+        />
+      }
       formState={form.formState}
       submitLabel="Save password"
       onSubmit={submit}
       onBack={onChangeEmail}
     >
-      <CodeField control={form.control} name="code" onComplete={() => form.setFocus('password')} />
-      <ResendCode resendTime={sentCode.resendTime} onResend={() => onResend().then(() => form.resetField('code'))} />
-      <PasswordField control={form.control} name="password" label="New password" isNew onSubmitEditing={submit} />
+      <CodeField
+        control={form.control}
+        name="code"
+        onComplete={() => form.setFocus('password')}
+      />
+      <ResendCode
+        resendTime={sentCode.resendTime}
+        onResend={() => onResend().then(() => form.resetField('code'))}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label="New password"
+        isNew
+        onSubmitEditing={submit}
+      />
     </StepLayout>
   );
 }

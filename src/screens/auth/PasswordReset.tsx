@@ -1,12 +1,18 @@
 import { type ReactElement, useState } from 'react';
-import { createSentCode, type SentCode } from '../../components/account/sentCode';
+import {
+  createSentCode,
+  type SentCode,
+} from '../../components/account/sentCode';
 import { useRequestPasswordResetMutation } from '../../services/api/accountsApi';
 import { EmailForm } from './EmailForm';
 import { NewPasswordForm } from './NewPasswordForm';
 
 export type PasswordResetProps = { initialEmail: string; onBack: () => void };
 
-export function PasswordReset({ initialEmail, onBack }: PasswordResetProps): ReactElement {
+export function PasswordReset({
+  initialEmail,
+  onBack,
+}: PasswordResetProps): ReactElement {
   const [sentCode, setSentCode] = useState<SentCode | null>(null);
   const [isEditing, setIsEditing] = useState(false);
   const [requestCode] = useRequestPasswordResetMutation();
@@ -27,5 +33,11 @@ export function PasswordReset({ initialEmail, onBack }: PasswordResetProps): Rea
       />
     );
   }
-  return <NewPasswordForm sentCode={sentCode} onResend={() => sendCode(sentCode.destination)} onChangeEmail={() => setIsEditing(true)} />;
+  return (
+    <NewPasswordForm
+      sentCode={sentCode}
+      onResend={() => sendCode(sentCode.destination)}
+      onChangeEmail={() => setIsEditing(true)}
+    />
+  );
 }

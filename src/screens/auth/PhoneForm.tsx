@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { PhoneField, type PhoneValues } from '../../components/account/PhoneField';
+import {
+  PhoneField,
+  type PhoneValues,
+} from '../../components/account/PhoneField';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { usePlatform } from '../../platform/PlatformContext';
 import { convertToE164, createPhoneInput } from '../../utils/phoneNumbers';
@@ -12,10 +15,20 @@ export type PhoneFormProps = {
   onBack: (() => void) | undefined;
 };
 
-export function PhoneForm({ initialPhone, onSendCode, onBack }: PhoneFormProps): ReactElement {
+export function PhoneForm({
+  initialPhone,
+  onSendCode,
+  onBack,
+}: PhoneFormProps): ReactElement {
   const { locale } = usePlatform();
-  const form = useForm<PhoneValues>({ defaultValues: { phone: createPhoneInput(initialPhone, locale.countryCode) } });
-  const submit = useFormSubmit(form, ({ phone }) => onSendCode(convertToE164(phone) ?? phone.digits));
+  const form = useForm<PhoneValues>({
+    defaultValues: {
+      phone: createPhoneInput(initialPhone, locale.countryCode),
+    },
+  });
+  const submit = useFormSubmit(form, ({ phone }) =>
+    onSendCode(convertToE164(phone) ?? phone.digits),
+  );
 
   return (
     <StepLayout

@@ -1,6 +1,12 @@
 import { type ReactElement, useState } from 'react';
-import { createSentCode, type SentCode } from '../../components/account/sentCode';
-import { useConfirmPhoneVerificationMutation, useRequestPhoneVerificationMutation } from '../../services/api/accountsApi';
+import {
+  createSentCode,
+  type SentCode,
+} from '../../components/account/sentCode';
+import {
+  useConfirmPhoneVerificationMutation,
+  useRequestPhoneVerificationMutation,
+} from '../../services/api/accountsApi';
 import { formatPhoneNumber } from '../../utils/phoneNumbers';
 import { CodeForm } from './CodeForm';
 import { PhoneForm } from './PhoneForm';
@@ -18,12 +24,20 @@ export function PhoneStep({ pendingPhone }: PhoneStepProps): ReactElement {
   const phone = latestSentCode?.destination ?? pendingPhone;
 
   const sendCode = async (e164Number: string): Promise<void> => {
-    setLatestSentCode(createSentCode(await requestCode({ phone: e164Number }).unwrap()));
+    setLatestSentCode(
+      createSentCode(await requestCode({ phone: e164Number }).unwrap()),
+    );
     setIsEditing(false);
   };
 
   if (phone === null || isEditing) {
-    return <PhoneForm initialPhone={phone} onSendCode={sendCode} onBack={isEditing ? () => setIsEditing(false) : undefined} />;
+    return (
+      <PhoneForm
+        initialPhone={phone}
+        onSendCode={sendCode}
+        onBack={isEditing ? () => setIsEditing(false) : undefined}
+      />
+    );
   }
   return (
     <CodeForm

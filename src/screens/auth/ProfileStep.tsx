@@ -1,10 +1,16 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { ProfileFields } from '../../components/account/ProfileFields';
-import { convertToProfileUpdate, createProfileValues } from '../../components/account/profileValues';
+import {
+  convertToProfileUpdate,
+  createProfileValues,
+} from '../../components/account/profileValues';
 import { useShowToast } from '../../components/ui/Toast';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { type CurrentUser, useUpdateMeMutation } from '../../services/api/accountsApi';
+import {
+  type CurrentUser,
+  useUpdateMeMutation,
+} from '../../services/api/accountsApi';
 import { StepLayout } from './StepLayout';
 
 export type ProfileStepProps = { user: CurrentUser };
@@ -19,7 +25,14 @@ export function ProfileStep({ user }: ProfileStepProps): ReactElement {
   });
 
   return (
-    <StepLayout step="profile" title="Set up your profile" description="Last step. Tell buyers and sellers who they’re dealing with." formState={form.formState} submitLabel="Finish" onSubmit={submit}>
+    <StepLayout
+      step="profile"
+      title="Set up your profile"
+      description="Last step. Tell buyers and sellers who they’re dealing with."
+      formState={form.formState}
+      submitLabel="Finish"
+      onSubmit={submit}
+    >
       <ProfileFields control={form.control} />
     </StepLayout>
   );

@@ -18,18 +18,30 @@ export type SignInFormProps = {
   onOpenPasswordReset: (email: string) => void;
 };
 
-export function SignInForm({ initialEmail, onOpenSignUp, onOpenPasswordReset }: SignInFormProps): ReactElement {
+export function SignInForm({
+  initialEmail,
+  onOpenSignUp,
+  onOpenPasswordReset,
+}: SignInFormProps): ReactElement {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const [signIn] = useSignInMutation();
-  const form = useForm<Schemas['SignInRequest']>({ defaultValues: { email: initialEmail, password: '' } });
+  const form = useForm<Schemas['SignInRequest']>({
+    defaultValues: { email: initialEmail, password: '' },
+  });
   const submit = useFormSubmit(form, async values => {
     await dispatch(openSession(await signIn(values).unwrap()));
     showToast({ message: 'You’re signed in' });
   });
 
   return (
-    <StepLayout title="Welcome back" description="Sign in to get to your listings and messages." formState={form.formState} submitLabel="Sign in" onSubmit={submit}>
+    <StepLayout
+      title="Welcome back"
+      description="Sign in to get to your listings and messages."
+      formState={form.formState}
+      submitLabel="Sign in"
+      onSubmit={submit}
+    >
       <EmailField
         control={form.control}
         name="email"
@@ -42,10 +54,19 @@ export function SignInForm({ initialEmail, onOpenSignUp, onOpenPasswordReset }: 
         control={form.control}
         name="password"
         label="Password"
-        labelAccessory={<TextButton label="Forgot password?" onPress={() => onOpenPasswordReset(form.getValues('email'))} />}
+        labelAccessory={
+          <TextButton
+            label="Forgot password?"
+            onPress={() => onOpenPasswordReset(form.getValues('email'))}
+          />
+        }
         onSubmitEditing={submit}
       />
-      <FormSwitch question="New to Boltyard?" label="Sign up" onPress={() => onOpenSignUp(form.getValues('email'))} />
+      <FormSwitch
+        question="New to Boltyard?"
+        label="Sign up"
+        onPress={() => onOpenSignUp(form.getValues('email'))}
+      />
     </StepLayout>
   );
 }

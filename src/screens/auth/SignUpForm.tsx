@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { EmailField } from '../../components/account/EmailField';
 import { PasswordField } from '../../components/account/PasswordField';
-import { createSentCode, type SentCode } from '../../components/account/sentCode';
+import {
+  createSentCode,
+  type SentCode,
+} from '../../components/account/sentCode';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useSignUpMutation } from '../../services/api/accountsApi';
 import type { Schemas } from '../../services/api/types';
@@ -21,7 +24,9 @@ export type SignUpFormProps = {
 
 export function SignUpForm({
   reason = 'Post for free, message sellers and write reviews.',
-  initialEmail, onCodeSent, onOpenSignIn,
+  initialEmail,
+  onCodeSent,
+  onOpenSignIn,
 }: SignUpFormProps): ReactElement {
   const dispatch = useAppDispatch();
   const [signUp] = useSignUpMutation();
@@ -30,12 +35,21 @@ export function SignUpForm({
   });
   const submit = useFormSubmit(form, async values => {
     const { resendAfterSeconds, ...session } = await signUp(values).unwrap();
-    onCodeSent(createSentCode({ destination: session.user.email, resendAfterSeconds }));
+    onCodeSent(
+      createSentCode({ destination: session.user.email, resendAfterSeconds }),
+    );
     await dispatch(openSession(session));
   });
 
   return (
-    <StepLayout step="credentials" title="Create your account" description={reason} formState={form.formState} submitLabel="Create account" onSubmit={submit}>
+    <StepLayout
+      step="credentials"
+      title="Create your account"
+      description={reason}
+      formState={form.formState}
+      submitLabel="Create account"
+      onSubmit={submit}
+    >
       <EmailField
         control={form.control}
         name="email"
@@ -44,9 +58,19 @@ export function SignUpForm({
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <PasswordField control={form.control} name="password" label="Password" isNew returnKeyType="done" />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label="Password"
+        isNew
+        returnKeyType="done"
+      />
       <TermsField control={form.control} />
-      <FormSwitch question="Already have an account?" label="Sign in" onPress={() => onOpenSignIn(form.getValues('email'))} />
+      <FormSwitch
+        question="Already have an account?"
+        label="Sign in"
+        onPress={() => onOpenSignIn(form.getValues('email'))}
+      />
     </StepLayout>
   );
 }

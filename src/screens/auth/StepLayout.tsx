@@ -29,7 +29,15 @@ export type StepLayoutProps = PropsWithChildren<{
 }>;
 
 export function StepLayout({
-  step, title, description, formState, submitLabel, isSubmitDisabled = false, onSubmit, onBack, children,
+  step,
+  title,
+  description,
+  formState,
+  submitLabel,
+  isSubmitDisabled = false,
+  onSubmit,
+  onBack,
+  children,
 }: StepLayoutProps): ReactElement {
   const isOffline = useAppSelector(selectIsOffline);
   const stepNumber = step && SIGN_UP_STEPS.indexOf(step) + 1;
@@ -40,7 +48,12 @@ export function StepLayout({
     <Screen offlineDetail="Connect to continue">
       <StackHeader>
         {stepNumber && (
-          <Text aria-hidden variant="figure" color="secondary" style={tw`flex-1 text-right font-mono`}>
+          <Text
+            aria-hidden
+            variant="figure"
+            color="secondary"
+            style={tw`flex-1 text-right font-mono`}
+          >
             {stepNumber} / {SIGN_UP_STEPS.length}
           </Text>
         )}
@@ -48,7 +61,9 @@ export function StepLayout({
       {stepNumber && <StepProgress stepNumber={stepNumber} />}
       <FormScrollView>
         <View style={tw`mb-1.5 mt-5.5 gap-2.5`}>
-          <Text role="heading" variant="title">{title}</Text>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
           <Text color="secondary">{description}</Text>
         </View>
         {children}

@@ -43,9 +43,19 @@ export function TermsField({ control }: TermsFieldProps): ReactElement {
         </Touchable>
         <Text color="secondary" style={tw`flex-1`}>
           I accept the{' '}
-          <InlineLink label="Terms of Use" onPress={() => navigation.navigate('Legal', { documentName: 'terms' })} />{' '}
+          <InlineLink
+            label="Terms of Use"
+            onPress={() =>
+              navigation.navigate('Legal', { documentName: 'terms' })
+            }
+          />{' '}
           and the{' '}
-          <InlineLink label="Privacy Policy" onPress={() => navigation.navigate('Legal', { documentName: 'privacy' })} />
+          <InlineLink
+            label="Privacy Policy"
+            onPress={() =>
+              navigation.navigate('Legal', { documentName: 'privacy' })
+            }
+          />
         </Text>
       </View>
       <ErrorText message={fieldState.error?.message} />

@@ -15,17 +15,31 @@ const SKELETON_SECTION_COUNT = 4;
 
 type DocumentTextProps = { document: Schemas['LegalDocument'] };
 
-function DocumentText({ document: { title, sections } }: DocumentTextProps): ReactElement {
+function DocumentText({
+  document: { title, sections },
+}: DocumentTextProps): ReactElement {
   const bottomInset = useBottomInset();
 
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={[tw`gap-6 px-margin pt-2`, { paddingBottom: bottomInset }]}>
-      <Text role="heading" variant="title">{title}</Text>
+    <ScrollView
+      tabIndex={0}
+      contentContainerStyle={[
+        tw`gap-6 px-margin pt-2`,
+        { paddingBottom: bottomInset },
+      ]}
+    >
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
       {sections.map(({ heading, paragraphs }) => (
         <View key={heading} style={tw`gap-2`}>
-          <Text role="heading" variant="heading">{heading}</Text>
+          <Text role="heading" variant="heading">
+            {heading}
+          </Text>
           {paragraphs.map(paragraph => (
-            <Text key={paragraph} color="secondary" selectable>{paragraph}</Text>
+            <Text key={paragraph} color="secondary" selectable>
+              {paragraph}
+            </Text>
           ))}
         </View>
       ))}
@@ -55,7 +69,13 @@ export function LegalScreen({ route }: RootScreenProps<'Legal'>): ReactElement {
       <StackHeader />
       {data && <DocumentText document={data[route.params.documentName]} />}
       {!data && isFetching && <DocumentSkeleton />}
-      {!data && !isFetching && <ErrorState title="Couldn’t load this page" error={error} onRetry={() => void refetch()} />}
+      {!data && !isFetching && (
+        <ErrorState
+          title="Couldn’t load this page"
+          error={error}
+          onRetry={() => void refetch()}
+        />
+      )}
     </Screen>
   );
 }

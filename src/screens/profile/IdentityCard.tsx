@@ -21,7 +21,9 @@ export function IdentityCard({ user }: IdentityCardProps): ReactElement {
     <Card style={tw`flex-row items-center gap-3.5 p-4`}>
       <Avatar name={user.displayName} uri={user.avatarUrl} size={60} />
       <View style={tw`flex-1 items-start gap-1`}>
-        <Text variant="heading" numberOfLines={2} style={tw`max-w-full`}>{user.displayName}</Text>
+        <Text variant="heading" numberOfLines={2} style={tw`max-w-full`}>
+          {user.displayName}
+        </Text>
         {user.businessName !== null && (
           <View style={tw`max-w-full flex-row`}>
             <Badge label={user.businessName} tone="accent" icon={Store} />
@@ -29,7 +31,9 @@ export function IdentityCard({ user }: IdentityCardProps): ReactElement {
         )}
         <View style={tw`flex-row items-center gap-1`}>
           <Icon glyph={CircleCheck} size={14} color="success" />
-          <Text variant="caption" color="secondary" style={tw`shrink`}>E-mail and phone verified</Text>
+          <Text variant="caption" color="secondary" style={tw`shrink`}>
+            E-mail and phone verified
+          </Text>
         </View>
       </View>
     </Card>
@@ -43,7 +47,9 @@ function describeMissingStep(user: CurrentUser): string {
   return user.phoneVerified ? 'Add your name' : 'Verify your phone';
 }
 
-export function UnfinishedSignUpCard({ user }: IdentityCardProps): ReactElement {
+export function UnfinishedSignUpCard({
+  user,
+}: IdentityCardProps): ReactElement {
   const navigation = useNavigation();
 
   return (
@@ -51,11 +57,18 @@ export function UnfinishedSignUpCard({ user }: IdentityCardProps): ReactElement 
       <View style={tw`flex-row items-center gap-3.5`}>
         <IconCircle icon={ShieldCheck} size={60} />
         <View style={tw`flex-1 gap-1`}>
-          <Text variant="heading" numberOfLines={1}>{user.email}</Text>
-          <Text variant="secondary" color="secondary">{describeMissingStep(user)} to post, message and review.</Text>
+          <Text variant="heading" numberOfLines={1}>
+            {user.email}
+          </Text>
+          <Text variant="secondary" color="secondary">
+            {describeMissingStep(user)} to post, message and review.
+          </Text>
         </View>
       </View>
-      <Button label="Finish signing up" onPress={() => navigation.navigate('Auth')} />
+      <Button
+        label="Finish signing up"
+        onPress={() => navigation.navigate('Auth')}
+      />
     </Card>
   );
 }

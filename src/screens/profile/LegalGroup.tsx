@@ -10,8 +10,18 @@ export function LegalGroup(): ReactElement {
 
   return (
     <ListGroup title="About">
-      <ListRow label="Terms of Use" icon={FileText} onPress={() => navigation.navigate('Legal', { documentName: 'terms' })} />
-      <ListRow label="Privacy Policy" icon={Lock} onPress={() => navigation.navigate('Legal', { documentName: 'privacy' })} />
+      <ListRow
+        label="Terms of Use"
+        icon={FileText}
+        onPress={() => navigation.navigate('Legal', { documentName: 'terms' })}
+      />
+      <ListRow
+        label="Privacy Policy"
+        icon={Lock}
+        onPress={() =>
+          navigation.navigate('Legal', { documentName: 'privacy' })
+        }
+      />
     </ListGroup>
   );
 }

@@ -21,7 +21,12 @@ function ProfileContent(): ReactElement {
     <ScrollView contentContainerStyle={{ paddingBottom: bottomInset }}>
       {!user && <AccountPlaceholder />}
       <View style={tw`gap-3 px-margin`}>
-        {user && (isVerified ? <IdentityCard user={user} /> : <UnfinishedSignUpCard user={user} />)}
+        {user &&
+          (isVerified ? (
+            <IdentityCard user={user} />
+          ) : (
+            <UnfinishedSignUpCard user={user} />
+          ))}
         <LegalGroup />
         <ListGroup title="Account">
           <SignOutRow />
@@ -38,7 +43,11 @@ export function ProfileScreen(): ReactElement {
     <Screen>
       <StackHeader title="Profile" />
       {isGuest ? (
-        <SignUpPrompt icon={UserRound} title="You’re signed out" message="An account lets you post for free, message sellers and write reviews." />
+        <SignUpPrompt
+          icon={UserRound}
+          title="You’re signed out"
+          message="An account lets you post for free, message sellers and write reviews."
+        />
       ) : (
         <ProfileContent />
       )}

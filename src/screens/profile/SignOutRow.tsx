@@ -24,7 +24,12 @@ export function SignOutRow(): ReactElement {
 
   return (
     <>
-      <ListRow label="Sign out" icon={LogOut} variant="action" onPress={unsentData ? sheet.open : completeSignOut} />
+      <ListRow
+        label="Sign out"
+        icon={LogOut}
+        variant="action"
+        onPress={unsentData ? sheet.open : completeSignOut}
+      />
       <ConfirmSheet
         sheet={sheet}
         title="Sign out?"

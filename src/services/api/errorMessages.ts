@@ -4,6 +4,7 @@ export const FALLBACK_ERROR_MESSAGE =
 /** User text by the server's error code. */
 export const ERROR_MESSAGES: Record<string, string> = {
   authentication_required: 'Sign in to continue.',
+  invalid_credentials: 'That e-mail and password don’t match.',
   not_found: 'This is no longer available.',
   offline: 'You’re offline. Check your connection and try again.',
   too_many_requests: 'That was a lot at once. Wait a moment and try again.',

@@ -1,0 +1,14 @@
+import type { RootState } from './types';
+
+/** Private data that exists only on this phone, with its name in the sign-out warning. */
+const UNSENT_DATA_SOURCES: {
+  description: string;
+  selectIsPresent: (state: RootState) => boolean;
+}[] = [];
+
+/** Names what signing out would delete. Empty when nothing would be lost. */
+export function selectUnsentDataDescription(state: RootState): string {
+  return UNSENT_DATA_SOURCES.filter(source => source.selectIsPresent(state))
+    .map(source => source.description)
+    .join(' and ');
+}
