@@ -1,0 +1,61 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  buildCurrentUser,
+  buildUnverifiedUser,
+} from '../../../../test/factories/accounts';
+import { server } from '../../../../test/fakeServer';
+import { renderScreen } from '../../../../test/render';
+import { sessionExpired } from '../../../store/sessionSlice';
+
+async function renderProfile(user = buildCurrentUser()) {
+  const result = await renderScreen('Profile', undefined, { user });
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  return result;
+}
+
+async function pressButton(name: string) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+}
+
+it('opens the missing step of an unfinished sign-up', async () => {
+  await renderProfile(buildUnverifiedUser());
+
+  await pressButton('Finish signing up');
+
+  expect(
+    screen.getByRole('heading', { name: 'Check your e-mail' }),
+  ).toBeOnTheScreen();
+});
+
+it('deletes the token on sign-out when the server is unreachable', async () => {
+  server.onPost('/auth/sign-out').networkError();
+  const { platform } = await renderProfile();
+
+  await pressButton('Sign out');
+
+  expect(await platform.tokenStorage.loadToken()).toBeNull();
+});
+
+it('tells the user that the session expired', async () => {
+  const { store } = await renderProfile();
+
+  act(() => void store.dispatch(sessionExpired()));
+
+  expect(await screen.findByText('Your session has ended.')).toBeOnTheScreen();
+});
+
+it('loads the terms again on Retry', async () => {
+  const terms = {
+    title: 'Terms of Use',
+    sections: [{ heading: 'Contact', paragraphs: ['Write to us.'] }],
+  };
+  server.onGet('/legal').replyOnce(500).onGet('/legal').reply(200, { terms });
+  await renderProfile();
+  await pressButton('Terms of Use');
+
+  await pressButton('Retry');
+
+  expect(screen.getByText('Write to us.')).toBeOnTheScreen();
+});
