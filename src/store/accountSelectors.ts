@@ -4,11 +4,13 @@ import type { RootState } from './types';
 
 const selectMeResult = accountsApi.endpoints.getMe.select();
 
+type AccountsApiState = Parameters<typeof selectMeResult>[0];
+
 /** Null for a guest, and until the account has loaded. */
 export function selectCurrentUser(state: RootState): CurrentUser | null {
-  return selectUserId(state) === null
-    ? null
-    : (selectMeResult(state).data ?? null);
+  // RootState types the API state without the injected endpoints.
+  const { data = null } = selectMeResult(state as RootState & AccountsApiState);
+  return selectUserId(state) === null ? null : data;
 }
 
 /** True when every step of the sign-up is complete. */
