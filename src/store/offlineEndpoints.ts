@@ -1,2 +1,2 @@
 /** The endpoints whose responses are stored on the phone and shown offline. */
-export const OFFLINE_ENDPOINT_NAMES: string[] = ['getLegalDocuments', 'getMe'];
+export const OFFLINE_ENDPOINT_NAMES: string[] = ['getMe'];
