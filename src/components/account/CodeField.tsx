@@ -67,6 +67,7 @@ export function CodeField<Values extends FieldValues>({
         keyboardAppearance={TEXT_INPUT_APPEARANCE.keyboardAppearance}
         textContentType="oneTimeCode"
         rootStyle={tw`gap-2`}
+        textInputStyle={tw`text-transparent`}
         renderCell={({ index, symbol, isFocused }) => (
           <View
             key={index}
