@@ -6,6 +6,7 @@ import type {
   PlatformServices,
   TokenStorage,
 } from '../src/platform/types';
+import { FakePager, FakeWebView } from './fakeViews';
 
 export const TORRANCE = { lat: 33.84, lng: -118.34 };
 
@@ -52,6 +53,8 @@ export function createFakePlatform(
     location: { getPosition: jest.fn().mockResolvedValue(TORRANCE) },
     hideSplashScreen: jest.fn(),
     CachedImage: FakeImage,
+    Pager: FakePager,
+    WebView: FakeWebView,
     ...overrides,
   };
 }

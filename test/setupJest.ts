@@ -1,3 +1,5 @@
+import '@shopify/flash-list/jestSetup';
+
 import { setUpTests } from 'react-native-reanimated';
 
 // These libraries bind to native views at import, and publish mocks for Jest.

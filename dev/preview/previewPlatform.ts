@@ -1,6 +1,8 @@
 import type { PlatformServices } from '../../src/platform/types';
 import { locale, location, network, permissions } from './device';
 import { PreviewImage } from './PreviewImage';
+import { PreviewPager } from './PreviewPager';
+import { PreviewWebView } from './PreviewWebView';
 import { storage, tokenStorage } from './storage';
 
 /** Defined by vite.config.mts. */
@@ -16,4 +18,6 @@ export const previewPlatform: PlatformServices = {
   location,
   hideSplashScreen: () => undefined,
   CachedImage: PreviewImage,
+  Pager: PreviewPager,
+  WebView: PreviewWebView,
 };

@@ -5,6 +5,8 @@ import type {
 } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Schemas } from '../services/api/types';
+
 export type TabParamList = {
   Browse: undefined;
   Sell: undefined;
@@ -15,7 +17,7 @@ export type RootStackParamList = {
   Auth: { reason?: string; initialForm?: 'signUp' | 'signIn' } | undefined;
   Profile: undefined;
   Legal: { documentName: 'terms' | 'privacy' };
-  ListingDetail: { listingId: string };
+  ListingDetail: { listingId: string; card?: Schemas['ListingCard'] };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> =

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { PagerProps, WebViewProps } from './views';
+
 export type Coordinates = { lat: number; lng: number };
 
 export type KeyValueStorage = {
@@ -62,4 +64,6 @@ export type PlatformServices = {
   location: Location;
   hideSplashScreen: () => void;
   CachedImage: ComponentType<CachedImageProps>;
+  Pager: ComponentType<PagerProps>;
+  WebView: ComponentType<WebViewProps>;
 };

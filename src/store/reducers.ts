@@ -3,12 +3,14 @@ import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 import type { KeyValueStorage } from '../platform/types';
 import { api } from '../services/api/api';
 import { persistApiCache } from './apiCachePersistence';
+import { areaSlice, storedAreaSchema } from './areaSlice';
 import { connectivitySlice } from './connectivitySlice';
 import { persistSlice } from './persistence';
 import { sessionSlice, storedSessionSchema } from './sessionSlice';
 
 export type RootState = {
   api: ReturnType<typeof api.reducer>;
+  area: ReturnType<typeof areaSlice.reducer>;
   connectivity: ReturnType<typeof connectivitySlice.reducer>;
   session: ReturnType<typeof sessionSlice.reducer>;
 };
@@ -18,6 +20,10 @@ export function createRootReducer(
 ): Reducer<RootState> {
   const reducer = combineReducers({
     api: api.reducer,
+    area: persistSlice(areaSlice, storage, {
+      schema: storedAreaSchema,
+      version: 1,
+    }),
     connectivity: connectivitySlice.reducer,
     session: persistSlice(sessionSlice, storage, {
       schema: storedSessionSchema,

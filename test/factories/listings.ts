@@ -54,3 +54,11 @@ export function buildListing(
     ...overrides,
   };
 }
+
+/** Titled "Listing 0", "Listing 1" and so on, from `firstIndex`. */
+export function buildListings(count: number, firstIndex = 0) {
+  return Array.from({ length: count }, (_, offset) => {
+    const index = firstIndex + offset;
+    return buildListing({ id: `listing-${index}`, title: `Listing ${index}` });
+  });
+}

@@ -2,15 +2,13 @@ import { useCallback, useState } from 'react';
 
 import { usePermission } from '../../hooks/usePermission';
 import { usePlatform } from '../../platform/PlatformContext';
-import type { Coordinates } from '../../platform/types';
 import { getErrorMessage } from '../../services/api/errors';
 import {
   type Place,
   useLazyReverseGeocodeQuery,
 } from '../../services/api/geoApi';
+import { roundCoordinates } from '../../utils/geo';
 
-/** Two decimals are about 1 km. A more exact position never leaves the phone. */
-const COORDINATE_DECIMAL_COUNT = 2;
 const NO_POSITION_MESSAGE =
   'We couldn’t find your position. Check that location is on, or type a place.';
 
@@ -23,13 +21,6 @@ export type DevicePlace = {
   error: string | undefined;
   openSettings: () => void;
 };
-
-function roundCoordinates({ lat, lng }: Coordinates): Coordinates {
-  return {
-    lat: Number(lat.toFixed(COORDINATE_DECIMAL_COUNT)),
-    lng: Number(lng.toFixed(COORDINATE_DECIMAL_COUNT)),
-  };
-}
 
 /** The device's rounded position, named after the nearest town. */
 export function useDevicePlace(): DevicePlace {

@@ -25,6 +25,7 @@ const VARIANT_STYLES = {
   badge: tw`font-title text-[11px] leading-[15px]`,
   label: tw`font-display text-[11px] leading-[15px] tracking-[1px] uppercase`,
   priceLarge: tw`font-figure text-[28px] leading-[34px] tracking-[-1px]`,
+  priceMedium: tw`font-figure text-[24px] leading-[30px] tracking-[-0.8px]`,
   price: tw`font-figure text-[18px] leading-[24px] tracking-[-0.5px]`,
   figure: tw`font-figure text-[14px] leading-[20px] tracking-[-0.3px]`,
   specification: tw`font-mono text-[12px] leading-[16px] tracking-[-0.3px]`,

@@ -6,8 +6,10 @@ import { CachedImage } from './CachedImage';
 import { readLocale } from './locale';
 import { location } from './location';
 import { network } from './network';
+import { Pager } from './Pager';
 import { createPermissions } from './permissions';
 import { tokenStorage } from './tokenStorage';
+import { WebView } from './WebView';
 
 export function createNativePlatform(apiUrl: string): PlatformServices {
   return {
@@ -20,5 +22,7 @@ export function createNativePlatform(apiUrl: string): PlatformServices {
     location,
     hideSplashScreen: () => void BootSplash.hide({ fade: true }),
     CachedImage,
+    Pager,
+    WebView,
   };
 }

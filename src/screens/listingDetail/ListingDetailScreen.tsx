@@ -1,17 +1,56 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { Screen } from '../../components/layout/Screen';
-import { StackHeader } from '../../components/layout/StackHeader';
+import { ErrorState } from '../../components/ui/ErrorState';
+import { tw } from '../../constants/theme';
 import type { RootScreenProps } from '../../navigation/types';
+import { hasErrorCode } from '../../services/api/errors';
 import { useGetListingQuery } from '../../services/api/listingsApi';
+import { DetailScrollView } from './DetailScrollView';
+import { DetailSections } from './DetailSections';
+import { SectionsSkeleton, SummarySkeleton } from './DetailSkeletons';
+import { ListingSummary } from './ListingSummary';
+import { PhotoCarousel } from './PhotoCarousel';
+import { SpecificationGrid } from './SpecificationGrid';
+import { StatusNotice } from './StatusNotice';
+import { UnavailableListing } from './UnavailableListing';
 
 export function ListingDetailScreen({
   route,
 }: RootScreenProps<'ListingDetail'>): ReactElement {
-  const { data: listing } = useGetListingQuery(route.params.listingId);
+  const { listingId, card } = route.params;
+  const query = useGetListingQuery(listingId);
+  const listing = query.currentData;
+  const summary = listing ?? card;
+  const hasFailed = query.isError && !query.isFetching;
+
+  if (hasErrorCode(query.error, 'not_found')) {
+    return <UnavailableListing />;
+  }
   return (
-    <Screen>
-      <StackHeader title={listing?.title} />
-    </Screen>
+    <View style={tw`flex-1 bg-background`}>
+      <DetailScrollView
+        title={summary?.title}
+        hero={<PhotoCarousel card={summary} images={listing?.images} />}
+      >
+        {summary && (
+          <>
+            <ListingSummary listing={summary} />
+            <StatusNotice listing={summary} />
+            <SpecificationGrid listing={summary} />
+          </>
+        )}
+        {!summary && !hasFailed && <SummarySkeleton />}
+        {listing && <DetailSections listing={listing} />}
+        {!listing && !hasFailed && <SectionsSkeleton />}
+        {!listing && hasFailed && (
+          <ErrorState
+            title="Couldn’t load the details"
+            error={query.error}
+            onRetry={() => void query.refetch()}
+          />
+        )}
+      </DetailScrollView>
+    </View>
   );
 }

@@ -1,0 +1,54 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { tw } from '../../constants/theme';
+import { Gradient } from '../ui/Gradient';
+import { Photo } from '../ui/Photo';
+import { Text } from '../ui/Text';
+import { FeaturedBadge } from './FeaturedBadge';
+import { ListingBadge } from './ListingBadge';
+import { ListingLink } from './ListingLink';
+import { ListingPrice } from './ListingPrice';
+import { formatSpecificationLine } from './listingText';
+import type { ListingCardProps } from './types';
+import { usePlaceLabel } from './usePlaceLabel';
+
+export const FeaturedListingCard = memo(function FeaturedListingCard({
+  listing,
+}: ListingCardProps): ReactElement {
+  const placeLabel = usePlaceLabel(listing);
+  return (
+    <ListingLink
+      listing={listing}
+      style={tw`aspect-16/11 w-full justify-between overflow-hidden rounded-card-large border border-featured/60 bg-surface`}
+    >
+      <Photo uri={listing.coverUrl} style={tw`absolute inset-0`} />
+      <View style={tw`flex-row p-3.5`}>
+        <FeaturedBadge />
+      </View>
+      <View style={tw`gap-0.5 px-4 pb-3 pt-10`}>
+        <Gradient
+          from={{ color: 'background', opacity: 0 }}
+          to={{ color: 'background' }}
+        />
+        <Text
+          variant="heading"
+          numberOfLines={1}
+          style={tw`text-[19px] leading-[25px] tracking-[-0.5px]`}
+        >
+          {listing.title}
+        </Text>
+        <Text variant="specification" numberOfLines={1}>
+          {formatSpecificationLine(listing)}
+        </Text>
+        <View style={tw`flex-row flex-wrap items-center gap-x-2`}>
+          <ListingPrice listing={listing} variant="priceMedium" />
+          <ListingBadge listing={listing} />
+          <Text variant="caption" numberOfLines={1} style={tw`ml-auto`}>
+            {placeLabel}
+          </Text>
+        </View>
+      </View>
+    </ListingLink>
+  );
+});

@@ -1,0 +1,119 @@
+import { useScrollToTop } from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactElement, useRef } from 'react';
+import { RefreshControl, View } from 'react-native';
+
+import { colors, tw } from '../../constants/theme';
+import type { Schemas } from '../../services/api/types';
+import { useBottomInset } from '../layout/useBottomInset';
+import { ErrorState } from '../ui/ErrorState';
+import { Notice } from '../ui/Notice';
+import { FeaturedListingCard } from './FeaturedListingCard';
+import { ListingRow } from './ListingRow';
+import { ListingSkeleton } from './ListingSkeleton';
+import { type ListingQuery, useListingPages } from './useListingPages';
+
+type Listing = Schemas['ListingCard'];
+
+/** In list heights: the next page loads well before the user reaches it. */
+const PREFETCH_DISTANCE = 1.5;
+
+function renderListing({ item }: ListRenderItemInfo<Listing>): ReactElement {
+  const Card = item.isFeatured ? FeaturedListingCard : ListingRow;
+  return (
+    <View style={tw`px-margin pb-3`}>
+      <Card listing={item} />
+    </View>
+  );
+}
+
+type QueryProps = { query: ListingQuery };
+
+function FirstPageStatus({ query }: QueryProps): ReactElement {
+  if (!query.isError || query.isFetching) {
+    return <ListingSkeleton rowCount={5} />;
+  }
+  return (
+    <ErrorState
+      title="Couldn’t load listings"
+      error={query.error}
+      onRetry={() => void query.refetch()}
+    />
+  );
+}
+
+function NextPageStatus({ query }: QueryProps): ReactElement {
+  if (!query.isError || query.isFetching) {
+    return <ListingSkeleton rowCount={2} />;
+  }
+  return (
+    <View style={tw`px-margin`}>
+      <Notice
+        icon={TriangleAlert}
+        iconColor="danger"
+        message="Couldn’t load more listings."
+        action={{ label: 'Retry', onPress: query.fetchNextPage }}
+      />
+    </View>
+  );
+}
+
+export type ListingListProps = QueryProps & {
+  /** Scrolls with the cards, and stays in every state. */
+  header?: ReactElement;
+  /** Shown when the query has answered with no listings. */
+  emptyState: ReactElement;
+};
+
+/** Paged listing cards with their loading and error states. Its tab's button scrolls it to the top. */
+export function ListingList({
+  query,
+  header,
+  emptyState,
+}: ListingListProps): ReactElement {
+  const { listings, isRefreshing, refresh, handleEndReached } =
+    useListingPages(query);
+  const bottomInset = useBottomInset();
+  const listRef = useRef<FlashListRef<Listing>>(null);
+  useScrollToTop(listRef);
+  const hasNextPage = listings.length > 0 && query.hasNextPage;
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="listing-list"
+      data={listings}
+      renderItem={renderListing}
+      keyExtractor={listing => listing.id}
+      getItemType={listing => (listing.isFeatured ? 'featured' : 'row')}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        query.currentData ? emptyState : <FirstPageStatus query={query} />
+      }
+      ListFooterComponent={
+        hasNextPage ? <NextPageStatus query={query} /> : null
+      }
+      onEndReached={handleEndReached}
+      onEndReachedThreshold={PREFETCH_DISTANCE}
+      // By default, a listing that is new at the top would arrive above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[tw`grow`, { paddingBottom: bottomInset }]}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={() => void refresh()}
+          tintColor={colors.accent}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors['surface-elevated']}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import { useEffect, useMemo, useState } from 'react';
+
+import { getErrorMessage } from '../../services/api/errors';
+import { type Cursor, flattenPages } from '../../services/api/pagination';
+import type { Schemas } from '../../services/api/types';
+import { useShowToast } from '../ui/Toast';
+
+type Listing = Schemas['ListingCard'];
+
+/** The result of any infinite query hook whose pages hold listing cards. */
+export type ListingQuery = {
+  currentData?: { pages: { items: Listing[]; nextCursor: Cursor }[] };
+  error?: unknown;
+  isError: boolean;
+  isFetching: boolean;
+  isUninitialized: boolean;
+  hasNextPage: boolean;
+  fetchNextPage: () => unknown;
+  refetch: (options?: {
+    refetchCachedPages: boolean;
+  }) => PromiseLike<{ error?: unknown }>;
+};
+
+export type ListingPages = {
+  listings: Listing[];
+  isRefreshing: boolean;
+  /** Reloads from the first page. */
+  refresh: () => Promise<void>;
+  handleEndReached: () => void;
+};
+
+export function useListingPages(query: ListingQuery): ListingPages {
+  const { currentData, hasNextPage, isFetching, isError, fetchNextPage } =
+    query;
+  const showToast = useShowToast();
+  const listings = useMemo(() => flattenPages(currentData), [currentData]);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  // The list reports its end once, possibly during a refetch, so the report is kept as state.
+  const [reachedCursor, setReachedCursor] = useState<Cursor>();
+  const nextCursor = currentData?.pages.at(-1)?.nextCursor;
+  const needsNextPage =
+    hasNextPage && reachedCursor === nextCursor && !isFetching && !isError;
+  useEffect(() => {
+    if (needsNextPage && nextCursor) {
+      fetchNextPage();
+    }
+  }, [needsNextPage, nextCursor, fetchNextPage]);
+
+  const refresh = async (): Promise<void> => {
+    if (query.isUninitialized) {
+      return;
+    }
+    setIsRefreshing(true);
+    const { error } = await query.refetch({ refetchCachedPages: false });
+    setIsRefreshing(false);
+    if (error) {
+      showToast({ message: getErrorMessage(error), isError: true });
+    }
+  };
+
+  return {
+    listings,
+    isRefreshing,
+    refresh,
+    handleEndReached: () => setReachedCursor(nextCursor),
+  };
+}

@@ -1,0 +1,20 @@
+import type { Schemas } from '../../services/api/types';
+import { RADIUS_OPTIONS_KM, selectAreaPlace } from '../../store/areaSlice';
+import { useAppSelector } from '../../store/hooks';
+import {
+  computeDistanceKm,
+  formatDistance,
+  getTownName,
+} from '../../utils/geo';
+import { joinParts } from '../../utils/text';
+
+const MAX_RADIUS_KM = Math.max(...RADIUS_OPTIONS_KM);
+
+/** "Carson · 9 km". Beyond the largest radius the region says more: "Osaka, Japan". */
+export function usePlaceLabel(listing: Schemas['ListingCard']): string {
+  const origin = useAppSelector(selectAreaPlace);
+  const distanceKm = origin ? computeDistanceKm(origin, listing) : Infinity;
+  return distanceKm > MAX_RADIUS_KM
+    ? listing.placeName
+    : joinParts(getTownName(listing.placeName), formatDistance(distanceKm));
+}

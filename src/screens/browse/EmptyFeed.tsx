@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import PackageOpen from 'lucide-react-native/icons/package-open';
+import type { ReactElement } from 'react';
+
+import { ListingSkeleton } from '../../components/listing/ListingSkeleton';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { CATEGORY_LABELS } from '../../constants/listingLabels';
+import {
+  type ListingSearch,
+  useCountListingsQuery,
+} from '../../services/api/searchApi';
+import { radiusSelected, worldwideSelected } from '../../store/areaSlice';
+import { useAppDispatch } from '../../store/hooks';
+import { formatDistance } from '../../utils/geo';
+
+function EmptyMarketplace(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon={PackageOpen}
+      title="No listings yet — be the first to sell"
+      message="Posting is free and takes about a minute."
+    >
+      <Button
+        label="Sell"
+        onPress={() => navigation.navigate('Tabs', { screen: 'Sell' })}
+      />
+    </EmptyState>
+  );
+}
+
+/** Without `radiusKm`, it offers Worldwide. */
+function WiderAreaButton({
+  radiusKm,
+}: Pick<ListingSearch, 'radiusKm'>): ReactElement {
+  const dispatch = useAppDispatch();
+  return radiusKm ? (
+    <Button
+      label={`Widen to ${formatDistance(radiusKm)}`}
+      onPress={() => dispatch(radiusSelected(radiusKm))}
+    />
+  ) : (
+    <Button
+      label="Show Worldwide"
+      onPress={() => dispatch(worldwideSelected())}
+    />
+  );
+}
+
+export type EmptyFeedProps = {
+  search: ListingSearch;
+  onClearCategory: () => void;
+};
+
+/** Offers the smallest change of area that has listings, and all categories. */
+export function EmptyFeed({
+  search,
+  onClearCategory,
+}: EmptyFeedProps): ReactElement {
+  const { category, radiusKm } = search;
+  const { currentData: count, isError } = useCountListingsQuery(
+    radiusKm ? search : skipToken,
+  );
+  if (radiusKm && !count && !isError) {
+    return <ListingSkeleton rowCount={5} />;
+  }
+  const canWiden = Boolean(radiusKm) && count?.widerArea !== null;
+  if (!canWiden && !category) {
+    return <EmptyMarketplace />;
+  }
+  const subject = category
+    ? `Nothing in ${CATEGORY_LABELS[category]}`
+    : 'Nothing';
+  const extent =
+    canWiden && radiusKm ? `within ${formatDistance(radiusKm)}` : 'yet';
+  return (
+    <EmptyState
+      icon={canWiden ? MapPin : PackageOpen}
+      title={`${subject} ${extent}`}
+      message={
+        canWiden
+          ? 'The right part may be worth a longer drive.'
+          : 'Have a look at the other categories.'
+      }
+    >
+      {canWiden && <WiderAreaButton radiusKm={count?.widerArea?.radiusKm} />}
+      {category && (
+        <Button
+          label="Show all categories"
+          variant={canWiden ? 'secondary' : 'primary'}
+          onPress={onClearCategory}
+        />
+      )}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { Text } from '../../components/ui/Text';
+import { SellerCard } from './SellerCard';
+import { TagList } from './TagList';
+import type { ListingDetailProps } from './types';
+import { VideoCard } from './VideoCard';
+
+/** The sections that need more than the card's data, in their order on the screen. */
+export function DetailSections({ listing }: ListingDetailProps): ReactElement {
+  return (
+    <>
+      {listing.description !== '' && (
+        <Text selectable>{listing.description}</Text>
+      )}
+      {listing.tags.length > 0 && <TagList tags={listing.tags} />}
+      {listing.youtubeVideoId && <VideoCard videoId={listing.youtubeVideoId} />}
+      <SellerCard seller={listing.seller} />
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+import type { Schemas } from '../../services/api/types';
+
+export type ListingDetailProps = { listing: Schemas['ListingDetail'] };
