@@ -52,14 +52,18 @@ function isStorable(
   );
 }
 
-/** Keeps the most recently fetched entries that fit in the size limit. */
-function selectStoredQueries(
-  queries: ApiState['queries'],
-): ApiState['queries'] {
+/** Keeps what fits in the size limit: first the entries on screen, then the most recently fetched. */
+function selectStoredQueries({
+  queries,
+  subscriptions,
+}: ApiState): ApiState['queries'] {
+  const isSubscribed = (key: string): boolean =>
+    Object.keys(subscriptions[key] ?? {}).length > 0;
   const entries = Object.entries(queries)
     .filter(isStorable)
     .sort(
-      ([, a], [, b]) =>
+      ([keyA, a], [keyB, b]) =>
+        Number(isSubscribed(keyB)) - Number(isSubscribed(keyA)) ||
         (b.fulfilledTimeStamp ?? 0) - (a.fulfilledTimeStamp ?? 0),
     );
   const storedQueries: ApiState['queries'] = {};
@@ -78,7 +82,7 @@ function selectStoredQueries(
 function selectStoredState(state: ApiState): Partial<ApiState> {
   // Restored entries are stale, so they are refetched on first use and provide their tags then.
   return {
-    queries: selectStoredQueries(state.queries),
+    queries: selectStoredQueries(state),
     mutations: {},
     provided: { tags: {}, keys: {} },
   };

@@ -8,6 +8,7 @@ import { Badge } from '../../components/ui/Badge';
 import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
+import { BUSINESS_TYPE_LABELS } from '../../constants/accountLabels';
 import { tw } from '../../constants/theme';
 import type { Schemas } from '../../services/api/types';
 import { joinParts } from '../../utils/text';
@@ -26,8 +27,12 @@ export function SellerCard({ seller }: SellerCardProps): ReactElement {
           <Text variant="cardTitle" style={tw`shrink`}>
             {name}
           </Text>
-          {seller.isBusiness && (
-            <Badge label="Business" tone="accent" icon={Store} />
+          {seller.businessType && (
+            <Badge
+              label={BUSINESS_TYPE_LABELS[seller.businessType]}
+              tone="accent"
+              icon={Store}
+            />
           )}
         </View>
         <View style={tw`flex-row items-center gap-1`}>
