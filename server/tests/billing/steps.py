@@ -1,0 +1,33 @@
+from concurrent.futures import ThreadPoolExecutor
+
+
+def post_purchase(client, listing, product_id="featured_7_days"):
+    return client.post(f"/listings/{listing.id}/feature-purchases", json={"productId": product_id})
+
+
+def create_purchase(client, listing, product_id="featured_7_days"):
+    response = post_purchase(client, listing, product_id)
+    assert response.status_code == 201, response.text
+    return response.json
+
+
+def build_transaction_id(purchase, product_id=None):
+    return f"paid.{product_id or purchase['productId']}.{purchase['id']}"
+
+
+def build_receipt_request(purchase, transaction_id=None):
+    body = {"store": "app_store", "transactionId": transaction_id or build_transaction_id(purchase)}
+    return {"path": f"/feature-purchases/{purchase['id']}/receipt", "json": body}
+
+
+def submit_receipt(client, purchase, transaction_id=None):
+    return client.post(**build_receipt_request(purchase, transaction_id))
+
+
+def post_concurrently(client, requests):
+    def post(request):
+        with client.application.app_context():
+            return client.application.test_client().use_token(client.token).post(**request)
+
+    with ThreadPoolExecutor(len(requests)) as executor:
+        return list(executor.map(post, requests))
