@@ -5,11 +5,14 @@ from datetime import timedelta
 from boltyard.accounts import delivery as account_delivery
 from boltyard.accounts import routes as account_routes
 from boltyard.accounts import tasks as account_tasks
+from boltyard.billing import routes as billing_routes
+from boltyard.billing import tasks as billing_tasks
 from boltyard.core.jobs import Schedule
 from boltyard.geo import routes as geo_routes
 from boltyard.health import routes as health_routes
 from boltyard.legal import routes as legal_routes
 from boltyard.listings import routes as listing_routes
+from boltyard.listings import view_counting
 from boltyard.maps import routes as maps_routes
 from boltyard.media import routes as media_routes
 from boltyard.media import tasks as media_tasks
@@ -17,6 +20,7 @@ from boltyard.search import routes as search_routes
 
 BLUEPRINTS = [
     account_routes.blueprint,
+    billing_routes.blueprint,
     health_routes.blueprint,
     maps_routes.blueprint,
     geo_routes.blueprint,
@@ -29,5 +33,7 @@ BLUEPRINTS = [
 SCHEDULE: Schedule = {
     account_delivery.requeue_pending_codes: timedelta(seconds=30),
     account_tasks.delete_expired_account_rows: timedelta(minutes=10),
+    billing_tasks.requeue_unfinished_purchases: timedelta(minutes=5),
+    view_counting.delete_expired_views: timedelta(hours=1),
     media_tasks.delete_expired_images: timedelta(hours=1),
 }

@@ -11,7 +11,10 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from boltyard.accounts.jasmin import JasminSettings, JasminSmsSender
 from boltyard.accounts.smtp import SmtpEmailSender, SmtpSettings
 from boltyard.app import create_app
+from boltyard.billing.app_store import AppStoreSettings, AppStoreVerifier
+from boltyard.billing.google_play import GooglePlaySettings, GooglePlayVerifier
 from boltyard.core.integrations import Integrations
+from boltyard.core.receipts import Store
 from boltyard.core.settings import Settings
 
 SettingsType = TypeVar("SettingsType", bound=BaseSettings)
@@ -38,6 +41,10 @@ def create_integrations() -> Integrations:
     return Integrations(
         email_sender=SmtpEmailSender(load_settings(SmtpSettings)),
         sms_sender=JasminSmsSender(load_settings(JasminSettings)),
+        receipt_verifiers={
+            Store.APP_STORE: AppStoreVerifier(load_settings(AppStoreSettings)),
+            Store.GOOGLE_PLAY: GooglePlayVerifier(load_settings(GooglePlaySettings)),
+        },
     )
 
 

@@ -3,6 +3,8 @@
 from dataclasses import dataclass
 
 from boltyard.core.integrations import Integrations
+from boltyard.core.receipts import Store
+from dev.fake_receipts import FakeReceiptVerifier
 from dev.outbox import Outbox
 
 
@@ -26,4 +28,5 @@ def create_fake_integrations(outbox: Outbox) -> Integrations:
     return Integrations(
         email_sender=FakeEmailSender(outbox),
         sms_sender=FakeSmsSender(outbox),
+        receipt_verifiers=dict.fromkeys(Store, FakeReceiptVerifier()),
     )

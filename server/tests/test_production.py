@@ -7,7 +7,10 @@ from flask import Flask, request
 
 from boltyard.accounts.jasmin import JasminSmsSender
 from boltyard.accounts.smtp import SmtpEmailSender
+from boltyard.billing.app_store import AppStoreVerifier
+from boltyard.billing.google_play import GooglePlayVerifier
 from dev.settings import SERVER_DIRECTORY
+from tests.billing.keys import APP_STORE_KEY, GOOGLE_PLAY_KEY, encode_pem
 
 # Every required variable. Starting the entry opens no connection.
 ENVIRONMENT = {
@@ -26,6 +29,11 @@ ENVIRONMENT = {
     "JASMIN_URL": "https://jasmin.invalid",
     "JASMIN_USERNAME": "boltyard",
     "JASMIN_PASSWORD": "jasmin-password",
+    "APP_STORE_ISSUER_ID": "issuer",
+    "APP_STORE_KEY_ID": "KEY123",
+    "APP_STORE_PRIVATE_KEY": encode_pem(APP_STORE_KEY),
+    "GOOGLE_PLAY_CLIENT_EMAIL": "billing@boltyard.example",
+    "GOOGLE_PLAY_PRIVATE_KEY": encode_pem(GOOGLE_PLAY_KEY),
 }
 
 
@@ -62,6 +70,20 @@ def test_the_entry_uses_the_real_senders():
 
     assert isinstance(integrations.email_sender, SmtpEmailSender)
     assert isinstance(integrations.sms_sender, JasminSmsSender)
+
+
+def test_the_entry_uses_the_real_receipt_verifiers():
+    verifiers = load_entry().extensions["integrations"].receipt_verifiers
+
+    assert isinstance(verifiers["app_store"], AppStoreVerifier)
+    assert isinstance(verifiers["google_play"], GooglePlayVerifier)
+
+
+def test_a_malformed_private_key_is_named(monkeypatch):
+    monkeypatch.setenv("APP_STORE_PRIVATE_KEY", "AuthKey.p8")
+
+    with pytest.raises(SystemExit, match="APP_STORE_PRIVATE_KEY"):
+        load_entry()
 
 
 @pytest.mark.parametrize("name", ENVIRONMENT)

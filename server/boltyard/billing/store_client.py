@@ -44,7 +44,8 @@ def sign_token(
 ) -> str:
     now = get_current_time()
     payload = {**claims, "iat": now, "exp": now + TOKEN_LIFETIME}
-    return jwt.encode(payload, settings.private_key.get_secret_value(), algorithm, headers)
+    key = jwt.Key.load(settings.private_key.get_secret_value(), algorithm)
+    return jwt.encode(payload, key, algorithm, headers)
 
 
 def send_request(settings: StoreSettings, method: str, url: str, **options: Any) -> httpx.Response:

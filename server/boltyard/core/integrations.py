@@ -1,9 +1,12 @@
 """Interfaces of the external services. Each entry point supplies the implementations."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass
 from typing import Protocol
 
 from flask import current_app
+
+from boltyard.core.receipts import ReceiptVerifier, Store
 
 
 class RetryableDeliveryError(Exception):
@@ -26,6 +29,7 @@ class SmsSender(Protocol):
 class Integrations:
     email_sender: EmailSender
     sms_sender: SmsSender
+    receipt_verifiers: Mapping[Store, ReceiptVerifier]
 
 
 def get_integrations() -> Integrations:

@@ -1,5 +1,5 @@
 import uuid
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, text
@@ -81,6 +81,16 @@ class ListingViewCount(Base):
     view_count: Mapped[int]
 
 
+class ListingView(Base):
+    """A counted view, kept until its day ends."""
+
+    __tablename__ = "listing_views"
+
+    # Of the day, listing and viewer together, so that rows cannot be linked to one viewer.
+    key_hash: Mapped[str] = mapped_column(primary_key=True)
+    day: Mapped[date]
+
+
 LISTING_CHECKS = {
     "title_length": "char_length(title) BETWEEN 5 AND 80",
     "description_length": "char_length(description) <= 5000",
@@ -102,6 +112,7 @@ LISTING_CHECKS = {
     "tag_count": "cardinality(tags) <= 10",
     "coordinate_range": "lat BETWEEN -90 AND 90 AND lng BETWEEN -180 AND 180",
     "coordinates_rounded": "scale(lat::numeric) <= 2 AND scale(lng::numeric) <= 2",
+    "buyer_not_active": "buyer_id IS NULL OR status <> 'active'",
     "rating_range": "rating_sum BETWEEN rating_count AND 5 * rating_count",
 }
 
@@ -117,10 +128,13 @@ class Listing(Entity):
             postgresql_where=text("idempotency_key IS NOT NULL"),
         ),
         Index("ix_listings_seller_id_created_at", "seller_id", "created_at"),
+        Index("ix_listings_buyer_id", "buyer_id", postgresql_where=text("buyer_id IS NOT NULL")),
         *(CheckConstraint(condition, name=name) for name, condition in LISTING_CHECKS.items()),
     )
 
     seller_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("users.id"))
+    # Set by Mark Sold, if the seller names the buyer.
+    buyer_id: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     idempotency_key: Mapped[str | None]
     title: Mapped[str]
     description: Mapped[str] = mapped_column(default="")

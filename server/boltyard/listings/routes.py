@@ -11,6 +11,7 @@ from boltyard.listings.requests import ListingChanges, ListingCreation
 from boltyard.listings.schemas import ListingDetail
 from boltyard.listings.service import Permission
 from boltyard.listings.status import StatusAction
+from boltyard.listings.view_counting import count_view
 
 CREATION_RATE_LIMIT = "60 per hour;300 per day"
 CHANGE_RATE_LIMIT = "600 per hour"
@@ -28,7 +29,9 @@ def create_listing(json: ListingCreation) -> ListingDetail:
 @blueprint.add_route("GET", "/listings/<uuid:listing_id>", access=Access.PUBLIC)
 def get_listing(listing_id: uuid.UUID) -> ListingDetail:
     viewer = current_user if current_user.is_authenticated else None
-    return ListingDetail.model_validate(service.load_listing(listing_id, viewer))
+    listing = service.load_listing(listing_id, viewer)
+    count_view(listing, viewer)
+    return ListingDetail.model_validate(listing)
 
 
 @blueprint.add_route("PATCH", "/listings/<uuid:listing_id>", access=Access.VERIFIED)

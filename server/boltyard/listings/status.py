@@ -33,6 +33,8 @@ def apply_status_action(listing: Listing, action: StatusAction) -> None:
         message = f"Action {action} does not apply to a listing with status {previous_status}"
         raise ApiError(HTTPStatus.CONFLICT, "invalid_status_transition", message)
     listing.status = STATUS_TRANSITIONS[action, previous_status]
+    if listing.status is ListingStatus.ACTIVE:
+        listing.buyer_id = None
     listing.updated_at = get_current_time()
     db.session.flush()
     listing_status_changed.send(listing, previous_status=previous_status)

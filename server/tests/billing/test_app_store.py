@@ -14,6 +14,8 @@ from boltyard.core.receipts import (
 )
 from tests.billing.keys import APP_STORE_KEY, encode_pem
 
+SIGNING_KEY = jwt.Key.load(APP_STORE_KEY, "ES256")
+PUBLIC_KEY = jwt.Key.load(APP_STORE_KEY.public_key(), "ES256")
 PURCHASE_ID = uuid.uuid4()
 RECEIPT = Receipt(Store.APP_STORE, "2000000123", "featured_7_days")
 PRODUCTION_PATH = "/production/inApps/v1/transactions/2000000123"
@@ -30,7 +32,7 @@ def build_reply(**overrides):
         "quantity": 1,
         "type": "Consumable",
     }
-    return {"signedTransactionInfo": jwt.encode(info | overrides, APP_STORE_KEY, "ES256")}
+    return {"signedTransactionInfo": jwt.encode(info | overrides, SIGNING_KEY, "ES256")}
 
 
 @pytest.fixture
@@ -60,7 +62,7 @@ def test_the_request_is_signed_with_the_key(httpserver, verify_receipt):
     verify_receipt()
 
     token = httpserver.log[0][0].authorization.token
-    claims = jwt.decode(token, APP_STORE_KEY.public_key(), ["ES256"], audience="appstoreconnect-v1")
+    claims = jwt.decode(token, PUBLIC_KEY, ["ES256"], audience="appstoreconnect-v1")
     assert (claims["iss"], claims["bid"]) == ("issuer", "com.boltyard.app")
     assert jwt.get_unverified_header(token)["kid"] == "KEY123"
 

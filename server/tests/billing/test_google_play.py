@@ -13,6 +13,7 @@ from boltyard.core.receipts import (
 )
 from tests.billing.keys import GOOGLE_PLAY_KEY, encode_pem
 
+PUBLIC_KEY = jwt.Key.load(GOOGLE_PLAY_KEY.public_key(), "RS256")
 PURCHASE_ID = uuid.uuid4()
 RECEIPT = Receipt(Store.GOOGLE_PLAY, "abc.AO-J1_x", "featured_7_days")
 PURCHASE_PATH = (
@@ -62,7 +63,7 @@ def test_the_access_token_is_requested_with_a_signed_assertion(httpserver, creat
 
     assertion = httpserver.log[0][0].form["assertion"]
     audience = httpserver.url_for("/token")
-    claims = jwt.decode(assertion, GOOGLE_PLAY_KEY.public_key(), ["RS256"], audience=audience)
+    claims = jwt.decode(assertion, PUBLIC_KEY, ["RS256"], audience=audience)
     assert claims["iss"] == "billing@boltyard.example"
     assert claims["scope"] == "https://www.googleapis.com/auth/androidpublisher"
 

@@ -15,6 +15,8 @@ from tests.client import get_error_code, get_field_errors
 from tests.factories.accounts import UserFactory
 from tests.factories.listings import ListingFactory
 
+MAP_PINS_PATH = "/search/pins?south=33&west=-119&north=35&east=-118"
+
 
 def test_a_purchase_is_pending_until_its_receipt_arrives(client, listing):
     purchase = create_purchase(client, listing)
@@ -157,7 +159,7 @@ def test_a_featured_listing_comes_first_in_the_feed(client, listing):
 
 
 @pytest.mark.parametrize("status", ["sold", "hidden"])
-@pytest.mark.parametrize("path", ["/listings", "/listings?q=spare", "/listings/pins"])
+@pytest.mark.parametrize("path", ["/listings", "/listings?q=spare", MAP_PINS_PATH])
 def test_a_featured_listing_that_is_no_longer_active_is_not_found(
     client, listing, now, time_machine, status, path
 ):
