@@ -14,6 +14,9 @@ export function EmailField<Values extends FieldValues>(
       autoComplete="email"
       autoCapitalize="none"
       autoCorrect={false}
+      textContentType="username"
+      returnKeyType="next"
+      submitBehavior="submit"
       {...props}
     />
   );

@@ -45,9 +45,6 @@ export function SignInForm({
       <EmailField
         control={form.control}
         name="email"
-        textContentType="username"
-        returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
       <PasswordField

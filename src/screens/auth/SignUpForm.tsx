@@ -53,9 +53,6 @@ export function SignUpForm({
       <EmailField
         control={form.control}
         name="email"
-        textContentType="username"
-        returnKeyType="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
       <PasswordField
