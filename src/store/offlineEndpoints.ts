@@ -1,5 +1,6 @@
 /** The endpoints whose responses are stored on the phone and shown offline. */
 export const OFFLINE_ENDPOINT_NAMES: string[] = [
+  'getLegalDocuments',
   'getListing',
   'getMe',
   'searchListings',
