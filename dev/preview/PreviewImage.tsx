@@ -22,6 +22,7 @@ export function PreviewImage({
 }: CachedImageProps): ReactElement {
   const authorization = headers?.Authorization;
   const [objectUrl, setObjectUrl] = useState<string>();
+  const [failedUri, setFailedUri] = useState<string>();
   const reportError = useEffectEvent(() => onError?.());
   useEffect(() => {
     if (authorization) {
@@ -36,7 +37,12 @@ export function PreviewImage({
       src={authorization ? objectUrl : uri}
       draggable={false}
       onLoad={onLoad}
-      onError={onError}
+      // A phone draws nothing for a failed image; a browser draws an icon.
+      hidden={failedUri === uri}
+      onError={() => {
+        setFailedUri(uri);
+        onError?.();
+      }}
       style={{
         position: 'absolute',
         width: '100%',

@@ -26,10 +26,9 @@ export function computeDistanceKm(from: Coordinates, to: Coordinates): number {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
+/** At least 1 km, which is the precision of a stored position. */
 export function formatDistance(distanceKm: number): string {
-  return distanceKm < 1
-    ? '< 1 km'
-    : `${formatNumber(Math.round(distanceKm))} km`;
+  return `${formatNumber(Math.max(1, Math.round(distanceKm)))} km`;
 }
 
 /** "Torrance" of "Torrance, CA". */

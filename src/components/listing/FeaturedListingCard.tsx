@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { tw } from '../../constants/theme';
-import { Gradient } from '../ui/Gradient';
+import { Gradient, type GradientStop } from '../ui/Gradient';
 import { Photo } from '../ui/Photo';
 import { Text } from '../ui/Text';
 import { FeaturedBadge } from './FeaturedBadge';
@@ -13,6 +13,9 @@ import { formatSpecificationLine } from './listingText';
 import type { ListingCardProps } from './types';
 import { usePlaceLabel } from './usePlaceLabel';
 
+/** Dark enough for the title to be legible over a white photo. */
+const TEXT_SCRIM: GradientStop = { color: 'background', opacity: 0.55 };
+
 export const FeaturedListingCard = memo(function FeaturedListingCard({
   listing,
 }: ListingCardProps): ReactElement {
@@ -20,21 +23,30 @@ export const FeaturedListingCard = memo(function FeaturedListingCard({
   return (
     <ListingLink
       listing={listing}
-      style={tw`aspect-16/11 w-full justify-between overflow-hidden rounded-card-large border border-featured/60 bg-surface`}
+      style={tw`aspect-16/11 w-full overflow-hidden rounded-card-large border border-featured/60 bg-surface`}
     >
-      <Photo uri={listing.coverUrl} style={tw`absolute inset-0`} />
+      {/* Raised, so that a centred subject clears the text. */}
+      <Photo
+        uri={listing.coverUrl}
+        style={tw`absolute inset-x-0 -top-12 bottom-0`}
+      />
       <View style={tw`flex-row p-3.5`}>
         <FeaturedBadge />
       </View>
-      <View style={tw`gap-0.5 px-4 pb-3 pt-10`}>
+      <Gradient
+        style={tw`mt-auto h-10`}
+        from={{ color: 'background', opacity: 0 }}
+        to={TEXT_SCRIM}
+      />
+      <View style={tw`gap-0.5 px-4 pb-3`}>
         <Gradient
-          from={{ color: 'background', opacity: 0 }}
-          to={{ color: 'background' }}
+          from={TEXT_SCRIM}
+          to={{ color: 'background', opacity: 0.92 }}
         />
         <Text
           variant="heading"
           numberOfLines={1}
-          style={tw`text-[19px] leading-[25px] tracking-[-0.5px]`}
+          style={tw`text-[18px] leading-[24px] tracking-[-0.5px]`}
         >
           {listing.title}
         </Text>

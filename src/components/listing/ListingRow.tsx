@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { tw } from '../../constants/theme';
 import { formatAge } from '../../utils/dates';
-import { joinParts } from '../../utils/text';
 import { CARD_STYLE } from '../ui/Card';
 import { Photo } from '../ui/Photo';
 import { Text } from '../ui/Text';
@@ -44,9 +43,19 @@ export const ListingRow = memo(function ListingRow({
             <ListingPrice listing={listing} />
             <ListingBadge listing={listing} />
           </View>
-          <Text variant="caption" color="tertiary" numberOfLines={1}>
-            {joinParts(placeLabel, formatAge(listing.createdAt))}
-          </Text>
+          <View style={tw`flex-row gap-0.5`}>
+            <Text
+              variant="caption"
+              color="tertiary"
+              numberOfLines={1}
+              style={tw`shrink`}
+            >
+              {placeLabel}
+            </Text>
+            <Text variant="caption" color="tertiary">
+              · {formatAge(listing.createdAt)}
+            </Text>
+          </View>
         </View>
       </View>
     </ListingLink>

@@ -20,7 +20,11 @@ export function EmptyState({
   return (
     <View style={tw`grow items-center justify-center gap-2.5 px-7 py-8`}>
       <IconCircle icon={icon} tone={tone} size={88} />
-      <Text role="heading" variant="section" style={tw`mt-2 text-center`}>
+      <Text
+        role="heading"
+        variant="section"
+        style={tw`mt-2 max-w-72 text-center`}
+      >
         {title}
       </Text>
       <Text color="secondary" style={tw`text-center`}>

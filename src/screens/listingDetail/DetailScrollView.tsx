@@ -12,7 +12,7 @@ import { tw } from '../../constants/theme';
 import { DetailHeader } from './DetailHeader';
 
 /** The header turns solid when less than this share of the hero remains on screen. */
-const MIN_VISIBLE_HERO_SHARE = 0.35;
+const MIN_VISIBLE_HERO_SHARE = 0.5;
 
 export type DetailScrollViewProps = PropsWithChildren<{
   title: string | undefined;

@@ -1,10 +1,11 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ErrorState } from '../../components/ui/ErrorState';
+import { Notice } from '../../components/ui/Notice';
 import { tw } from '../../constants/theme';
 import type { RootScreenProps } from '../../navigation/types';
-import { hasErrorCode } from '../../services/api/errors';
+import { getErrorMessage, hasErrorCode } from '../../services/api/errors';
 import { useGetListingQuery } from '../../services/api/listingsApi';
 import { DetailScrollView } from './DetailScrollView';
 import { DetailSections } from './DetailSections';
@@ -44,10 +45,11 @@ export function ListingDetailScreen({
         {listing && <DetailSections listing={listing} />}
         {!listing && !hasFailed && <SectionsSkeleton />}
         {!listing && hasFailed && (
-          <ErrorState
-            title="Couldn’t load the details"
-            error={query.error}
-            onRetry={() => void query.refetch()}
+          <Notice
+            icon={TriangleAlert}
+            iconColor="danger"
+            message={`Couldn’t load the details. ${getErrorMessage(query.error)}`}
+            action={{ label: 'Retry', onPress: () => void query.refetch() }}
           />
         )}
       </DetailScrollView>

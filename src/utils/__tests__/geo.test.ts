@@ -27,7 +27,7 @@ it('a distance is the same in both directions', () => {
 });
 
 it.each([
-  [0.4, '< 1 km'],
+  [0.4, '1 km'],
   [5.6, '6 km'],
 ])('formats %d km as "%s"', (distanceKm, expectedText) => {
   expect(formatDistance(distanceKm)).toBe(expectedText);
