@@ -12,7 +12,8 @@ from boltyard.core.integrations import Integrations
 from boltyard.core.jobs import init_celery
 from boltyard.core.rate_limits import init_rate_limits
 from boltyard.core.settings import Settings
-from boltyard.features import BLUEPRINTS, SCHEDULE
+from boltyard.core.sockets import init_sockets
+from boltyard.features import BLUEPRINTS, SCHEDULE, SOCKET_EVENT_HANDLERS
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 # A 20 MB photo plus its multipart framing.
@@ -33,6 +34,7 @@ def create_app(settings: Settings, integrations: Integrations) -> Flask:
     login_manager.init_app(app)
     init_rate_limits(app, settings)
     init_celery(app, settings, SCHEDULE)
+    init_sockets(app, settings, SOCKET_EVENT_HANDLERS)
     register_error_handlers(app)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)

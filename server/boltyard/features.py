@@ -1,13 +1,17 @@
-"""The routes and periodic tasks that the feature packages contribute to the application."""
+"""The routes, socket events and periodic tasks that the feature packages contribute."""
 
 from datetime import timedelta
 
 from boltyard.accounts import delivery as account_delivery
 from boltyard.accounts import routes as account_routes
+from boltyard.accounts import sockets as account_sockets
 from boltyard.accounts import tasks as account_tasks
 from boltyard.billing import routes as billing_routes
 from boltyard.billing import tasks as billing_tasks
+from boltyard.chat import events as chat_events
+from boltyard.chat import routes as chat_routes
 from boltyard.core.jobs import Schedule
+from boltyard.core.sockets import EventHandlers
 from boltyard.geo import routes as geo_routes
 from boltyard.health import routes as health_routes
 from boltyard.legal import routes as legal_routes
@@ -16,11 +20,16 @@ from boltyard.listings import view_counting
 from boltyard.maps import routes as maps_routes
 from boltyard.media import routes as media_routes
 from boltyard.media import tasks as media_tasks
+from boltyard.notifications import push as push_delivery
+from boltyard.notifications import routes as notification_routes
+from boltyard.notifications import service as notification_service
 from boltyard.search import routes as search_routes
 
 BLUEPRINTS = [
     account_routes.blueprint,
     billing_routes.blueprint,
+    chat_routes.blueprint,
+    notification_routes.blueprint,
     health_routes.blueprint,
     maps_routes.blueprint,
     geo_routes.blueprint,
@@ -30,7 +39,14 @@ BLUEPRINTS = [
     search_routes.blueprint,
 ]
 
+SOCKET_EVENT_HANDLERS: EventHandlers = {
+    **account_sockets.EVENT_HANDLERS,
+    **chat_events.EVENT_HANDLERS,
+}
+
 SCHEDULE: Schedule = {
+    push_delivery.requeue_pending_pushes: timedelta(seconds=30),
+    notification_service.delete_expired_notifications: timedelta(hours=6),
     account_delivery.requeue_pending_codes: timedelta(seconds=30),
     account_tasks.delete_expired_account_rows: timedelta(minutes=10),
     billing_tasks.requeue_unfinished_purchases: timedelta(minutes=5),

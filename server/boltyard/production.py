@@ -16,6 +16,7 @@ from boltyard.billing.google_play import GooglePlaySettings, GooglePlayVerifier
 from boltyard.core.integrations import Integrations
 from boltyard.core.receipts import Store
 from boltyard.core.settings import Settings
+from boltyard.notifications.gorush import GorushPushSender, GorushSettings
 
 SettingsType = TypeVar("SettingsType", bound=BaseSettings)
 
@@ -45,6 +46,7 @@ def create_integrations() -> Integrations:
             Store.APP_STORE: AppStoreVerifier(load_settings(AppStoreSettings)),
             Store.GOOGLE_PLAY: GooglePlayVerifier(load_settings(GooglePlaySettings)),
         },
+        push_sender=GorushPushSender(load_settings(GorushSettings)),
     )
 
 

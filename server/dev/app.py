@@ -16,6 +16,7 @@ def create_dev_app(settings: DevSettings) -> Flask:
     outbox = Outbox(settings)
     app = create_app(settings, create_fake_integrations(outbox))
     CORS(app, origins=PREVIEW_ORIGIN_PATTERN, max_age=3600)
+    app.config["SOCKET_ORIGIN_PATTERN"] = PREVIEW_ORIGIN_PATTERN
 
     @app.get("/dev/outbox")
     def list_outbox_messages() -> list[dict[str, str]]:

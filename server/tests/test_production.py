@@ -9,6 +9,7 @@ from boltyard.accounts.jasmin import JasminSmsSender
 from boltyard.accounts.smtp import SmtpEmailSender
 from boltyard.billing.app_store import AppStoreVerifier
 from boltyard.billing.google_play import GooglePlayVerifier
+from boltyard.notifications.gorush import GorushPushSender
 from dev.settings import SERVER_DIRECTORY
 from tests.billing.keys import APP_STORE_KEY, GOOGLE_PLAY_KEY, encode_pem
 
@@ -34,6 +35,7 @@ ENVIRONMENT = {
     "APP_STORE_PRIVATE_KEY": encode_pem(APP_STORE_KEY),
     "GOOGLE_PLAY_CLIENT_EMAIL": "billing@boltyard.example",
     "GOOGLE_PLAY_PRIVATE_KEY": encode_pem(GOOGLE_PLAY_KEY),
+    "GORUSH_URL": "https://gorush.invalid",
 }
 
 
@@ -70,6 +72,7 @@ def test_the_entry_uses_the_real_senders():
 
     assert isinstance(integrations.email_sender, SmtpEmailSender)
     assert isinstance(integrations.sms_sender, JasminSmsSender)
+    assert isinstance(integrations.push_sender, GorushPushSender)
 
 
 def test_the_entry_uses_the_real_receipt_verifiers():

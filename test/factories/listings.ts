@@ -27,6 +27,7 @@ export function buildListing(
     lng: -118.31,
     status: 'active',
     isFeatured: false,
+    isReserved: false,
     isBusinessSeller: false,
     createdAt: '2027-01-10T10:00:00Z',
     thumbnailUrl: image.thumbnailUrl,

@@ -1,7 +1,8 @@
 """Interfaces of the external services. Each entry point supplies the implementations."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
+from enum import StrEnum
 from typing import Protocol
 
 from flask import current_app
@@ -25,11 +26,30 @@ class SmsSender(Protocol):
     def send(self, phone: str, body: str) -> None: ...
 
 
+class PushPlatform(StrEnum):
+    IOS = "ios"
+    ANDROID = "android"
+
+
+@dataclass(frozen=True)
+class DeviceToken:
+    value: str
+    platform: PushPlatform
+
+
+class PushSender(Protocol):
+    def send(
+        self, tokens: Sequence[DeviceToken], title: str, body: str, data: Mapping[str, str]
+    ) -> list[DeviceToken]:
+        """Return the tokens that the push provider reports as no longer valid."""
+
+
 @dataclass(frozen=True)
 class Integrations:
     email_sender: EmailSender
     sms_sender: SmsSender
     receipt_verifiers: Mapping[Store, ReceiptVerifier]
+    push_sender: PushSender
 
 
 def get_integrations() -> Integrations:

@@ -9,15 +9,11 @@ from typing import Any
 from celery import Celery, Task
 from flask import Flask
 from kombu.exceptions import OperationalError
-from sqlalchemy import event
-from sqlalchemy.orm import Session
 
-from boltyard.core.database import db
 from boltyard.core.settings import Settings
+from boltyard.core.transactions import call_after_commit
 
 logger = logging.getLogger(__name__)
-
-PENDING_TASKS_KEY = "pending_tasks"
 
 # Maps each periodic task to its interval.
 Schedule = Mapping["Task[[], None]", timedelta]
@@ -48,23 +44,13 @@ def init_celery(app: Flask, settings: Settings, schedule: Schedule) -> None:
     app.extensions["celery"] = celery
 
 
+def enqueue_task(task: "Task[[uuid.UUID], None]", row_id: uuid.UUID) -> None:
+    try:
+        task.delay(row_id)
+    except OperationalError:
+        logger.warning("Broker unreachable; beat will requeue %s(%s)", task.name, row_id)
+
+
 def enqueue_after_commit(task: "Task[[uuid.UUID], None]", row_id: uuid.UUID) -> None:
     """Enqueue `task` when the current transaction commits. A rollback discards it."""
-    db.session.info.setdefault(PENDING_TASKS_KEY, []).append((task, row_id))
-
-
-@event.listens_for(db.session, "after_commit")
-def enqueue_pending_tasks(session: Session) -> None:
-    if session.in_nested_transaction():
-        return
-    for task, row_id in session.info.pop(PENDING_TASKS_KEY, []):
-        try:
-            task.delay(row_id)
-        except OperationalError:
-            logger.warning("Broker unreachable; beat will requeue %s(%s)", task.name, row_id)
-
-
-@event.listens_for(db.session, "after_rollback")
-def discard_pending_tasks(session: Session) -> None:
-    if not session.in_nested_transaction():
-        session.info.pop(PENDING_TASKS_KEY, None)
+    call_after_commit(lambda: enqueue_task(task, row_id))

@@ -1,11 +1,22 @@
 """Request rate limits, counted in Redis. Each feature declares its own with `limiter.limit`."""
 
+import logging
+import math
+import time
+import uuid
+from collections.abc import Iterable
+
 from flask import Flask
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 from flask_login import current_user
+from limits import RateLimitItem
+from redis import RedisError
 
+from boltyard.core.errors import RateLimitError
 from boltyard.core.settings import Settings
+
+logger = logging.getLogger(__name__)
 
 
 def get_user_or_address_key() -> str:
@@ -27,3 +38,14 @@ def init_rate_limits(app: Flask, settings: Settings) -> None:
         RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
     )
     limiter.init_app(app)
+
+
+def enforce_rate_limits(limits: Iterable[RateLimitItem], scope: str, user_id: uuid.UUID) -> None:
+    """Count an action that is not one route's, such as one that a socket event also performs."""
+    try:
+        for limit in limits:
+            if not limiter.limiter.hit(limit, scope, str(user_id)):
+                reset_time = limiter.limiter.get_window_stats(limit, scope, str(user_id)).reset_time
+                raise RateLimitError(max(1, math.ceil(reset_time - time.time())))
+    except RedisError:
+        logger.warning("Redis unreachable; the rate limits of scope %s are not enforced", scope)

@@ -19,6 +19,7 @@ IS_FEATURED = and_(
 # Callers add their own joins, conditions and order, and pass the result to `fetch_cards`.
 CARD_STATEMENT = select(
     *(column for column in Listing.__table__.c if column.name in ListingCard.model_fields),
+    Listing.reserved_for_user_id.is_not(None).label("is_reserved"),
     func.coalesce(IS_FEATURED, False).label("is_featured"),
     select(User.business_name.is_not(None))
     .where(User.id == Listing.seller_id)

@@ -113,6 +113,7 @@ LISTING_CHECKS = {
     "coordinate_range": "lat BETWEEN -90 AND 90 AND lng BETWEEN -180 AND 180",
     "coordinates_rounded": "scale(lat::numeric) <= 2 AND scale(lng::numeric) <= 2",
     "buyer_not_active": "buyer_id IS NULL OR status <> 'active'",
+    "reserved_only_active": "reserved_for_user_id IS NULL OR status = 'active'",
     "rating_range": "rating_sum BETWEEN rating_count AND 5 * rating_count",
 }
 
@@ -126,6 +127,11 @@ class Listing(Entity):
             "idempotency_key",
             unique=True,
             postgresql_where=text("idempotency_key IS NOT NULL"),
+        ),
+        Index(
+            "ix_listings_reserved_for_user_id",
+            "reserved_for_user_id",
+            postgresql_where=text("reserved_for_user_id IS NOT NULL"),
         ),
         Index("ix_listings_seller_id_created_at", "seller_id", "created_at"),
         Index("ix_listings_buyer_id", "buyer_id", postgresql_where=text("buyer_id IS NOT NULL")),
@@ -158,6 +164,7 @@ class Listing(Entity):
     geohash: Mapped[str] = mapped_column(Text(collation="C"))
     keywords: Mapped[list[str]]
     status: Mapped[ListingStatus] = mapped_column(default=ListingStatus.ACTIVE)
+    reserved_for_user_id: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("users.id"))
     featured_until: Mapped[datetime | None]
     rating_sum: Mapped[int] = mapped_column(default=0)
     rating_count: Mapped[int] = mapped_column(default=0)
@@ -196,6 +203,10 @@ class Listing(Entity):
             and self.featured_until is not None
             and self.featured_until > get_current_time()
         )
+
+    @property
+    def is_reserved(self) -> bool:
+        return self.reserved_for_user_id is not None
 
     @property
     def is_business_seller(self) -> bool:

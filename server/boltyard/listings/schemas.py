@@ -43,6 +43,7 @@ class ListingCard(ResponseModel):
     lng: float
     status: ListingStatus
     is_featured: bool
+    is_reserved: bool
     is_business_seller: bool
     created_at: datetime
     cover_image_id: uuid.UUID | None = Field(exclude=True)

@@ -35,6 +35,7 @@ def apply_status_action(listing: Listing, action: StatusAction) -> None:
     listing.status = STATUS_TRANSITIONS[action, previous_status]
     if listing.status is ListingStatus.ACTIVE:
         listing.buyer_id = None
+    listing.reserved_for_user_id = None
     listing.updated_at = get_current_time()
     db.session.flush()
     listing_status_changed.send(listing, previous_status=previous_status)

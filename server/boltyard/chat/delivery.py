@@ -1,0 +1,64 @@
+"""The one way in which a message of any kind enters a conversation and reaches its members."""
+
+from babel.numbers import format_currency, get_currency_precision
+
+from boltyard.chat.models import ConversationMember, Message, MessageKind, Offer
+from boltyard.chat.schemas import ChatMessage
+from boltyard.core.clock import get_current_time
+from boltyard.core.database import db
+from boltyard.core.sockets import emit_after_commit
+from boltyard.notifications.models import NotificationTargetType, NotificationType
+from boltyard.notifications.schemas import NotificationTarget
+from boltyard.notifications.service import notify_user
+
+NOTIFICATION_TEMPLATES = {
+    MessageKind.TEXT: "{text}",
+    MessageKind.PHOTO: "Sent a photo",
+    MessageKind.OFFER_MADE: "Offered {amount}",
+    MessageKind.OFFER_ACCEPTED: "Accepted your offer of {amount}",
+    MessageKind.OFFER_DECLINED: "Declined your offer of {amount}",
+    MessageKind.OFFER_WITHDRAWN: "Withdrew the offer of {amount}",
+    MessageKind.OFFER_CLOSED: "The offer of {amount} is no longer open",
+    MessageKind.LISTING_RESERVED: "Reserved this listing for you",
+    MessageKind.LISTING_RELEASED: "This listing is no longer reserved for you",
+}
+
+
+def format_amount(offer: Offer) -> str:
+    amount = offer.amount_cents / 10 ** get_currency_precision(offer.currency)
+    return format_currency(amount, offer.currency, locale="en_US").removesuffix(".00")
+
+
+def build_notification_target(conversation_id: str) -> NotificationTarget:
+    return NotificationTarget(type=NotificationTargetType.CONVERSATION, id=conversation_id)
+
+
+def notify_recipient(sender: ConversationMember, message: Message) -> None:
+    is_written = message.kind in (MessageKind.TEXT, MessageKind.PHOTO)
+    amount = format_amount(message.offer) if message.offer else None
+    sender_name = sender.user.business_name or sender.user.display_name
+    notify_user(
+        sender.counterpart.user_id,
+        NotificationType.MESSAGE if is_written else NotificationType.OFFER,
+        build_notification_target(message.conversation_id),
+        title=f"{sender_name} · {sender.conversation.listing.title}",
+        body=NOTIFICATION_TEMPLATES[message.kind].format(text=message.text, amount=amount),
+    )
+
+
+def append_message(sender: ConversationMember, message: Message, is_silent: bool = False) -> None:
+    """The caller holds the conversation's lock and commits. `is_silent` omits the notification."""
+    conversation, recipient = sender.conversation, sender.counterpart
+    conversation.last_sequence += 1
+    message.conversation_id = conversation.id
+    message.sequence = conversation.last_sequence
+    message.sender_id = sender.user_id
+    message.created_at = conversation.last_message_at = get_current_time()
+    sender.last_message_at = recipient.last_message_at = message.created_at
+    recipient.unread_count += 1
+    db.session.add(message)
+    db.session.flush()
+    payload = ChatMessage.model_validate(message)
+    emit_after_commit("message:new", payload, [sender.user_id, recipient.user_id])
+    if not is_silent:
+        notify_recipient(sender, message)

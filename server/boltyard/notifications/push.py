@@ -1,0 +1,112 @@
+"""Push tokens, and the tasks that deliver pushes to them."""
+
+import logging
+import uuid
+from datetime import timedelta
+
+from celery import shared_task
+from sqlalchemy import Select, delete, select
+from sqlalchemy.dialects.postgresql import insert
+
+from boltyard.accounts.models import UserSession
+from boltyard.core.clock import get_current_time
+from boltyard.core.database import db
+from boltyard.core.integrations import (
+    DeviceToken,
+    PermanentDeliveryError,
+    RetryableDeliveryError,
+    get_integrations,
+)
+from boltyard.core.jobs import enqueue_after_commit
+from boltyard.notifications.models import Notification, PendingPush, PushToken
+from boltyard.notifications.schemas import PushData, PushTokenRegistration
+
+logger = logging.getLogger(__name__)
+
+# Longer than the gateway's timeout, so that two attempts never overlap.
+RETRY_INTERVAL = timedelta(minutes=1)
+PUSH_LIFETIME = timedelta(hours=6)
+
+
+def register_push_token(session_id: uuid.UUID, registration: PushTokenRegistration) -> None:
+    """Replace the session's earlier token, and take the token from any other session."""
+    has_session = PushToken.session_id == session_id
+    has_token = PushToken.token == registration.token
+    db.session.execute(delete(PushToken).where(has_session | has_token, ~(has_session & has_token)))
+    statement = insert(PushToken).values(session_id=session_id, **registration.model_dump())
+    db.session.execute(statement.on_conflict_do_nothing())
+    db.session.commit()
+
+
+def lock_push_token_ids(user_id: uuid.UUID) -> list[uuid.UUID]:
+    """The lock delays a concurrent sign-out, which would fail the caller's transaction."""
+    statement = (
+        select(PushToken.id)
+        .join(UserSession)
+        .where(UserSession.user_id == user_id, UserSession.expires_at > get_current_time())
+        .with_for_update(read=True, key_share=True, of=PushToken)
+    )
+    return list(db.session.scalars(statement))
+
+
+def add_pending_pushes(notification: Notification) -> None:
+    data = PushData(
+        notification_id=notification.id,
+        target_type=notification.target_type,
+        target_id=notification.target_id,
+    )
+    for push_token_id in lock_push_token_ids(notification.user_id):
+        push = PendingPush(
+            id=uuid.uuid4(),
+            push_token_id=push_token_id,
+            title=notification.title,
+            body=notification.body,
+            data=data.model_dump(mode="json"),
+            next_attempt_at=get_current_time(),
+        )
+        db.session.add(push)
+        enqueue_after_commit(deliver_push, push.id)
+
+
+def select_due_pushes() -> Select[PendingPush]:
+    return select(PendingPush).where(PendingPush.next_attempt_at <= get_current_time())
+
+
+def claim_push(push_id: uuid.UUID) -> PendingPush | None:
+    """Postpone the next attempt, so that a duplicate task skips the push and no lock is held."""
+    statement = select_due_pushes().filter_by(id=push_id).with_for_update(of=PendingPush)
+    if push := db.session.scalar(statement):
+        push.next_attempt_at = get_current_time() + RETRY_INTERVAL
+    db.session.commit()
+    return push
+
+
+def send_push(push: PendingPush) -> None:
+    token = DeviceToken(push.push_token.token, push.push_token.platform)
+    if get_integrations().push_sender.send([token], push.title, push.body, push.data):
+        db.session.execute(delete(PushToken).filter_by(id=push.push_token_id))
+
+
+@shared_task
+def deliver_push(push_id: uuid.UUID) -> None:
+    push = claim_push(push_id)
+    if push is None:
+        return
+    try:
+        send_push(push)
+    except RetryableDeliveryError as error:
+        logger.warning("Delivery of push %s will be retried: %s", push_id, error)
+        return
+    except PermanentDeliveryError as error:
+        logger.error("Delivery of push %s was refused: %s", push_id, error)
+    db.session.execute(delete(PendingPush).filter_by(id=push_id))
+    db.session.commit()
+
+
+@shared_task
+def requeue_pending_pushes() -> None:
+    expiry_time = get_current_time() - PUSH_LIFETIME
+    db.session.execute(delete(PendingPush).where(PendingPush.created_at <= expiry_time))
+    for push in db.session.scalars(select_due_pushes().order_by(PendingPush.created_at)):
+        enqueue_after_commit(deliver_push, push.id)
+    db.session.commit()
