@@ -6,6 +6,7 @@ import type {
   PlatformServices,
   TokenStorage,
 } from '../src/platform/types';
+import { createFakePhotoServices } from './fakePhotos';
 import { FakePager, FakeWebView } from './fakeViews';
 
 export const TORRANCE = { lat: 33.84, lng: -118.34 };
@@ -55,6 +56,7 @@ export function createFakePlatform(
     CachedImage: FakeImage,
     Pager: FakePager,
     WebView: FakeWebView,
+    ...createFakePhotoServices(),
     ...overrides,
   };
 }

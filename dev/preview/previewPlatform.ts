@@ -1,5 +1,7 @@
 import type { PlatformServices } from '../../src/platform/types';
 import { locale, location, network, permissions } from './device';
+import { imageResizer, photoFiles, photoPicker } from './photos';
+import { PreviewCamera } from './PreviewCamera';
 import { PreviewImage } from './PreviewImage';
 import { PreviewPager } from './PreviewPager';
 import { PreviewWebView } from './PreviewWebView';
@@ -16,6 +18,10 @@ export const previewPlatform: PlatformServices = {
   locale,
   permissions,
   location,
+  photoPicker,
+  imageResizer,
+  photoFiles,
+  CameraView: PreviewCamera,
   hideSplashScreen: () => undefined,
   CachedImage: PreviewImage,
   Pager: PreviewPager,

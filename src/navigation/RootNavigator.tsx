@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useSessionExpiryToast } from '../hooks/useSessionExpiryToast';
 import { AuthScreen } from '../screens/auth/AuthScreen';
 import { LegalScreen } from '../screens/legal/LegalScreen';
+import { EditListingScreen } from '../screens/editListing/EditListingScreen';
 import { ListingDetailScreen } from '../screens/listingDetail/ListingDetailScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { TabNavigator } from './TabNavigator';
@@ -17,6 +18,7 @@ export function RootNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="EditListing" component={EditListingScreen} />
       <Stack.Screen name="ListingDetail" component={ListingDetailScreen} />
       <Stack.Screen name="Auth" component={AuthScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />

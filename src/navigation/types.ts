@@ -17,6 +17,7 @@ export type RootStackParamList = {
   Auth: { reason?: string; initialForm?: 'signUp' | 'signIn' } | undefined;
   Profile: undefined;
   Legal: { documentName: 'terms' | 'privacy' };
+  EditListing: { listingId: string };
   ListingDetail: { listingId: string; card?: Schemas['ListingCard'] };
 };
 

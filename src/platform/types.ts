@@ -1,5 +1,12 @@
 import type { ComponentType } from 'react';
 
+import type {
+  CameraViewProps,
+  ImageResizer,
+  PhotoFiles,
+  PhotoPicker,
+} from './photos';
+
 import type { PagerProps, WebViewProps } from './views';
 
 export type Coordinates = { lat: number; lng: number };
@@ -62,6 +69,10 @@ export type PlatformServices = {
   locale: Locale;
   permissions: Permissions;
   location: Location;
+  photoPicker: PhotoPicker;
+  imageResizer: ImageResizer;
+  photoFiles: PhotoFiles;
+  CameraView: ComponentType<CameraViewProps>;
   hideSplashScreen: () => void;
   CachedImage: ComponentType<CachedImageProps>;
   Pager: ComponentType<PagerProps>;

@@ -5,6 +5,11 @@ import { api } from '../services/api/api';
 import { persistApiCache } from './apiCachePersistence';
 import { areaSlice, storedAreaSchema } from './areaSlice';
 import { connectivitySlice } from './connectivitySlice';
+import { draftSlice, storedDraftSchema } from './draftSlice';
+import {
+  listingUploadsSlice,
+  storedListingUploadsSchema,
+} from './listingUploadsSlice';
 import { persistSlice } from './persistence';
 import { sessionSlice, storedSessionSchema } from './sessionSlice';
 
@@ -12,6 +17,8 @@ export type RootState = {
   api: ReturnType<typeof api.reducer>;
   area: ReturnType<typeof areaSlice.reducer>;
   connectivity: ReturnType<typeof connectivitySlice.reducer>;
+  draft: ReturnType<typeof draftSlice.reducer>;
+  listingUploads: ReturnType<typeof listingUploadsSlice.reducer>;
   session: ReturnType<typeof sessionSlice.reducer>;
 };
 
@@ -25,6 +32,14 @@ export function createRootReducer(
       version: 1,
     }),
     connectivity: connectivitySlice.reducer,
+    draft: persistSlice(draftSlice, storage, {
+      schema: storedDraftSchema,
+      version: 1,
+    }),
+    listingUploads: persistSlice(listingUploadsSlice, storage, {
+      schema: storedListingUploadsSchema,
+      version: 1,
+    }),
     session: persistSlice(sessionSlice, storage, {
       schema: storedSessionSchema,
       version: 1,

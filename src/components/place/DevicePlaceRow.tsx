@@ -5,9 +5,7 @@ import { View } from 'react-native';
 import { tw } from '../../constants/theme';
 import type { Place } from '../../services/api/geoApi';
 import { ErrorText } from '../ui/ErrorText';
-import { OptionRow } from '../ui/OptionRow';
-import { Spinner } from '../ui/Spinner';
-import { TextButton } from '../ui/TextButton';
+import { PermissionOptionRow } from '../ui/PermissionOptionRow';
 import { useDevicePlace } from './useDevicePlace';
 
 export type DevicePlaceRowProps = { onSelect: (place: Place) => void };
@@ -27,21 +25,16 @@ export function DevicePlaceRow({
 
   return (
     <View style={tw`gap-1 border-b border-border pb-2`}>
-      <View style={tw`flex-row items-center gap-3`}>
-        <View style={tw`flex-1`}>
-          <OptionRow
-            label="Use my location"
-            description={
-              isDenied ? 'Location access is off' : 'Rounded to about 1 km'
-            }
-            icon={LocateFixed}
-            isDisabled={isDenied || isLocating}
-            onPress={() => void selectDevicePlace()}
-          />
-        </View>
-        {isLocating && <Spinner />}
-        {isDenied && <TextButton label="Settings" onPress={openSettings} />}
-      </View>
+      <PermissionOptionRow
+        label="Use my location"
+        description="Rounded to about 1 km"
+        icon={LocateFixed}
+        isLoading={isLocating}
+        isDenied={isDenied}
+        deniedDescription="Location access is off"
+        onOpenSettings={openSettings}
+        onPress={() => void selectDevicePlace()}
+      />
       <ErrorText message={error} />
     </View>
   );

@@ -3,11 +3,15 @@ import BootSplash from 'react-native-bootsplash';
 
 import type { PlatformServices } from '../types';
 import { CachedImage } from './CachedImage';
+import { CameraView } from './CameraView';
+import { imageResizer } from './imageResizer';
 import { readLocale } from './locale';
 import { location } from './location';
 import { network } from './network';
 import { Pager } from './Pager';
 import { createPermissions } from './permissions';
+import { photoFiles } from './photoFiles';
+import { photoPicker } from './photoPicker';
 import { tokenStorage } from './tokenStorage';
 import { WebView } from './WebView';
 
@@ -20,6 +24,10 @@ export function createNativePlatform(apiUrl: string): PlatformServices {
     locale: readLocale(),
     permissions: createPermissions(),
     location,
+    photoPicker,
+    imageResizer,
+    photoFiles,
+    CameraView,
     hideSplashScreen: () => void BootSplash.hide({ fade: true }),
     CachedImage,
     Pager,

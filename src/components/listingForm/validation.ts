@@ -1,0 +1,60 @@
+import { LIMITS } from '../../constants/limits';
+import { parseWholeNumber } from '../../utils/numberInput';
+import { parsePrice, type PriceFormat } from '../../utils/priceInput';
+import { formatNumber } from '../../utils/text';
+import { parseVideoId } from '../../utils/youtubeLink';
+
+// Each validator returns the message to show at its field, or undefined for a valid value.
+
+/** Counts code points after collapsing spaces, as the server does. */
+function countCharacters(text: string): number {
+  return Array.from(text.trim().replace(/\s+/g, ' ')).length;
+}
+
+export function validateTitle(title: string): string | undefined {
+  const { minLength, maxLength } = LIMITS.title;
+  const length = countCharacters(title);
+  return length < minLength || length > maxLength
+    ? `Enter a title of ${minLength} to ${maxLength} characters`
+    : undefined;
+}
+
+export function validateDescription(description: string): string | undefined {
+  const { maxLength } = LIMITS.description;
+  return Array.from(description.trim()).length > maxLength
+    ? `Use at most ${formatNumber(maxLength)} characters`
+    : undefined;
+}
+
+export function validateYear(text: string): string | undefined {
+  const { minimum } = LIMITS.vehicleYear;
+  const maximum = new Date().getUTCFullYear() + 1;
+  const year = parseWholeNumber(text);
+  return year === null || year < minimum || year > maximum
+    ? `Enter a year from ${minimum} to ${maximum}`
+    : undefined;
+}
+
+export function validateMileage(text: string): string | undefined {
+  const { minimum, maximum } = LIMITS.vehicleMileage;
+  const mileage = text.trim() === '' ? minimum : parseWholeNumber(text);
+  return mileage === null || mileage > maximum
+    ? `Enter a whole number from ${minimum} to ${formatNumber(maximum)}`
+    : undefined;
+}
+
+export function validatePrice(
+  text: string,
+  format: PriceFormat,
+): string | undefined {
+  const { minorUnits, error } = parsePrice(text, format);
+  return text.trim() === '' || minorUnits === 0
+    ? 'Enter a price above zero, or choose Free'
+    : error;
+}
+
+export function validateYoutubeUrl(link: string): string | undefined {
+  return link.trim() !== '' && parseVideoId(link) === null
+    ? 'Not a valid YouTube link'
+    : undefined;
+}

@@ -1,0 +1,36 @@
+import {
+  DocumentDirectoryPath,
+  exists,
+  mkdir,
+  moveFile,
+  readdir,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+
+import type { PhotoFiles } from '../photos';
+
+/** The system purges the cache directory, but not this one. */
+const DIRECTORY = `${DocumentDirectoryPath}/photos`;
+
+function getPath(name: string): string {
+  return `${DIRECTORY}/${name}`;
+}
+
+export const photoFiles: PhotoFiles = {
+  async saveFile(temporaryUri, name) {
+    await mkdir(DIRECTORY);
+    await moveFile(temporaryUri, getPath(name));
+  },
+  getUri: name => `file://${getPath(name)}`,
+  listNames: async () => ((await exists(DIRECTORY)) ? readdir(DIRECTORY) : []),
+  async deleteFile(name) {
+    if (await exists(getPath(name))) {
+      await unlink(getPath(name));
+    }
+  },
+  createUploadBody(uri) {
+    const body = new FormData();
+    body.append('file', { uri, name: 'photo.jpg', type: 'image/jpeg' });
+    return Promise.resolve(body);
+  },
+};

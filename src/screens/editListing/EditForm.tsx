@@ -1,0 +1,63 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+
+import {
+  convertToFormValues,
+  type ListingContent,
+} from '../../components/listingForm/conversion';
+import { ListingForm } from '../../components/listingForm/ListingForm';
+import { useListingForm } from '../../components/listingForm/useListingForm';
+import { useShowToast } from '../../components/ui/Toast';
+import { usePlatform } from '../../platform/PlatformContext';
+import { useUpdateListingMutation } from '../../services/api/listingsApi';
+import type { Schemas } from '../../services/api/types';
+import { releasePhotos } from '../../services/uploads/listingPhotos';
+import { useAppDispatch } from '../../store/hooks';
+import { listLocalPhotoNames } from '../../store/listingFormValues';
+import { UnsavedChangesGuard } from './UnsavedChangesGuard';
+
+export type EditFormProps = { listing: Schemas['ListingDetail'] };
+
+export function EditForm({ listing }: EditFormProps): ReactElement {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { locale } = usePlatform();
+  const showToast = useShowToast();
+  const [updateListing] = useUpdateListingMutation();
+  const [isSaved, setIsSaved] = useState(false);
+  const form = useListingForm(convertToFormValues(listing, locale));
+  const listingId = listing.id;
+
+  useEffect(
+    () => () => {
+      const names = listLocalPhotoNames(form.getValues('photos'));
+      void dispatch(releasePhotos(names));
+    },
+    [form, dispatch],
+  );
+
+  // Navigating waits for the render that turns the guard off.
+  useEffect(() => {
+    if (isSaved) {
+      navigation.dispatch(StackActions.popTo('ListingDetail', { listingId }));
+    }
+  }, [isSaved, listingId, navigation]);
+
+  const saveChanges = async (changes: ListingContent): Promise<void> => {
+    await updateListing({ listingId, changes }).unwrap();
+    showToast({ message: 'Changes saved' });
+    setIsSaved(true);
+  };
+
+  return (
+    <FormProvider {...form}>
+      <ListingForm
+        submitLabel="Save changes"
+        offlineLabel="Connect to save"
+        onSave={saveChanges}
+      />
+      <UnsavedChangesGuard title={listing.title} isSaved={isSaved} />
+    </FormProvider>
+  );
+}
