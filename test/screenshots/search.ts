@@ -1,0 +1,97 @@
+import type { Page } from '@playwright/test';
+
+import { captureScreen, expect, openApp, test } from '../e2e/support';
+import {
+  getButton,
+  getCards,
+  openSearchTab,
+  submitKeyword,
+} from '../e2e/support/search';
+
+async function openLocalSearch(page: Page) {
+  await openApp(page);
+  await page.getByRole('radio', { name: 'Local' }).click();
+  await openSearchTab(page);
+}
+
+test('keyword', async ({ page }) => {
+  await openLocalSearch(page);
+  await submitKeyword(page, 'forgde wheels');
+  await expect(page.getByText('Partial matches')).toBeAttached();
+  await captureScreen(page, 'search-results');
+
+  await getButton(page, 'Sort: Newest').click();
+  await page.getByRole('radio', { name: 'Highest price' }).hover();
+  await captureScreen(page, 'search-sort');
+  await page.getByRole('radio', { name: 'Nearest' }).click();
+
+  await getButton(page, 'Clear search').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureScreen(page, 'search-start');
+
+  await page.getByRole('searchbox').fill('co');
+  await expect(getButton(page, /^coilover/)).toBeVisible();
+  await captureScreen(page, 'search-suggestions');
+});
+
+test('filters', async ({ page }) => {
+  await openLocalSearch(page);
+  await getButton(page, 'Filters').click();
+  await page.getByRole('checkbox', { name: 'Wheels' }).click();
+  await page.getByLabel('Max price').fill('2,500');
+  await getButton(page, /^Show \d/).hover();
+  await captureScreen(page, 'search-filters');
+
+  await page.getByRole('checkbox', { name: 'Vehicles' }).click();
+  await page.getByLabel('From year').fill('1995');
+  await page.getByLabel('To year').fill('1990');
+  await captureScreen(page, 'search-filters-error');
+
+  await page.getByLabel('To year').fill('2005');
+  await getButton(page, 'Show 0 results').click();
+  await expect(page.getByText('No matches')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureScreen(page, 'search-empty');
+});
+
+test('map', async ({ page }) => {
+  await openLocalSearch(page);
+  await submitKeyword(page, '');
+  await page.getByRole('radio', { name: 'Map' }).click();
+  await getButton(page, /^\d+ listings/)
+    .first()
+    .waitFor();
+  await captureScreen(page, 'search-map');
+
+  await getButton(page, /^Listing, /)
+    .first()
+    .dispatchEvent('click');
+  await expect(getCards(page)).toBeVisible();
+  await captureScreen(page, 'search-map-card');
+
+  await getCards(page).click();
+  await getButton(page, 'Directions').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'listing-area');
+});
+
+test('loading, error and offline', async ({ page, consoleMonitor }) => {
+  consoleMonitor.allowFailedRequests(/./);
+  await openLocalSearch(page);
+  const request = new Promise<() => Promise<void>>(resolve => {
+    void page.route(/listings\?.*q=turbo/, route =>
+      resolve(() => route.fulfill({ status: 500 })),
+    );
+  });
+  await submitKeyword(page, 'turbo');
+  const failRequest = await request;
+  await captureScreen(page, 'search-loading');
+
+  await failRequest();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'search-error');
+
+  await page.context().setOffline(true);
+  await page.getByRole('radio', { name: 'Map' }).click();
+  await expect(page.getByText('Couldn’t load this area.')).toBeVisible();
+  await captureScreen(page, 'search-map-offline');
+});
