@@ -1,6 +1,8 @@
 /** The server's input limits, under their JSON Schema keywords. A test compares them with server/openapi.json. */
 export const LIMITS = {
   placeQuery: { maxLength: 100 },
+  searchQuery: { maxLength: 100 },
+  minYear: { minimum: 1900, maximum: 2100 },
   imageIds: { minItems: 1, maxItems: 10 },
   title: { minLength: 5, maxLength: 80 },
   vehicleYear: { minimum: 1900 },

@@ -1,5 +1,6 @@
 import House from 'lucide-react-native/icons/house';
 import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -13,6 +14,7 @@ import type { TabParamList } from './types';
 
 const TABS: Record<keyof TabParamList, { label: string; icon: IconGlyph }> = {
   Browse: { label: 'Browse', icon: House },
+  Search: { label: 'Search', icon: Search },
   Sell: { label: 'Sell', icon: Plus },
 };
 

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { useVerifiedAction } from '../hooks/useVerifiedAction';
 import { BrowseScreen } from '../screens/browse/BrowseScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
 import { SellScreen } from '../screens/sell/SellScreen';
 import { FloatingTabBar } from './FloatingTabBar';
 import type { TabParamList } from './types';
@@ -22,6 +23,7 @@ export function TabNavigator(): ReactElement {
       tabBar={props => <FloatingTabBar {...props} />}
     >
       <Tab.Screen name="Browse" component={BrowseScreen} />
+      <Tab.Screen name="Search" component={SearchScreen} />
       <Tab.Screen
         name="Sell"
         component={SellScreen}

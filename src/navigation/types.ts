@@ -7,8 +7,11 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Schemas } from '../services/api/types';
 
+export type SearchControlName = 'keyword' | 'filters';
+
 export type TabParamList = {
   Browse: undefined;
+  Search: { initialControl?: SearchControlName } | undefined;
   Sell: undefined;
 };
 

@@ -6,8 +6,7 @@ import {
   WHEEL_PIECES_LABELS,
 } from '../constants/listingLabels';
 import type { Locale } from '../platform/types';
-
-const MILE_COUNTRY_CODES = ['US', 'GB'];
+import { getDefaultMileageUnit } from '../utils/mileage';
 
 function createKeySchema<Key extends string>(
   labels: Record<Key, string>,
@@ -55,7 +54,7 @@ export type ListingPhoto = v.InferOutput<typeof photoSchema>;
 export function createEmptyFormValues(locale: Locale): ListingFormValues {
   return v.parse(listingFormSchema, {
     currency: locale.currencyCode,
-    mileageUnit: MILE_COUNTRY_CODES.includes(locale.countryCode) ? 'mi' : 'km',
+    mileageUnit: getDefaultMileageUnit(locale.countryCode),
   });
 }
 

@@ -11,6 +11,7 @@ import {
   storedListingUploadsSchema,
 } from './listingUploadsSlice';
 import { persistSlice } from './persistence';
+import { searchSlice, storedSearchSchema } from './searchSlice';
 import { sessionSlice, storedSessionSchema } from './sessionSlice';
 
 export type RootState = {
@@ -19,6 +20,7 @@ export type RootState = {
   connectivity: ReturnType<typeof connectivitySlice.reducer>;
   draft: ReturnType<typeof draftSlice.reducer>;
   listingUploads: ReturnType<typeof listingUploadsSlice.reducer>;
+  search: ReturnType<typeof searchSlice.reducer>;
   session: ReturnType<typeof sessionSlice.reducer>;
 };
 
@@ -38,6 +40,10 @@ export function createRootReducer(
     }),
     listingUploads: persistSlice(listingUploadsSlice, storage, {
       schema: storedListingUploadsSchema,
+      version: 1,
+    }),
+    search: persistSlice(searchSlice, storage, {
+      schema: storedSearchSchema,
       version: 1,
     }),
     session: persistSlice(sessionSlice, storage, {

@@ -13,6 +13,7 @@ import type { Schemas } from '../../services/api/types';
 import { useBottomInset } from '../layout/useBottomInset';
 import { ErrorState } from '../ui/ErrorState';
 import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
 import { FeaturedListingCard } from './FeaturedListingCard';
 import { ListingRow } from './ListingRow';
 import { ListingSkeleton } from './ListingSkeleton';
@@ -23,10 +24,26 @@ type Listing = Schemas['ListingCard'];
 /** In list heights: the next page loads well before the user reaches it. */
 const PREFETCH_DISTANCE = 1.5;
 
-function renderListing({ item }: ListRenderItemInfo<Listing>): ReactElement {
+/** A heading above the listing at `startIndex`. */
+type ListingSection = { title: string; startIndex: number | undefined };
+
+function renderListing(
+  { item, index }: ListRenderItemInfo<Listing>,
+  section: ListingSection | undefined,
+): ReactElement {
   const Card = item.isFeatured ? FeaturedListingCard : ListingRow;
   return (
     <View style={tw`px-margin pb-3`}>
+      {index === section?.startIndex && (
+        <Text
+          role="heading"
+          variant="label"
+          color="tertiary"
+          style={tw`pb-3 pt-2`}
+        >
+          {section.title}
+        </Text>
+      )}
       <Card listing={item} />
     </View>
   );
@@ -66,6 +83,7 @@ function NextPageStatus({ query }: QueryProps): ReactElement {
 export type ListingListProps = QueryProps & {
   /** Scrolls with the cards, and stays in every state. */
   header?: ReactElement;
+  section?: ListingSection;
   /** Shown when the query has answered with no listings. */
   emptyState: ReactElement;
 };
@@ -74,6 +92,7 @@ export type ListingListProps = QueryProps & {
 export function ListingList({
   query,
   header,
+  section,
   emptyState,
 }: ListingListProps): ReactElement {
   const { listings, isRefreshing, refresh, handleEndReached } =
@@ -88,7 +107,7 @@ export function ListingList({
       ref={listRef}
       testID="listing-list"
       data={listings}
-      renderItem={renderListing}
+      renderItem={info => renderListing(info, section)}
       keyExtractor={listing => listing.id}
       getItemType={listing => (listing.isFeatured ? 'featured' : 'row')}
       ListHeaderComponent={header}

@@ -6,6 +6,7 @@ import { AreaControl } from '../../components/area/AreaControl';
 import { useAreaSynchronization } from '../../components/area/useAreaSynchronization';
 import { Screen } from '../../components/layout/Screen';
 import { ListingList } from '../../components/listing/ListingList';
+import { SearchShortcut } from '../../components/search/SearchShortcut';
 import { tw } from '../../constants/theme';
 import { useSearchListingsInfiniteQuery } from '../../services/api/searchApi';
 import type { Schemas } from '../../services/api/types';
@@ -35,6 +36,7 @@ export function BrowseScreen(): ReactElement {
       offlineDetail={fetchedAt ? describeCachedFeed(fetchedAt) : undefined}
     >
       <BrowseHeader />
+      <SearchShortcut />
       <ListingList
         query={feed}
         header={

@@ -4,6 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import type { ReactElement } from 'react';
 
+import { WiderAreaButton } from '../../components/area/WiderAreaButton';
 import { ListingSkeleton } from '../../components/listing/ListingSkeleton';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -12,8 +13,6 @@ import {
   type ListingSearch,
   useCountListingsQuery,
 } from '../../services/api/searchApi';
-import { radiusSelected, worldwideSelected } from '../../store/areaSlice';
-import { useAppDispatch } from '../../store/hooks';
 import { formatDistance } from '../../utils/geo';
 
 function EmptyMarketplace(): ReactElement {
@@ -29,24 +28,6 @@ function EmptyMarketplace(): ReactElement {
         onPress={() => navigation.navigate('Tabs', { screen: 'Sell' })}
       />
     </EmptyState>
-  );
-}
-
-/** Without `radiusKm`, it offers Worldwide. */
-function WiderAreaButton({
-  radiusKm,
-}: Pick<ListingSearch, 'radiusKm'>): ReactElement {
-  const dispatch = useAppDispatch();
-  return radiusKm ? (
-    <Button
-      label={`Widen to ${formatDistance(radiusKm)}`}
-      onPress={() => dispatch(radiusSelected(radiusKm))}
-    />
-  ) : (
-    <Button
-      label="Show Worldwide"
-      onPress={() => dispatch(worldwideSelected())}
-    />
   );
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { AreaCard } from '../../components/map/AreaCard';
 import { Text } from '../../components/ui/Text';
 import { SellerCard } from './SellerCard';
 import { TagList } from './TagList';
@@ -15,6 +16,7 @@ export function DetailSections({ listing }: ListingDetailProps): ReactElement {
       )}
       {listing.tags.length > 0 && <TagList tags={listing.tags} />}
       {listing.youtubeVideoId && <VideoCard videoId={listing.youtubeVideoId} />}
+      <AreaCard place={listing} />
       <SellerCard seller={listing.seller} />
     </>
   );

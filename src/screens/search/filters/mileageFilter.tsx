@@ -5,6 +5,7 @@ import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { TextField } from '../../../components/ui/TextField';
 import { LIMITS } from '../../../constants/limits';
 import { usePlatform } from '../../../platform/PlatformContext';
+import { getDefaultMileageUnit } from '../../../utils/mileage';
 import { formatNumber } from '../../../utils/text';
 import { formatRange } from './ranges';
 import type { Filter, FilterSectionProps } from './types';

@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { FeaturedBadge } from '../../../components/listing/FeaturedBadge';
 import { ListingRow } from '../../../components/listing/ListingRow';
 import { ListingSkeleton } from '../../../components/listing/ListingSkeleton';
 import { Notice } from '../../../components/ui/Notice';
@@ -42,6 +43,11 @@ function PinCard({ listingId }: PinCardProps): ReactElement {
               : { label: 'Retry', onPress: () => void refetch() }
           }
         />
+      )}
+      {listing?.isFeatured && (
+        <View pointerEvents="none" style={tw`absolute left-6 top-1.5`}>
+          <FeaturedBadge />
+        </View>
       )}
     </View>
   );
