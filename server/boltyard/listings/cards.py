@@ -38,7 +38,10 @@ def fetch_cards(
     statement: Select[*tuple[Any, ...]], parameters: Mapping[str, Any] | None = None
 ) -> list[ListingCard]:
     """Run a statement derived from CARD_STATEMENT."""
-    result = db.session.execute(statement, {"now": get_current_time(), **(parameters or {})})
+    values = {"now": get_current_time(), **(parameters or {})}
+    # The connection bypasses ORM row processing, and with it the automatic flush.
+    db.session.flush()
+    result = db.session.connection().execute(statement, values)
     names = list(result.keys())
     return [ListingCard.model_validate(dict(zip(names, row, strict=True))) for row in result.all()]
 

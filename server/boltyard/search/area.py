@@ -1,6 +1,7 @@
 """The SQL conditions of a circle or a map view, and the geohash cells that cover it."""
 
 from dataclasses import dataclass, field
+from functools import lru_cache
 
 from sqlalchemy import Float, bindparam, func, or_
 
@@ -46,6 +47,8 @@ def build_box_area(box: BoundingBox) -> Area:
     return Area(criteria, list_covering_cells(box, CELL_PRECISION))
 
 
+# Each section of a page asks for the same circle.
+@lru_cache(maxsize=64)
 def build_circle_area(lat: float, lng: float, radius_km: float) -> Area:
     box_area = build_box_area(compute_bounding_box(lat, lng, radius_km))
     circle = bind_conditions(IS_WITHIN_RADIUS, lat=lat, lng=lng, radius_km=radius_km)

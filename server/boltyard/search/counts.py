@@ -6,21 +6,20 @@ from collections import defaultdict
 from pydantic.alias_generators import to_camel
 
 from boltyard.search.area import build_search_area
-from boltyard.search.criteria import bind_conditions
+from boltyard.search.criteria import Criteria, bind_conditions
 from boltyard.search.filters import IS_IN_CURRENCY, build_filter_criteria, list_applied_filters
 from boltyard.search.matching import KeywordMatch
 from boltyard.search.requests import SearchQuery
 from boltyard.search.scans import Scan
 from boltyard.search.schemas import FilterRemoval, MatchCount, SearchCount, WiderArea
-from boltyard.search.vocabulary import resolve_query
+from boltyard.search.vocabulary import resolve_any_match
 
 MAX_COUNT = 1000
 RADIUS_OPTIONS_KM = (10, 25, 50, 100, 250)
 
 
 def count_listings(query: SearchQuery) -> SearchCount:
-    keywords, _ = resolve_query(query.q)
-    match = keywords.build_any_match() if keywords else None
+    match = resolve_any_match(query.q)
     total = count_matches(query, match)
     if total.count:
         return SearchCount(**dict(total))
@@ -32,11 +31,16 @@ def count_listings(query: SearchQuery) -> SearchCount:
 
 
 def count_matches(query: SearchQuery, match: KeywordMatch | None) -> MatchCount:
+    scan = Scan(build_count_criteria(query), build_search_area(query, query.radius_km), match)
+    return cap_count(scan.count_rows(limit=MAX_COUNT + 1))
+
+
+def build_count_criteria(query: SearchQuery) -> Criteria:
     filters = build_filter_criteria(query)
-    if query.is_sorted_by_price:
-        filters &= bind_conditions(IS_IN_CURRENCY)
-    scan = Scan(filters, build_search_area(query, query.radius_km), match)
-    row_count = scan.count_rows(limit=MAX_COUNT + 1)
+    return filters & bind_conditions(IS_IN_CURRENCY) if query.is_sorted_by_price else filters
+
+
+def cap_count(row_count: int) -> MatchCount:
     return MatchCount(count=min(row_count, MAX_COUNT), is_capped=row_count > MAX_COUNT)
 
 

@@ -1,6 +1,6 @@
 """The SQL condition of each filter. A new filter is a field of ListingFilters and an entry here."""
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, bindparam, case, func, or_
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, bindparam, case, func
 
 from boltyard.listings.models import Listing, MileageUnit
 from boltyard.search.criteria import Condition, Criteria
@@ -16,7 +16,8 @@ def convert_to_km(
     return case((unit == MileageUnit.MI, KM_PER_MILE), else_=1.0) * distance
 
 
-IS_IN_CURRENCY = or_(Listing.currency == bindparam("currency"), IS_FREE)
+# Written as OR, this makes the planner combine two indexes and lose the sort order.
+IS_IN_CURRENCY = case((IS_FREE, True), else_=Listing.currency == bindparam("currency"))
 
 # Keyed by field of ListingFilters. A condition can use any field as a named parameter.
 FILTER_CONDITIONS: dict[str, Condition] = {

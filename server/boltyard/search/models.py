@@ -31,13 +31,22 @@ class VocabularyEntry(Base):
 # As trailing key columns, these are tested inside an index page, before any table row is read.
 FILTER_COLUMNS = (Listing.lat, Listing.lng, Listing.category)
 NEWEST_COLUMNS = (Listing.created_at, Listing.id, *FILTER_COLUMNS, Listing.price_cents)
-PRICE_COLUMNS = (Listing.currency, Listing.price_cents, Listing.id, *FILTER_COLUMNS)
+PRICE_COLUMNS = (Listing.price_cents, Listing.id, *FILTER_COLUMNS)
+WAS_EVER_FEATURED = text("status = 'active' AND featured_until IS NOT NULL")
 
 Index(
     "ix_listings_featured",
     Listing.featured_until,
     *NEWEST_COLUMNS,
-    postgresql_where=text("status = 'active' AND featured_until IS NOT NULL"),
+    postgresql_where=WAS_EVER_FEATURED,
+)
+Index(
+    "ix_listings_cell_featured",
+    CELL,
+    Listing.featured_until,
+    *NEWEST_COLUMNS,
+    postgresql_include=["geohash"],
+    postgresql_where=WAS_EVER_FEATURED,
 )
 Index(
     "ix_listings_newest",
@@ -49,12 +58,14 @@ Index(
     "ix_listings_cell_newest",
     CELL,
     *NEWEST_COLUMNS,
-    postgresql_include=["featured_until", "geohash"],
+    postgresql_include=["featured_until", "geohash", "currency"],
     postgresql_where=IS_ACTIVE,
 )
-Index("ix_listings_price", *PRICE_COLUMNS, postgresql_where=IS_ACTIVE)
+Index("ix_listings_price", Listing.currency, *PRICE_COLUMNS, postgresql_where=IS_ACTIVE)
+# With the cell first, the planner would also choose this index for the newest sort.
 Index(
     "ix_listings_cell_price",
+    Listing.currency,
     CELL,
     *PRICE_COLUMNS,
     postgresql_include=["geohash"],

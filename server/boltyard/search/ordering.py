@@ -2,11 +2,20 @@
 
 import uuid
 from dataclasses import dataclass
+from datetime import UTC, datetime
 from functools import cached_property
 from typing import Any
 
 from pydantic import AwareDatetime, BaseModel, Field
-from sqlalchemy import ColumnElement, FromClause, Label, SQLColumnExpression, bindparam, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    FromClause,
+    Label,
+    SQLColumnExpression,
+    bindparam,
+    case,
+    tuple_,
+)
 
 from boltyard.core.errors import InvalidFieldsError
 from boltyard.listings.models import Listing
@@ -14,6 +23,8 @@ from boltyard.search.area import DISTANCE_KM
 from boltyard.search.criteria import Condition, Criteria
 
 INVALID_CURSOR_MESSAGE = "Not a nextCursor value of this list"
+EPOCH = datetime.fromtimestamp(0, UTC)
+IS_FEATURED = Listing.featured_until > bindparam("now")
 
 
 class Position(BaseModel):
@@ -56,6 +67,10 @@ class SortOrder:
 
 NEWEST = SortOrder({"created_at": Listing.created_at, "id": Listing.id}, is_descending=True)
 FEATURED = SortOrder({"featured_until": Listing.featured_until, **NEWEST.keys}, is_descending=True)
+FEATURED_THEN_NEWEST = SortOrder(
+    {"featured_until": case((IS_FEATURED, Listing.featured_until), else_=EPOCH), **NEWEST.keys},
+    is_descending=True,
+)
 NEAREST = SortOrder({"distance_km": DISTANCE_KM, "id": Listing.id}, is_descending=False)
 PRICE_ASC = SortOrder({"price_cents": Listing.price_cents, "id": Listing.id}, is_descending=False)
 PRICE_DESC = SortOrder(PRICE_ASC.keys, is_descending=True)

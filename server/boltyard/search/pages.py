@@ -12,13 +12,14 @@ from boltyard.core.errors import InvalidFieldsError
 from boltyard.core.pagination import PAGE_SIZE, decode_cursor, encode_cursor
 from boltyard.listings.cards import load_cards
 from boltyard.search.area import build_search_area
+from boltyard.search.criteria import Criteria
 from boltyard.search.filters import build_filter_criteria
 from boltyard.search.matching import KeywordMatch
 from boltyard.search.ordering import INVALID_CURSOR_MESSAGE, Position
 from boltyard.search.requests import SearchPageQuery, SearchQuery, SearchSort
 from boltyard.search.scans import Scan
 from boltyard.search.schemas import SearchPage
-from boltyard.search.sections import list_sections
+from boltyard.search.sections import Section, list_sections
 from boltyard.search.vocabulary import resolve_query
 
 
@@ -40,6 +41,10 @@ def search_listings(query: SearchPageQuery) -> SearchPage:
     cursor = parse_cursor(query)
     keywords, corrected_query = resolve_query(query.q)
     hits = fetch_hits(query, keywords.list_ranked_matches() if keywords else [None], cursor)
+    return build_page(hits, cursor, corrected_query)
+
+
+def build_page(hits: list[Hit], cursor: SearchCursor, corrected_query: str | None) -> SearchPage:
     page_hits = hits[:PAGE_SIZE]
     cards = load_cards([hit.row.id for hit in page_hits])
     partial_indexes = (index for index, hit in enumerate(page_hits) if hit.is_partial)
@@ -66,6 +71,13 @@ def build_cursor(cursor: SearchCursor, last_hit: Hit) -> str:
     return encode_cursor(cursor.model_copy(update=update))
 
 
+def build_window(section: Section, section_index: int, cursor: SearchCursor) -> Criteria:
+    """Select the part of `section` that lies after the cursor."""
+    if cursor.position is None or section_index != cursor.section_index:
+        return section.criteria
+    return section.criteria & section.order.build_keyset_criteria(cursor.position)
+
+
 def fetch_hits(
     query: SearchQuery, matches: Sequence[KeywordMatch | None], cursor: SearchCursor
 ) -> list[Hit]:
@@ -74,9 +86,7 @@ def fetch_hits(
     sections = list(enumerate(product(matches, list_sections(query, cursor.now))))
     hits: list[Hit] = []
     for index, (match, section) in sections[cursor.section_index :]:
-        window = section.criteria
-        if cursor.position and index == cursor.section_index:
-            window &= section.order.build_keyset_criteria(cursor.position)
+        window = build_window(section, index, cursor)
         scan = Scan(filters, build_search_area(query, section.radius_km), match)
         rows = scan.fetch_rows(window, section.order, limit=PAGE_SIZE + 1 - len(hits))
         hits += [Hit(row, index, is_partial=bool(match and match.is_partial)) for row in rows]

@@ -11,9 +11,9 @@ from boltyard.search.criteria import Criteria
 from boltyard.search.filters import build_filter_criteria
 from boltyard.search.ordering import NEWEST
 from boltyard.search.requests import MapPinQuery
-from boltyard.search.scans import Scan
+from boltyard.search.scans import Rows, Scan
 from boltyard.search.schemas import MapPin, MapPinList
-from boltyard.search.vocabulary import resolve_query
+from boltyard.search.vocabulary import resolve_any_match
 
 MAX_PIN_COUNT = 200
 
@@ -25,14 +25,17 @@ PIN_STATEMENT = (
 
 
 def list_pins(query: MapPinQuery) -> MapPinList:
-    keywords, _ = resolve_query(query.q)
-    match = keywords.build_any_match() if keywords else None
+    match = resolve_any_match(query.q)
     scan = Scan(build_filter_criteria(query), build_box_area(query.box), match)
-    rows = scan.fetch_rows(Criteria(), NEWEST, limit=MAX_PIN_COUNT + 1)
+    return load_pins(scan.fetch_rows(Criteria(), NEWEST, limit=MAX_PIN_COUNT + 1))
+
+
+def load_pins(rows: Rows) -> MapPinList:
     listing_ids = [row.id for row in rows[:MAX_PIN_COUNT]]
-    pins = db.session.execute(
+    pins = db.session.connection().execute(
         PIN_STATEMENT, {"listing_ids": listing_ids, "now": get_current_time()}
     )
     return MapPinList(
-        items=[MapPin.model_validate(pin) for pin in pins], is_capped=len(rows) > MAX_PIN_COUNT
+        items=[MapPin.model_validate(pin) for pin in pins.mappings()],
+        is_capped=len(rows) > MAX_PIN_COUNT,
     )

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cached_property
 from typing import Any
 
 from sqlalchemy import Row, any_
@@ -13,7 +14,7 @@ from boltyard.search.area import Area
 from boltyard.search.criteria import Criteria, bind_conditions
 from boltyard.search.matching import KeywordMatch
 from boltyard.search.models import CELL
-from boltyard.search.ordering import FEATURED, NEAREST, SortOrder
+from boltyard.search.ordering import FEATURED, NEAREST, NEWEST, PRICE_ASC, PRICE_DESC, SortOrder
 from boltyard.search.statements import CELLS, PROBE_ROW_COUNT, Statement
 
 Rows = Sequence[Row[*tuple[Any, ...]]]
@@ -31,7 +32,7 @@ class Scan:
     area: Area
     keywords: KeywordMatch | None
 
-    @property
+    @cached_property
     def criteria(self) -> Criteria:
         criteria = self.filters & self.area.criteria & bind_conditions(cells=self.area.cells)
         return criteria & self.keywords.criteria if self.keywords else criteria
@@ -53,23 +54,24 @@ class Scan:
         parameters = {**(self.criteria & window).parameters, "limit": limit}
         if self.needs_probe(order):
             probe = statements.build_probe(window.conditions, self.criteria.conditions, order)
-            rows = db.session.execute(probe, parameters).all()
+            rows = db.session.connection().execute(probe, parameters).all()
             if len(rows) == limit:
                 return rows
-        return db.session.execute(self.choose_statement(window, order), parameters).all()
+        return (
+            db.session.connection().execute(self.choose_statement(window, order), parameters).all()
+        )
 
     def needs_probe(self, order: SortOrder) -> bool:
         """Common keywords usually fill a worldwide page from the first rows in sort order."""
         is_common = self.keywords is not None and self.keywords.max_listing_count > PROBE_ROW_COUNT
-        return is_common and self.area.cells is None and order not in (FEATURED, NEAREST)
+        return is_common and self.area.cells is None and order in (NEWEST, PRICE_ASC, PRICE_DESC)
 
     def choose_statement(self, window: Criteria, order: SortOrder) -> Statement:
-        conditions = self.criteria.conditions + window.conditions
-        if order is FEATURED:
-            return statements.build_ordered_scan(conditions, order)
-        if order is NEAREST or self.keywords:
+        # So few listings are featured that reading them in order beats the keyword index.
+        if order is NEAREST or (self.keywords and order is not FEATURED):
             candidate_conditions = self.candidate_criteria.conditions + window.conditions
             return statements.build_candidate_scan(candidate_conditions, order)
+        conditions = self.criteria.conditions + window.conditions
         if self.area.cells:
             return statements.build_cell_scan(conditions, order)
         return statements.build_ordered_scan(conditions, order)
@@ -79,4 +81,8 @@ class Scan:
             return 0
         criteria = self.candidate_criteria
         statement = statements.build_count(criteria.conditions)
-        return db.session.scalars(statement, {**criteria.parameters, "limit": limit}).one()
+        return (
+            db.session.connection()
+            .scalars(statement, {**criteria.parameters, "limit": limit})
+            .one()
+        )

@@ -17,7 +17,7 @@ from boltyard.listings.keywords import (
     split_words,
 )
 from boltyard.listings.models import Listing, ListingStatus
-from boltyard.search.matching import KeywordQuery
+from boltyard.search.matching import KeywordMatch, KeywordQuery
 from boltyard.search.models import VocabularyEntry
 
 SUGGESTION_COUNT = 8
@@ -49,9 +49,15 @@ def resolve_query(text: str) -> tuple[KeywordQuery | None, str | None]:
     return (load_keyword_query(corrected_text) if corrected_text else query), corrected_text
 
 
+def resolve_any_match(text: str) -> KeywordMatch | None:
+    """Full and partial matches together, for results that have no ranking."""
+    query, _ = resolve_query(text)
+    return query.build_any_match() if query else None
+
+
 def load_keyword_query(text: str) -> KeywordQuery:
     terms, joined_term = extract_terms(text), join_words(text)
-    rows = db.session.execute(COUNT_STATEMENT, {"keywords": [*terms, joined_term]})
+    rows = db.session.connection().execute(COUNT_STATEMENT, {"keywords": [*terms, joined_term]})
     return KeywordQuery(terms, joined_term, dict(rows.all()))
 
 
@@ -80,7 +86,7 @@ def list_similar_spellings(word: str, limit: int) -> list[str]:
 
 def list_spellings(prefix: str, keywords: list[str], limit: int) -> list[str]:
     parameters = {"prefix": prefix, "prefix_end": prefix + LAST_CHARACTER, "keywords": keywords}
-    spellings = db.session.scalars(SPELLING_STATEMENT, parameters | {"limit": limit})
+    spellings = db.session.connection().scalars(SPELLING_STATEMENT, parameters | {"limit": limit})
     return [spelling for spelling in spellings if spelling]
 
 

@@ -66,6 +66,16 @@ def test_full_matches_precede_partial_matches_even_featured_ones(guest_client, a
     assert page["firstPartialIndex"] == 1
 
 
+def test_local_keyword_search_pages_through_featured_then_newest(guest_client, user):
+    featured = ListingFactory(featured_until=get_current_time() + timedelta(days=1))
+    expired = ListingFactory(featured_until=get_current_time() - timedelta(days=1))
+    regular = ListingFactory.create_batch(20, seller=user)
+
+    found_ids = search_ids(guest_client, q="spare", **LOS_ANGELES, radiusKm=50)
+
+    assert found_ids == list_ids(featured, *reversed(regular), expired)
+
+
 def test_page_within_the_partial_matches_is_partial_from_its_start(guest_client, user):
     ListingFactory(title="Forged wheels")
     ListingFactory.create_batch(21, seller=user, title="Steel wheels")
