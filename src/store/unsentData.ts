@@ -1,10 +1,10 @@
+import { selectHasDraft } from './draftSlice';
 import type { RootState } from './types';
 
 /** Private data that exists only on this phone, with its name in the sign-out warning. */
-const UNSENT_DATA_SOURCES: {
-  description: string;
-  selectIsPresent: (state: RootState) => boolean;
-}[] = [];
+const UNSENT_DATA_SOURCES = [
+  { description: 'your unfinished listing', selectIsPresent: selectHasDraft },
+];
 
 /** Names what signing out would delete. Empty when nothing would be lost. */
 export function selectUnsentDataDescription(state: RootState): string {

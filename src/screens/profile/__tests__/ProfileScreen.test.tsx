@@ -6,6 +6,8 @@ import {
 } from '../../../../test/factories/accounts';
 import { server } from '../../../../test/fakeServer';
 import { renderScreen } from '../../../../test/render';
+import { selectHasDraft } from '../../../store/draftSlice';
+import { prefillDraft } from '../../../store/draftThunks';
 import { sessionExpired } from '../../../store/sessionSlice';
 
 async function renderProfile(user = buildCurrentUser()) {
@@ -36,6 +38,26 @@ it('deletes the token on sign-out when the server is unreachable', async () => {
   await pressButton('Sign out');
 
   expect(await platform.tokenStorage.loadToken()).toBeNull();
+});
+
+it('warns before signing out deletes a draft', async () => {
+  const { store } = await renderProfile();
+  act(() => store.dispatch(prefillDraft({ title: 'Miata hardtop' })));
+
+  await pressButton('Sign out');
+
+  expect(screen.getByText(/deletes your unfinished listing/)).toBeOnTheScreen();
+  expect(selectHasDraft(store.getState())).toBe(true);
+});
+
+it('deletes the draft when the sign-out is confirmed', async () => {
+  const { store } = await renderProfile();
+  act(() => store.dispatch(prefillDraft({ title: 'Miata hardtop' })));
+  await pressButton('Sign out');
+
+  await pressButton('Delete and sign out');
+
+  expect(selectHasDraft(store.getState())).toBe(false);
 });
 
 it('tells the user that the session expired', async () => {
