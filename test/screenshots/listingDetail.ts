@@ -31,9 +31,12 @@ test('listing', async ({ page }) => {
   await expect(page.getByText(/^Verified/)).toBeAttached();
   await captureScreen(page, 'detail-vehicle');
 
+  // A tall screen shows so much that the photo cannot scroll away.
+  await page.setViewportSize({ ...page.viewportSize()!, height: 568 });
   await page
     .getByTestId('listing-detail')
     .evaluate(element => (element.scrollTop = element.scrollHeight));
+  await expect(page.getByTestId('header-background')).toHaveCSS('opacity', '1');
   await captureScreen(page, 'detail-scrolled');
 });
 

@@ -51,7 +51,9 @@ export function AreaControl(): ReactElement {
 
   return (
     <View style={tw`gap-3`}>
-      <View style={tw`flex-row items-center justify-between gap-2`}>
+      <View
+        style={tw`flex-row flex-wrap items-center justify-between gap-x-2 gap-y-3`}
+      >
         <SegmentedControl
           isCompact
           label="Area"

@@ -56,7 +56,11 @@ export const FeaturedListingCard = memo(function FeaturedListingCard({
         <View style={tw`flex-row flex-wrap items-center gap-x-2`}>
           <ListingPrice listing={listing} variant="priceMedium" />
           <ListingBadge listing={listing} />
-          <Text variant="caption" numberOfLines={1} style={tw`ml-auto`}>
+          <Text
+            variant="caption"
+            numberOfLines={1}
+            style={tw`flex-1 text-right`}
+          >
             {placeLabel}
           </Text>
         </View>

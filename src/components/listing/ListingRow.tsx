@@ -52,7 +52,7 @@ export const ListingRow = memo(function ListingRow({
             >
               {placeLabel}
             </Text>
-            <Text variant="caption" color="tertiary">
+            <Text variant="caption" color="tertiary" style={tw`shrink-0`}>
               · {formatAge(listing.createdAt)}
             </Text>
           </View>

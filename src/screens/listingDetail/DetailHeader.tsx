@@ -41,6 +41,7 @@ export function DetailHeader({
         to={{ color: 'background', opacity: 0 }}
       />
       <Animated.View
+        testID="header-background"
         pointerEvents="none"
         style={[
           tw`absolute inset-0 border-b border-border bg-background`,

@@ -7,6 +7,7 @@ import { tw } from '../../constants/theme';
 import type { RootScreenProps } from '../../navigation/types';
 import { getErrorMessage, hasErrorCode } from '../../services/api/errors';
 import { useGetListingQuery } from '../../services/api/listingsApi';
+import { DetailFooter } from './DetailFooter';
 import { DetailScrollView } from './DetailScrollView';
 import { DetailSections } from './DetailSections';
 import { SectionsSkeleton, SummarySkeleton } from './DetailSkeletons';
@@ -53,6 +54,7 @@ export function ListingDetailScreen({
           />
         )}
       </DetailScrollView>
+      {listing && <DetailFooter listing={listing} />}
     </View>
   );
 }

@@ -1,6 +1,12 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { buildCurrentUser } from '../../../../test/factories/accounts';
 import { buildImage, buildListing } from '../../../../test/factories/listings';
 import { buildErrorBody, server } from '../../../../test/fakeServer';
 import { type RenderOptions, renderScreen } from '../../../../test/render';
@@ -102,4 +108,24 @@ it('loads the details on Retry after a failure', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
 
   expect(await screen.findByText(CARD.description)).toBeOnTheScreen();
+});
+
+it('opens the form for the owner', async () => {
+  const user = buildCurrentUser({ id: CARD.sellerId });
+  const { navigation } = await renderLoaded({}, { user });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Edit listing' }));
+
+  await waitFor(() =>
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'EditListing',
+      params: { listingId: CARD.id },
+    }),
+  );
+});
+
+it('offers no Edit to another user', async () => {
+  await renderLoaded({}, { user: buildCurrentUser() });
+
+  expect(screen.queryByRole('button', { name: 'Edit listing' })).toBeNull();
 });
