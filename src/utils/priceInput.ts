@@ -61,7 +61,8 @@ function parseMinorUnits(
 export function parsePrice(text: string, format: PriceFormat): ParsedPrice {
   const { currency } = format;
   const amountText = removeCurrencyMarks(normalizeNumberText(text), currency);
-  const minorUnits = parseMinorUnits(amountText, format);
+  const minorUnits = parseMinorUnits(amountText, {
+currency, decimalSeparator: normalizeNumberText(format.decimalSeparator) });
   if (minorUnits === 'ambiguous') {
     const digits = amountText.replace(/\D/g, '');
     return {

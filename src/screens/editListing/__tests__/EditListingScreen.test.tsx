@@ -1,0 +1,80 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildCurrentUser } from '../../../../test/factories/accounts';
+import { buildListing } from '../../../../test/factories/listings';
+import { createFakePlatform } from '../../../../test/fakePlatform';
+import { listRequestBodies, server } from '../../../../test/fakeServer';
+import {
+  advanceTimers,
+  enterText,
+  pressControl,
+} from '../../../../test/interactions';
+import { renderWithProviders } from '../../../../test/render';
+import { RootNavigator } from '../../../navigation/RootNavigator';
+
+const user = buildCurrentUser();
+const listing = buildListing({
+  sellerId: user.id,
+  priceCents: 125_050,
+  currency: 'EUR',
+});
+const LISTING_URL = `/listings/${listing.id}`;
+
+async function renderEdit() {
+  server.onGet(LISTING_URL).reply(200, listing);
+  server.onPatch(LISTING_URL).reply(200, listing);
+  const platform = createFakePlatform({
+    locale: { countryCode: 'DE', currencyCode: 'EUR', decimalSeparator: ',' },
+  });
+  const params = { listingId: listing.id };
+  const { navigation } = await renderWithProviders(
+    <RootNavigator />,
+    { platform, user },
+    [
+      { name: 'ListingDetail', params },
+      { name: 'EditListing', params },
+    ],
+  );
+  await advanceTimers();
+  return navigation;
+}
+
+it('saves an unchanged listing with the same price and photos', async () => {
+  await renderEdit();
+
+  await pressControl('Save changes');
+
+  expect(listRequestBodies('patch', LISTING_URL)).toMatchObject([
+    { priceCents: 125_050, imageIds: ['image-1'], tags: listing.tags },
+  ]);
+});
+
+it('returns to the listing after saving', async () => {
+  const navigation = await renderEdit();
+  await enterText('Title', 'Coilovers, rebuilt');
+
+  await pressControl('Save changes');
+
+  expect(navigation.getRootState()?.routes).toMatchObject([
+    { name: 'ListingDetail' },
+  ]);
+});
+
+it('leaves an unchanged form without asking', async () => {
+  const navigation = await renderEdit();
+
+  await pressControl('Back');
+
+  expect(navigation.getCurrentRoute()?.name).toBe('ListingDetail');
+});
+
+it('leaves a changed form only after confirmation', async () => {
+  const navigation = await renderEdit();
+  await enterText('Title', 'Coilovers, rebuilt');
+
+  await pressControl('Back');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  await pressControl('Discard changes');
+
+  expect(navigation.getCurrentRoute()?.name).toBe('ListingDetail');
+});
