@@ -62,7 +62,9 @@ export function parsePrice(text: string, format: PriceFormat): ParsedPrice {
   const { currency } = format;
   const amountText = removeCurrencyMarks(normalizeNumberText(text), currency);
   const minorUnits = parseMinorUnits(amountText, {
-currency, decimalSeparator: normalizeNumberText(format.decimalSeparator) });
+    currency,
+    decimalSeparator: normalizeNumberText(format.decimalSeparator),
+  });
   if (minorUnits === 'ambiguous') {
     const digits = amountText.replace(/\D/g, '');
     return {

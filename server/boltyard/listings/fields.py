@@ -89,7 +89,13 @@ Description = Annotated[
     Field(max_length=5000),
     replace_error_message("Enter a description of at most 5,000 characters"),
 ]
-VehicleYear = Annotated[StrictInt, AfterValidator(check_vehicle_year)]
+# json_schema_extra publishes a limit that a validator checks, for the app's form.
+VehicleYear = Annotated[
+    StrictInt,
+    Field(json_schema_extra={"minimum": MIN_VEHICLE_YEAR}),
+    AfterValidator(check_vehicle_year),
+]
+PriceCents = Annotated[StrictInt, Field(json_schema_extra={"maximum": MAX_PRICE_CENTS})]
 VehicleName = Annotated[
     SingleLineText, Field(max_length=40), replace_error_message("Use at most 40 characters")
 ]
@@ -100,7 +106,13 @@ VehicleMileage = Annotated[
 ]
 Currency = Annotated[SingleLineText, AfterValidator(normalize_currency)]
 YoutubeUrl = Annotated[SingleLineText, Field(max_length=500), AfterValidator(check_youtube_url)]
-Tags = Annotated[list[SingleLineText], AfterValidator(normalize_tags)]
+Tag = Annotated[
+    SingleLineText,
+    Field(json_schema_extra={"minLength": MIN_TAG_LENGTH, "maxLength": MAX_TAG_LENGTH}),
+]
+Tags = Annotated[
+    list[Tag], Field(json_schema_extra={"maxItems": MAX_TAG_COUNT}), AfterValidator(normalize_tags)
+]
 PlaceName = Annotated[
     SingleLineText,
     Field(min_length=1, max_length=120),

@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from pydantic import ConfigDict, Field, StrictInt, ValidationInfo, field_validator
+from pydantic import ConfigDict, Field, ValidationInfo, field_validator
 
 from boltyard.core.schemas import RequestModel, SingleLineText
 from boltyard.listings import fields
@@ -40,7 +40,7 @@ class ListingContent(RequestModel):
     vehicle_mileage: fields.VehicleMileage | None = None
     mileage_unit: MileageUnit | None = None
     price_type: PriceType
-    price_cents: StrictInt | None = None
+    price_cents: fields.PriceCents | None = None
     currency: fields.Currency
     description: fields.Description = ""
     tags: fields.Tags = Field(default_factory=list)
@@ -104,7 +104,7 @@ class ListingChanges(RequestModel):
     vehicle_mileage: fields.VehicleMileage | None = None
     mileage_unit: MileageUnit | None = None
     price_type: PriceType | None = None
-    price_cents: StrictInt | None = None
+    price_cents: fields.PriceCents | None = None
     currency: fields.Currency | None = None
     description: fields.Description | None = None
     tags: fields.Tags | None = None

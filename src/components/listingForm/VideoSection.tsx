@@ -5,7 +5,7 @@ import { LIMITS } from '../../constants/limits';
 import { tw } from '../../constants/theme';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { parseVideoId } from '../../utils/youtubeLink';
-import { Photo } from '../ui/Photo';
+import { VideoThumbnail } from '../listing/VideoThumbnail';
 import { TextField } from '../ui/TextField';
 import { type FieldState, ListingField } from './ListingField';
 import { validateYoutubeUrl } from './validation';
@@ -36,8 +36,8 @@ function VideoInput({
       />
       {videoId && (
         <View accessible role="img" aria-label="Video preview">
-          <Photo
-            uri={`https://i.ytimg.com/vi/${videoId}/hqdefault.jpg`}
+          <VideoThumbnail
+            videoId={videoId}
             style={tw`aspect-video rounded-card`}
           />
         </View>

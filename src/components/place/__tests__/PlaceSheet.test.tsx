@@ -2,7 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakePlatform } from '../../../../test/fakePlatform';
 import { server } from '../../../../test/fakeServer';
-import { advanceTimers, enterText, pressControl } from '../../../../test/interactions';
+import {
+  advanceTimers,
+  enterText,
+  pressControl,
+} from '../../../../test/interactions';
 import { renderWithProviders } from '../../../../test/render';
 import { PlaceSheet } from '../PlaceSheet';
 
@@ -61,6 +65,8 @@ it('greys out the position and links to Settings when denied', async () => {
 
   await pressControl('Settings');
 
-  expect(screen.getByRole('button', { name: /Use my location/ })).toBeDisabled();
+  expect(
+    screen.getByRole('button', { name: /Use my location/ }),
+  ).toBeDisabled();
   expect(platform.permissions.openSettings).toHaveBeenCalled();
 });

@@ -47,7 +47,14 @@ it('resizes to a JPEG without metadata, and never enlarges', async () => {
   await imageResizer.resizeImage('original', { maxSize: 1600, quality: 80 });
 
   expect(createResizedImage).toHaveBeenCalledWith(
-    'original', 1600, 1600, 'JPEG', 80, 0, null, false,
+    'original',
+    1600,
+    1600,
+    'JPEG',
+    80,
+    0,
+    null,
+    false,
     { mode: 'contain', onlyScaleDown: true },
   );
 });

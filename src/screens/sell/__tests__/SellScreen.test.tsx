@@ -167,7 +167,9 @@ it('disables publishing while offline', async () => {
 
   act(() => void store.dispatch(networkChanged(false)));
 
-  expect(screen.getByRole('button', { name: 'Connect to post' })).toBeDisabled();
+  expect(
+    screen.getByRole('button', { name: 'Connect to post' }),
+  ).toBeDisabled();
 });
 
 it('re-renders one field for a keystroke', async () => {
