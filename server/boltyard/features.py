@@ -6,6 +6,7 @@ from boltyard.accounts import delivery as account_delivery
 from boltyard.accounts import routes as account_routes
 from boltyard.accounts import sockets as account_sockets
 from boltyard.accounts import tasks as account_tasks
+from boltyard.ads import routes as ad_routes
 from boltyard.billing import routes as billing_routes
 from boltyard.billing import tasks as billing_tasks
 from boltyard.chat import events as chat_events
@@ -24,6 +25,8 @@ from boltyard.notifications import push as push_delivery
 from boltyard.notifications import routes as notification_routes
 from boltyard.notifications import service as notification_service
 from boltyard.search import routes as search_routes
+from boltyard.social import tasks as social_tasks
+from boltyard.web import routes as web_routes
 
 BLUEPRINTS = [
     account_routes.blueprint,
@@ -37,6 +40,8 @@ BLUEPRINTS = [
     listing_routes.blueprint,
     media_routes.blueprint,
     search_routes.blueprint,
+    ad_routes.blueprint,
+    web_routes.blueprint,
 ]
 
 SOCKET_EVENT_HANDLERS: EventHandlers = {
@@ -51,5 +56,6 @@ SCHEDULE: Schedule = {
     account_tasks.delete_expired_account_rows: timedelta(minutes=10),
     billing_tasks.requeue_unfinished_purchases: timedelta(minutes=5),
     view_counting.delete_expired_views: timedelta(hours=1),
+    social_tasks.requeue_due_shares: timedelta(minutes=1),
     media_tasks.delete_expired_images: timedelta(hours=1),
 }

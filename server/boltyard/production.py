@@ -17,6 +17,7 @@ from boltyard.core.integrations import Integrations
 from boltyard.core.receipts import Store
 from boltyard.core.settings import Settings
 from boltyard.notifications.gorush import GorushPushSender, GorushSettings
+from boltyard.social.publishers.registry import create_social_publishers
 
 SettingsType = TypeVar("SettingsType", bound=BaseSettings)
 
@@ -47,6 +48,7 @@ def create_integrations() -> Integrations:
             Store.GOOGLE_PLAY: GooglePlayVerifier(load_settings(GooglePlaySettings)),
         },
         push_sender=GorushPushSender(load_settings(GorushSettings)),
+        social_publishers=create_social_publishers(load_settings),
     )
 
 

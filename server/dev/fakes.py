@@ -7,6 +7,7 @@ from dataclasses import dataclass
 from boltyard.core.integrations import DeviceToken, Integrations
 from boltyard.core.receipts import Store
 from dev.fake_receipts import FakeReceiptVerifier
+from dev.fake_social import create_fake_social_publishers
 from dev.outbox import Outbox
 
 
@@ -44,4 +45,5 @@ def create_fake_integrations(outbox: Outbox) -> Integrations:
         sms_sender=FakeSmsSender(outbox),
         receipt_verifiers=dict.fromkeys(Store, FakeReceiptVerifier()),
         push_sender=FakePushSender(outbox),
+        social_publishers=create_fake_social_publishers(outbox),
     )

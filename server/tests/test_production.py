@@ -120,3 +120,17 @@ def test_the_client_address_is_the_one_that_the_trusted_proxy_appended():
     headers = {"X-Forwarded-For": "198.51.100.1, 203.0.113.9"}
 
     assert app.test_client().get("/address", headers=headers).text == "203.0.113.9"
+
+
+def test_only_configured_social_networks_get_a_publisher(monkeypatch):
+    monkeypatch.setenv("FACEBOOK_PAGE_ID", "42")
+    monkeypatch.setenv("FACEBOOK_PAGE_TOKEN", "page-token")
+
+    assert list(load_entry().extensions["integrations"].social_publishers) == ["facebook"]
+
+
+def test_a_partly_configured_social_network_names_its_missing_variable(monkeypatch):
+    monkeypatch.setenv("FACEBOOK_PAGE_ID", "42")
+
+    with pytest.raises(SystemExit, match="FACEBOOK_PAGE_TOKEN"):
+        load_entry()

@@ -26,3 +26,9 @@ def test_seed_leaves_a_database_with_users_unchanged():
     seed_database()
 
     assert db.session.query(Listing).count() == 0
+
+
+def test_seed_shares_nothing(outbox):
+    seed_database()
+
+    assert outbox.list_messages("social") == []

@@ -44,12 +44,37 @@ class PushSender(Protocol):
         """Return the tokens that the push provider reports as no longer valid."""
 
 
+class SocialNetwork(StrEnum):
+    FACEBOOK = "facebook"
+    X = "x"
+    TUMBLR = "tumblr"
+    PINTEREST = "pinterest"
+
+
+@dataclass(frozen=True)
+class SocialPost:
+    title: str
+    summary: str
+    link: str
+    image_url: str
+
+
+class SocialPublisher(Protocol):
+    @property
+    def daily_cap(self) -> int: ...
+
+    def publish(self, post: SocialPost) -> str:
+        """Return the network's identifier of the new post."""
+
+
 @dataclass(frozen=True)
 class Integrations:
     email_sender: EmailSender
     sms_sender: SmsSender
     receipt_verifiers: Mapping[Store, ReceiptVerifier]
     push_sender: PushSender
+    # Only the configured networks.
+    social_publishers: Mapping[SocialNetwork, SocialPublisher]
 
 
 def get_integrations() -> Integrations:

@@ -17,6 +17,15 @@ class Settings(BaseSettings):
     # Named in the terms of use and the privacy policy.
     operator_name: str = Field(min_length=1)
     contact_email: str = Field(min_length=1)
+    # The iOS bundle identifier and Android package name.
+    application_id: str = "com.boltyard.app"
+    # Without these two, an https link opens the web page instead of the app.
+    apple_team_id: str = ""
+    # SHA-256 fingerprints of the signing certificates, separated by commas.
+    android_certificate_fingerprints: str = ""
+    # The app's store pages, linked from the public pages.
+    ios_download_url: str = ""
+    android_download_url: str = ""
 
     @property
     def sqlalchemy_url(self) -> URL:

@@ -5,6 +5,7 @@ from sqlalchemy import select
 from boltyard.accounts.models import User
 from boltyard.core.database import db
 from dev.seed.listings import seed_listings
+from dev.seed.social import suspend_sharing
 from dev.seed.users import seed_users
 
 
@@ -12,7 +13,8 @@ def seed_database() -> None:
     if db.session.scalar(select(User.id).limit(1)) is not None:
         return
     users = seed_users()
-    listings = seed_listings(users)
+    with suspend_sharing():
+        listings = seed_listings(users)
     print(f"Seeded {len(users)} users and {len(listings)} listings")
 
 

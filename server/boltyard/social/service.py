@@ -1,0 +1,82 @@
+"""One attempt at a share, and the summary of a listing's shares. The caller commits."""
+
+import logging
+from collections.abc import Set
+from datetime import timedelta
+
+from sqlalchemy import func, select
+
+from boltyard.core.clock import get_current_time
+from boltyard.core.database import db
+from boltyard.core.integrations import (
+    PermanentDeliveryError,
+    RetryableDeliveryError,
+    SocialNetwork,
+    SocialPublisher,
+    get_integrations,
+)
+from boltyard.listings.models import Listing, ListingStatus, SocialShareStatus
+from boltyard.social.models import NetworkShare, NetworkShareStatus
+from boltyard.social.posts import build_post
+
+logger = logging.getLogger(__name__)
+
+MAX_RETRY_COUNT = 5
+RETRY_INTERVAL = timedelta(hours=1)
+CAP_WINDOW = timedelta(days=1)
+
+
+def lock_network(network: SocialNetwork) -> None:
+    """One post at a time per network keeps its cap exact and its token refreshes in order."""
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"social:{network}"))))
+
+
+def check_daily_cap(network: SocialNetwork, daily_cap: int) -> None:
+    statement = select(func.count()).where(
+        NetworkShare.network == network, NetworkShare.sent_at > get_current_time() - CAP_WINDOW
+    )
+    if db.session.execute(statement).scalar_one() >= daily_cap:
+        raise RetryableDeliveryError(f"The daily cap of {daily_cap} posts is reached")
+
+
+def publish_share(share: NetworkShare, publisher: SocialPublisher) -> None:
+    check_daily_cap(share.network, publisher.daily_cap)
+    share.remote_id = publisher.publish(build_post(share.listing))
+    share.status = NetworkShareStatus.SENT
+    share.sent_at = get_current_time()
+
+
+def record_failure(share: NetworkShare, error: Exception) -> None:
+    logger.warning("Sharing listing %s to %s failed: %s", share.listing_id, share.network, error)
+    share.status = NetworkShareStatus.FAILED
+    share.failure_count += 1
+    if isinstance(error, RetryableDeliveryError) and share.failure_count <= MAX_RETRY_COUNT:
+        share.due_at = get_current_time() + RETRY_INTERVAL
+
+
+def attempt_share(share: NetworkShare) -> None:
+    lock_network(share.network)
+    share.due_at = None
+    publisher = get_integrations().social_publishers.get(share.network)
+    if publisher is None or share.listing.status is not ListingStatus.ACTIVE:
+        share.status = NetworkShareStatus.SKIPPED
+        return
+    try:
+        publish_share(share, publisher)
+    except (RetryableDeliveryError, PermanentDeliveryError) as error:
+        record_failure(share, error)
+
+
+def summarize_statuses(statuses: Set[NetworkShareStatus]) -> SocialShareStatus:
+    if NetworkShareStatus.FAILED in statuses or statuses == {NetworkShareStatus.SKIPPED}:
+        return SocialShareStatus.FAILED
+    if NetworkShareStatus.PENDING in statuses:
+        return SocialShareStatus.PENDING
+    return SocialShareStatus.SENT
+
+
+def update_share_status(listing: Listing) -> None:
+    """Locks the listing first, so that the last of several concurrent shares sees the others."""
+    db.session.refresh(listing, ["social_share_status"], with_for_update={"key_share": True})
+    statuses = db.session.scalars(select(NetworkShare.status).filter_by(listing_id=listing.id))
+    listing.social_share_status = summarize_statuses(set(statuses))

@@ -1,0 +1,50 @@
+"""Shares are created with the listing, delivered by the worker and requeued by beat."""
+
+import uuid
+
+from celery import shared_task
+from sqlalchemy import Select, select
+
+from boltyard.core.clock import get_current_time
+from boltyard.core.database import db
+from boltyard.core.integrations import get_integrations
+from boltyard.core.jobs import enqueue_after_commit
+from boltyard.listings.models import Listing
+from boltyard.listings.signals import listing_published
+from boltyard.social import service
+from boltyard.social.models import NetworkShare
+
+
+@listing_published.connect
+def create_shares(listing: Listing) -> None:
+    shares = [
+        NetworkShare(listing_id=listing.id, network=network, due_at=get_current_time())
+        for network in get_integrations().social_publishers
+    ]
+    db.session.add_all(shares)
+    db.session.flush()
+    for share in shares:
+        enqueue_after_commit(deliver_share, share.id)
+
+
+def select_due_shares() -> Select[NetworkShare]:
+    return select(NetworkShare).where(NetworkShare.due_at <= get_current_time())
+
+
+@shared_task
+def deliver_share(share_id: uuid.UUID) -> None:
+    """A duplicate of this task finds the row locked or no longer due, and does nothing."""
+    statement = select_due_shares().filter_by(id=share_id).with_for_update(skip_locked=True)
+    share = db.session.scalar(statement)
+    if share is None:
+        return
+    service.attempt_share(share)
+    service.update_share_status(share.listing)
+    db.session.commit()
+
+
+@shared_task
+def requeue_due_shares() -> None:
+    for share in db.session.scalars(select_due_shares().order_by(NetworkShare.due_at)):
+        enqueue_after_commit(deliver_share, share.id)
+    db.session.commit()
