@@ -28,7 +28,7 @@ def test_published_listing_is_readable_by_a_guest(client, guest_client):
 
     response = guest_client.get(f"/listings/{listing['id']}")
 
-    assert response.json == listing
+    assert response.json == listing | {"socialShareStatus": "sent"}
     assert response.json.items() >= (PART_FIELDS | {"status": "active"}).items()
 
 
