@@ -30,6 +30,7 @@ export function ProfileStep({ user }: ProfileStepProps): ReactElement {
       title="Set up your profile"
       description="Last step. Tell buyers and sellers who they’re dealing with."
       formState={form.formState}
+      lastFieldName="businessType"
       submitLabel="Finish"
       onSubmit={submit}
     >

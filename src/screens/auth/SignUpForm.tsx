@@ -47,6 +47,7 @@ export function SignUpForm({
       title="Create your account"
       description={reason}
       formState={form.formState}
+      lastFieldName="acceptedTerms"
       submitLabel="Create account"
       onSubmit={submit}
     >

@@ -1,7 +1,14 @@
 import { usePreventRemove } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useRef,
+} from 'react';
 import type { FieldValues, FormState } from 'react-hook-form';
 import { View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { FormScrollView } from '../../components/layout/FormScrollView';
 import { Screen } from '../../components/layout/Screen';
@@ -20,7 +27,12 @@ export type StepLayoutProps = PropsWithChildren<{
   step?: SignUpStep;
   title: string;
   description: ReactNode;
-  formState: Pick<FormState<FieldValues>, 'errors' | 'isSubmitting'>;
+  formState: Pick<
+    FormState<FieldValues>,
+    'errors' | 'isSubmitting' | 'submitCount'
+  >;
+  /** A last field that cannot take focus, so that its error has to be scrolled into view. */
+  lastFieldName?: string;
   submitLabel: string;
   isSubmitDisabled?: boolean;
   onSubmit: () => void;
@@ -33,6 +45,7 @@ export function StepLayout({
   title,
   description,
   formState,
+  lastFieldName,
   submitLabel,
   isSubmitDisabled = false,
   onSubmit,
@@ -43,6 +56,15 @@ export function StepLayout({
   const stepNumber = step && SIGN_UP_STEPS.indexOf(step) + 1;
   usePreventRemove(onBack !== undefined, () => onBack?.());
   useAnnouncement(title);
+
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
+  const { errors, submitCount } = formState;
+  const isOnlyLastFieldInvalid = Object.keys(errors).join() === lastFieldName;
+  useEffect(() => {
+    if (isOnlyLastFieldInvalid) {
+      scrollView.current?.scrollToEnd();
+    }
+  }, [isOnlyLastFieldInvalid, submitCount]);
 
   return (
     <Screen offlineDetail="Connect to continue">
@@ -59,7 +81,7 @@ export function StepLayout({
         )}
       </StackHeader>
       {stepNumber && <StepProgress stepNumber={stepNumber} />}
-      <FormScrollView>
+      <FormScrollView ref={scrollView}>
         <View style={tw`mb-1.5 mt-5.5 gap-2.5`}>
           <Text role="heading" variant="title">
             {title}
