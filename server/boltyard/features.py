@@ -25,6 +25,7 @@ from boltyard.notifications import push as push_delivery
 from boltyard.notifications import routes as notification_routes
 from boltyard.notifications import service as notification_service
 from boltyard.search import routes as search_routes
+from boltyard.sellers import my_listings_routes
 from boltyard.social import tasks as social_tasks
 from boltyard.web import routes as web_routes
 
@@ -39,6 +40,7 @@ BLUEPRINTS = [
     legal_routes.blueprint,
     listing_routes.blueprint,
     media_routes.blueprint,
+    my_listings_routes.blueprint,
     search_routes.blueprint,
     ad_routes.blueprint,
     web_routes.blueprint,

@@ -47,13 +47,6 @@ def delete_listing(listing_id: uuid.UUID) -> None:
     service.delete_listing(service.load_listing(listing_id, current_user, Permission.MANAGE))
 
 
-@blueprint.add_route("POST", "/listings/<uuid:listing_id>/mark-sold")
-@limit_changes
-def mark_listing_sold(listing_id: uuid.UUID) -> ListingDetail:
-    listing = service.load_listing(listing_id, current_user, Permission.MANAGE)
-    return ListingDetail.model_validate(service.change_status(listing, StatusAction.MARK_SOLD))
-
-
 @blueprint.add_route("POST", "/listings/<uuid:listing_id>/relist", access=Access.VERIFIED)
 @limit_changes
 def relist_listing(listing_id: uuid.UUID) -> ListingDetail:

@@ -5,6 +5,7 @@ from sqlalchemy import select
 from boltyard.accounts.models import User
 from boltyard.core.database import db
 from dev.seed.listings import seed_listings
+from dev.seed.sales import seed_sales
 from dev.seed.social import suspend_sharing
 from dev.seed.users import seed_users
 
@@ -15,6 +16,7 @@ def seed_database() -> None:
     users = seed_users()
     with suspend_sharing():
         listings = seed_listings(users)
+    seed_sales(listings)
     print(f"Seeded {len(users)} users and {len(listings)} listings")
 
 
