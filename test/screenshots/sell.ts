@@ -49,7 +49,7 @@ test('filled form', async ({ page }) => {
   await getTextbox(page, 'Make').fill('Nissan');
   await getTextbox(page, 'Model').fill('Skyline GT-R');
   await getTextbox(page, 'Mileage').fill('142,000');
-  await page.getByText('Cover').scrollIntoViewIfNeeded();
+  await page.getByText('Cover', { exact: true }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'sell-photos');
   await getTextbox(page, 'Price').fill('48000');
   await captureScreen(page, 'sell-price');
@@ -74,7 +74,7 @@ test('uploads', async ({ page, consoleMonitor }) => {
   await captureScreen(page, 'sell-upload-failed');
   await page.unroute('**/images');
   await pressButton(page, 'Retry photo 1');
-  await page.getByText('Cover').waitFor();
+  await page.getByText('Cover', { exact: true }).waitFor();
   // A request that is never answered keeps the upload running.
   await page.route('**/images', () => undefined);
   await pressButton(page, 'Retry photo 2');
@@ -83,7 +83,7 @@ test('uploads', async ({ page, consoleMonitor }) => {
   await getTextbox(page, 'Price').fill('180');
   await chooseDeviceLocation(page);
   await pressButton(page, 'Publish for free');
-  await page.getByText('Cover').scrollIntoViewIfNeeded();
+  await page.getByText('Cover', { exact: true }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'sell-publishing');
 });
 

@@ -56,6 +56,7 @@ export function SubmitBar({
       <Button
         label={isOffline ? offlineLabel : label}
         icon={isOffline ? WifiOff : undefined}
+        variant={isOffline ? 'secondary' : 'primary'}
         isDisabled={isOffline}
         isLoading={isSubmitting}
         onPress={onSubmit}

@@ -44,7 +44,7 @@ function TagsInput({
         labelAccessory={
           <FieldCounter count={tags.length} maxCount={LIMITS.tags.maxItems} />
         }
-        placeholder="s13, 5x114.3, coilovers"
+        placeholder="e.g. s13, 5x114.3, coilovers"
         hint={tags.length === 0 ? 'Words that buyers search for.' : ''}
         error={error}
         value={text}

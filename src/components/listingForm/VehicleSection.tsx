@@ -18,7 +18,7 @@ export function VehicleSection(): ReactElement {
         <ListingTextField
           name="vehicleYear"
           label="Year"
-          placeholder="1995"
+          placeholder="e.g. 1995"
           inputMode="numeric"
           isMonospaced
           validate={validateYear}
@@ -27,7 +27,7 @@ export function VehicleSection(): ReactElement {
         <ListingTextField
           name="vehicleMake"
           label="Make"
-          placeholder="Nissan"
+          placeholder="e.g. Nissan"
           autoCapitalize="words"
           autoCorrect={false}
           maxLength={LIMITS.vehicleMake.maxLength}
@@ -38,7 +38,7 @@ export function VehicleSection(): ReactElement {
       <ListingTextField
         name="vehicleModel"
         label="Model"
-        placeholder="Skyline GT-R"
+        placeholder="e.g. Skyline GT-R"
         autoCapitalize="words"
         autoCorrect={false}
         maxLength={LIMITS.vehicleModel.maxLength}

@@ -24,7 +24,7 @@ function PlaceSearch({ onSelect }: PlaceSearchProps): ReactElement {
     <>
       <TextField
         label="Town or ZIP code"
-        placeholder="Torrance, München, 90501"
+        placeholder="e.g. Torrance or 90501"
         value={text}
         onChangeText={setText}
         maxLength={LIMITS.placeQuery.maxLength}

@@ -37,7 +37,7 @@ export function DraftStatus(): ReactElement {
       <ConfirmSheet
         sheet={sheet}
         title="Discard this draft?"
-        message="Its photos and everything you typed are removed from Boltyard."
+        message="The photos you added and everything you typed will be cleared."
         confirmLabel="Discard"
         onConfirm={() => {
           dispatch(clearDraft());
