@@ -58,7 +58,7 @@ test(
     await page.getByRole('button', { name: 'Back' }).click();
     await page.getByRole('tab', { name: 'Browse' }).click();
 
-    const card = page.getByRole('button', { name: TITLE });
+    const card = page.getByRole('link', { name: TITLE });
     await expect(card).toContainText('Free');
     await expect(card).toContainText('3-piece');
     expect(listing.images).toHaveLength(3);
@@ -131,7 +131,7 @@ test('a seller edits the price of a listing', async ({ page }) => {
   const user = await createUser();
   const listing = await createListing(user);
   await openApp(page, { user });
-  await page.getByRole('button', { name: listing.title }).click();
+  await page.getByRole('link', { name: listing.title }).click();
   await page.getByRole('button', { name: /^Edit/ }).click();
 
   await getTextbox(page, 'Price').fill('1,250.50');

@@ -113,7 +113,7 @@ test('edit', async ({ page }) => {
   const user = await signInDemoUser('seller');
   const listing = await createListing(user);
   await openApp(page, { user });
-  await page.getByRole('button', { name: listing.title }).click();
+  await page.getByRole('link', { name: listing.title }).click();
   await pressButton(page, /^Edit/);
   await getTextbox(page, 'Price').fill('160');
   await captureScreen(page, 'edit-listing');
