@@ -5,8 +5,9 @@ from collections.abc import Sequence
 from functools import partial
 
 from flask import request
-from flask_socketio import ConnectionRefusedError, join_room
+from flask_socketio import join_room
 from pydantic import Field
+from socketio.exceptions import ConnectionRefusedError
 
 from boltyard.accounts.sessions import find_session, get_current_session
 from boltyard.accounts.signals import sessions_ended

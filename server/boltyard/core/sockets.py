@@ -1,6 +1,5 @@
 """The Socket.IO server. Redis carries each event to every API process."""
 
-import json
 import logging
 import re
 import uuid
@@ -66,7 +65,7 @@ def init_sockets(app: Flask, settings: Settings, handlers: EventHandlers) -> Non
         socketio.on_event(event_name, handler)
 
 
-def render_event_error(error: Exception) -> dict[str, Any]:
+def render_event_error(error: BaseException) -> dict[str, Any]:
     """Return the acknowledgement of a failed event, in the error format of the HTTP API."""
     if not isinstance(error, ApiError):
         logger.error("A socket event handler failed", exc_info=error)
@@ -77,7 +76,7 @@ def render_event_error(error: Exception) -> dict[str, Any]:
 
 def parse_payload(data: object, model: type[Payload]) -> Payload:
     try:
-        return model.model_validate_json(json.dumps(data), by_name=False)
+        return model.model_validate(data, by_name=False)
     except ValidationError as error:
         raise convert_validation_error(error) from error
 
@@ -104,4 +103,4 @@ def emit_after_commit(event_name: str, payload: BaseModel, user_ids: Iterable[uu
     # An empty list of rooms would address every connected socket.
     if rooms := [get_user_room(user_id) for user_id in user_ids]:
         data = payload.model_dump(mode="json")
-        call_after_commit(partial(socketio.server.emit, event_name, data, to=rooms))
+        call_after_commit(partial(socketio.emit, event_name, data, to=rooms))

@@ -1,0 +1,230 @@
+"""Real sockets on two gunicorn processes. HTTP requests run in the test process, a third one."""
+
+import uuid
+from contextlib import ExitStack
+from queue import Queue
+
+import pytest
+import socketio
+from sqlalchemy import text
+
+from benchmarks.common.server import HOST, run_server
+from boltyard.core.database import db
+from boltyard.core.sockets import is_origin_allowed
+
+TIMEOUT_SECONDS = 60
+EVENT_NAMES = ["message:new", "conversation:read", "typing", "notification:new"]
+
+
+class ChatSocket:
+    def __init__(self):
+        self.client = socketio.Client(reconnection=False, request_timeout=TIMEOUT_SECONDS)
+        self.events = {name: Queue() for name in [*EVENT_NAMES, "disconnect", "connect_error"]}
+        for name, queue in self.events.items():
+            self.client.on(name, queue.put)
+
+    def connect(self, port, token):
+        self.client.connect(
+            f"http://{HOST}:{port}",
+            auth={"token": token},
+            transports=["websocket"],
+            wait_timeout=TIMEOUT_SECONDS,
+        )
+
+    def call(self, event_name, payload):
+        return self.client.call(event_name, payload, timeout=TIMEOUT_SECONDS)
+
+    def receive(self, event_name):
+        return self.events[event_name].get(timeout=TIMEOUT_SECONDS)
+
+
+@pytest.fixture(scope="module")
+def ports(app, settings):  # noqa: ARG001
+    with run_server(settings) as first_port, run_server(settings) as second_port:
+        yield first_port, second_port
+
+
+@pytest.fixture
+def connect(ports):
+    with ExitStack() as stack:
+
+        def connect_client(client, process_index=0):
+            socket = ChatSocket()
+            socket.connect(ports[process_index], client.token)
+            stack.callback(socket.client.disconnect)
+            return socket
+
+        yield connect_client
+
+
+def build_payload(member, text="Is it available?"):
+    return {"conversationId": member.conversation_id, "clientId": uuid.uuid4().hex, "text": text}
+
+
+def test_message_reaches_the_recipient_on_another_process(connect, buyer, seller):
+    seller_socket = connect(seller.client, process_index=1)
+
+    ack = connect(buyer.client).call("message:send", build_payload(buyer))
+
+    assert seller_socket.receive("message:new") == ack["message"]
+    assert seller_socket.receive("notification:new")["target"]["id"] == buyer.conversation_id
+
+
+def test_message_reaches_the_other_devices_of_its_sender(connect, buyer):
+    socket = connect(buyer.client)
+
+    message = buyer.send().json
+
+    assert socket.receive("message:new") == message
+
+
+def test_resend_after_a_lost_ack_is_acknowledged_and_stored_once(connect, buyer, seller):
+    payload = build_payload(buyer)
+    lost_ack = connect(buyer.client).call("message:send", payload)
+
+    ack = connect(buyer.client, process_index=1).call("message:send", payload)
+
+    assert ack == lost_ack
+    assert seller.list_messages() == [ack["message"]]
+    assert seller.get_conversation()["unreadCount"] == 1
+
+
+def test_messages_around_a_reconnect_arrive_once_each_in_order(connect, buyer, seller):
+    last_sequence = buyer.send("Before").json["sequence"]
+    connect(seller.client).client.disconnect()
+    buyer.send("First")
+    buyer.send("Second")
+
+    socket = connect(seller.client)
+    missed_messages = seller.list_messages(after_sequence=last_sequence)
+    buyer.send("Third")
+
+    messages = [*missed_messages, socket.receive("message:new")]
+    assert [message["text"] for message in messages] == ["First", "Second", "Third"]
+
+
+def test_queued_messages_are_stored_in_the_order_of_sending(connect, buyer):
+    socket = connect(buyer.client)
+    texts = [str(index) for index in range(10)]
+
+    for message_text in texts[:-1]:
+        socket.client.emit("message:send", build_payload(buyer, message_text))
+    socket.call("message:send", build_payload(buyer, texts[-1]))
+
+    assert [message["text"] for message in buyer.list_messages()] == texts
+
+
+def test_read_marker_reaches_the_sender(connect, buyer, seller):
+    buyer.send()
+    buyer_socket = connect(buyer.client, process_index=1)
+    payload = {"conversationId": buyer.conversation_id, "sequence": 1}
+
+    connect(seller.client).call("conversation:read", payload)
+
+    assert buyer_socket.receive("conversation:read") == payload | {"userId": seller.id}
+
+
+def test_typing_reaches_the_other_member(connect, buyer, seller):
+    buyer.send()
+    seller_socket = connect(seller.client, process_index=1)
+    payload = {"conversationId": buyer.conversation_id}
+
+    connect(buyer.client).call("typing", payload)
+
+    assert seller_socket.receive("typing") == payload | {"userId": buyer.id}
+
+
+def test_block_stops_typing(connect, buyer, seller):
+    buyer.send()
+    seller.block(buyer)
+
+    ack = connect(buyer.client).call("typing", {"conversationId": buyer.conversation_id})
+
+    assert ack["error"]["code"] == "recipient_unavailable"
+
+
+def test_outsider_cannot_send(connect, buyer, outsider):
+    buyer.send()
+
+    ack = connect(outsider.client).call("message:send", build_payload(outsider))
+
+    assert ack["error"]["code"] == "not_found"
+
+
+def test_unverified_user_cannot_send(connect, buyer):
+    buyer.user.phone_verified = False
+    db.session.commit()
+
+    ack = connect(buyer.client).call("message:send", build_payload(buyer))
+
+    assert ack["error"]["code"] == "verification_required"
+
+
+@pytest.mark.parametrize("payload", [None, "text", [], {"text": 5}, b"bytes"])
+def test_malformed_payload_is_acknowledged_with_a_validation_error(connect, client, payload):
+    assert connect(client).call("message:send", payload)["error"]["code"] == "validation_failed"
+
+
+def test_half_of_an_emoji_is_refused_at_the_field(connect, buyer):
+    ack = connect(buyer.client).call("message:send", build_payload(buyer, "Deal \ud83d"))
+
+    assert list(ack["error"]["fields"]) == ["text"]
+
+
+def test_socket_and_http_share_one_rate_limit(connect, buyer):
+    socket = connect(buyer.client)
+    for _ in range(60):
+        buyer.send()
+
+    error = socket.call("message:send", build_payload(buyer))["error"]
+
+    assert error["code"] == "rate_limit_exceeded"
+    assert error["retryAfterSeconds"] >= 1
+
+
+def test_refused_event_leaves_no_open_transaction(connect, buyer, seller, listing):
+    seller.block(buyer)
+
+    connect(buyer.client).call("message:send", build_payload(buyer))
+
+    assert db.session.scalar(text("SELECT id FROM listings FOR UPDATE NOWAIT")) == listing.id
+
+
+@pytest.mark.parametrize("token", ["", "not-a-token"])
+def test_invalid_token_is_refused_in_the_handshake(ports, token):
+    socket = ChatSocket()
+
+    with pytest.raises(socketio.exceptions.ConnectionError):
+        socket.connect(ports[0], token)
+
+    assert socket.receive("connect_error")["data"]["error"]["code"] == "authentication_required"
+
+
+def test_sign_out_disconnects_the_session_on_every_process(connect, client):
+    sockets = [connect(client, process_index) for process_index in (0, 1)]
+
+    client.post("/auth/sign-out")
+
+    assert [socket.receive("disconnect") for socket in sockets] == ["server disconnect"] * 2
+
+
+def test_sign_out_keeps_the_sockets_of_other_sessions(connect, create_client, buyer):
+    socket = connect(buyer.client)
+
+    create_client(buyer.user).post("/auth/sign-out")
+    message = buyer.send().json
+
+    assert socket.receive("message:new") == message
+
+
+@pytest.mark.parametrize(
+    ("origin", "is_expected_allowed"),
+    [
+        ("https://boltyard.example", True),
+        ("http://192.0.2.7:8000", True),
+        ("http://localhost:5173", False),
+        ("https://boltyard.example.invalid", False),
+    ],
+)
+def test_only_the_origin_of_the_server_is_allowed(app, origin, is_expected_allowed):
+    assert is_origin_allowed(app, origin, {"HTTP_HOST": "192.0.2.7:8000"}) is is_expected_allowed
