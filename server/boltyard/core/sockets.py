@@ -103,4 +103,5 @@ def emit_after_commit(event_name: str, payload: BaseModel, user_ids: Iterable[uu
     # An empty list of rooms would address every connected socket.
     if rooms := [get_user_room(user_id) for user_id in user_ids]:
         data = payload.model_dump(mode="json")
-        call_after_commit(partial(socketio.emit, event_name, data, to=rooms))
+        # The type stubs omit that `to` accepts a list.
+        call_after_commit(partial(socketio.emit, event_name, data, to=rooms))  # type: ignore[arg-type]

@@ -14,10 +14,9 @@ from boltyard.chat.models import ConversationRole
 from boltyard.chat.offers import counter_offer, find_latest_offer, make_offer
 from boltyard.chat.requests import MAX_SEQUENCE, MessageCreation, OfferCreation
 from boltyard.core.clock import get_current_time
-from boltyard.core.database import db
 from boltyard.listings.models import Listing
-from boltyard.listings.status import StatusAction, apply_status_action
 from boltyard.media.service import create_image
+from boltyard.sellers.sales import mark_sold
 from dev.seed.listings import PHOTO_DIRECTORY, SEED_DIRECTORY
 
 DATA_PATH = SEED_DIRECTORY / "conversations.toml"
@@ -71,9 +70,7 @@ def seed_conversation(demo: DemoConversation, listing: Listing, buyer: User) -> 
             clock.shift(STEP_INTERVAL)
             run_step(str(ConversationKey(listing.id, buyer.id)), members[step.by], step)
         if demo.is_sold:
-            apply_status_action(listing, StatusAction.MARK_SOLD)
-            listing.buyer_id = buyer.id
-    db.session.commit()
+            mark_sold(listing, buyer.id)
 
 
 def seed_conversations(users: dict[str, User], listings: dict[str, Listing]) -> None:

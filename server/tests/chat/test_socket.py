@@ -45,7 +45,7 @@ def ports(app, settings):  # noqa: ARG001
 
 
 @pytest.fixture
-def connect(ports):
+def connect_socket(ports):
     with ExitStack() as stack:
 
         def connect_client(client, process_index=0):
@@ -61,41 +61,41 @@ def build_payload(member, text="Is it available?"):
     return {"conversationId": member.conversation_id, "clientId": uuid.uuid4().hex, "text": text}
 
 
-def test_message_reaches_the_recipient_on_another_process(connect, buyer, seller):
-    seller_socket = connect(seller.client, process_index=1)
+def test_message_reaches_the_recipient_on_another_process(connect_socket, buyer, seller):
+    seller_socket = connect_socket(seller.client, process_index=1)
 
-    ack = connect(buyer.client).call("message:send", build_payload(buyer))
+    ack = connect_socket(buyer.client).call("message:send", build_payload(buyer))
 
     assert seller_socket.receive("message:new") == ack["message"]
     assert seller_socket.receive("notification:new")["target"]["id"] == buyer.conversation_id
 
 
-def test_message_reaches_the_other_devices_of_its_sender(connect, buyer):
-    socket = connect(buyer.client)
+def test_message_reaches_the_other_devices_of_its_sender(connect_socket, buyer):
+    socket = connect_socket(buyer.client)
 
     message = buyer.send().json
 
     assert socket.receive("message:new") == message
 
 
-def test_resend_after_a_lost_ack_is_acknowledged_and_stored_once(connect, buyer, seller):
+def test_resend_after_a_lost_ack_is_acknowledged_and_stored_once(connect_socket, buyer, seller):
     payload = build_payload(buyer)
-    lost_ack = connect(buyer.client).call("message:send", payload)
+    lost_ack = connect_socket(buyer.client).call("message:send", payload)
 
-    ack = connect(buyer.client, process_index=1).call("message:send", payload)
+    ack = connect_socket(buyer.client, process_index=1).call("message:send", payload)
 
     assert ack == lost_ack
     assert seller.list_messages() == [ack["message"]]
     assert seller.get_conversation()["unreadCount"] == 1
 
 
-def test_messages_around_a_reconnect_arrive_once_each_in_order(connect, buyer, seller):
+def test_messages_around_a_reconnect_arrive_once_each_in_order(connect_socket, buyer, seller):
     last_sequence = buyer.send("Before").json["sequence"]
-    connect(seller.client).client.disconnect()
+    connect_socket(seller.client).client.disconnect()
     buyer.send("First")
     buyer.send("Second")
 
-    socket = connect(seller.client)
+    socket = connect_socket(seller.client)
     missed_messages = seller.list_messages(after_sequence=last_sequence)
     buyer.send("Third")
 
@@ -103,8 +103,8 @@ def test_messages_around_a_reconnect_arrive_once_each_in_order(connect, buyer, s
     assert [message["text"] for message in messages] == ["First", "Second", "Third"]
 
 
-def test_queued_messages_are_stored_in_the_order_of_sending(connect, buyer):
-    socket = connect(buyer.client)
+def test_queued_messages_are_stored_in_the_order_of_sending(connect_socket, buyer):
+    socket = connect_socket(buyer.client)
     texts = [str(index) for index in range(10)]
 
     for message_text in texts[:-1]:
@@ -114,65 +114,67 @@ def test_queued_messages_are_stored_in_the_order_of_sending(connect, buyer):
     assert [message["text"] for message in buyer.list_messages()] == texts
 
 
-def test_read_marker_reaches_the_sender(connect, buyer, seller):
+def test_read_marker_reaches_the_sender(connect_socket, buyer, seller):
     buyer.send()
-    buyer_socket = connect(buyer.client, process_index=1)
+    buyer_socket = connect_socket(buyer.client, process_index=1)
     payload = {"conversationId": buyer.conversation_id, "sequence": 1}
 
-    connect(seller.client).call("conversation:read", payload)
+    connect_socket(seller.client).call("conversation:read", payload)
 
     assert buyer_socket.receive("conversation:read") == payload | {"userId": seller.id}
 
 
-def test_typing_reaches_the_other_member(connect, buyer, seller):
+def test_typing_reaches_the_other_member(connect_socket, buyer, seller):
     buyer.send()
-    seller_socket = connect(seller.client, process_index=1)
+    seller_socket = connect_socket(seller.client, process_index=1)
     payload = {"conversationId": buyer.conversation_id}
 
-    connect(buyer.client).call("typing", payload)
+    connect_socket(buyer.client).call("typing", payload)
 
     assert seller_socket.receive("typing") == payload | {"userId": buyer.id}
 
 
-def test_block_stops_typing(connect, buyer, seller):
+def test_block_stops_typing(connect_socket, buyer, seller):
     buyer.send()
     seller.block(buyer)
 
-    ack = connect(buyer.client).call("typing", {"conversationId": buyer.conversation_id})
+    ack = connect_socket(buyer.client).call("typing", {"conversationId": buyer.conversation_id})
 
     assert ack["error"]["code"] == "recipient_unavailable"
 
 
-def test_outsider_cannot_send(connect, buyer, outsider):
+def test_outsider_cannot_send(connect_socket, buyer, outsider):
     buyer.send()
 
-    ack = connect(outsider.client).call("message:send", build_payload(outsider))
+    ack = connect_socket(outsider.client).call("message:send", build_payload(outsider))
 
     assert ack["error"]["code"] == "not_found"
 
 
-def test_unverified_user_cannot_send(connect, buyer):
+def test_unverified_user_cannot_send(connect_socket, buyer):
     buyer.user.phone_verified = False
     db.session.commit()
 
-    ack = connect(buyer.client).call("message:send", build_payload(buyer))
+    ack = connect_socket(buyer.client).call("message:send", build_payload(buyer))
 
     assert ack["error"]["code"] == "verification_required"
 
 
 @pytest.mark.parametrize("payload", [None, "text", [], {"text": 5}, b"bytes"])
-def test_malformed_payload_is_acknowledged_with_a_validation_error(connect, client, payload):
-    assert connect(client).call("message:send", payload)["error"]["code"] == "validation_failed"
+def test_malformed_payload_is_acknowledged_with_a_validation_error(connect_socket, client, payload):
+    assert (
+        connect_socket(client).call("message:send", payload)["error"]["code"] == "validation_failed"
+    )
 
 
-def test_half_of_an_emoji_is_refused_at_the_field(connect, buyer):
-    ack = connect(buyer.client).call("message:send", build_payload(buyer, "Deal \ud83d"))
+def test_half_of_an_emoji_is_refused_at_the_field(connect_socket, buyer):
+    ack = connect_socket(buyer.client).call("message:send", build_payload(buyer, "Deal \ud83d"))
 
     assert list(ack["error"]["fields"]) == ["text"]
 
 
-def test_socket_and_http_share_one_rate_limit(connect, buyer):
-    socket = connect(buyer.client)
+def test_socket_and_http_share_one_rate_limit(connect_socket, buyer):
+    socket = connect_socket(buyer.client)
     for _ in range(60):
         buyer.send()
 
@@ -182,10 +184,10 @@ def test_socket_and_http_share_one_rate_limit(connect, buyer):
     assert error["retryAfterSeconds"] >= 1
 
 
-def test_refused_event_leaves_no_open_transaction(connect, buyer, seller, listing):
+def test_refused_event_leaves_no_open_transaction(connect_socket, buyer, seller, listing):
     seller.block(buyer)
 
-    connect(buyer.client).call("message:send", build_payload(buyer))
+    connect_socket(buyer.client).call("message:send", build_payload(buyer))
 
     assert db.session.scalar(text("SELECT id FROM listings FOR UPDATE NOWAIT")) == listing.id
 
@@ -200,16 +202,16 @@ def test_invalid_token_is_refused_in_the_handshake(ports, token):
     assert socket.receive("connect_error")["data"]["error"]["code"] == "authentication_required"
 
 
-def test_sign_out_disconnects_the_session_on_every_process(connect, client):
-    sockets = [connect(client, process_index) for process_index in (0, 1)]
+def test_sign_out_disconnects_the_session_on_every_process(connect_socket, client):
+    sockets = [connect_socket(client, process_index) for process_index in (0, 1)]
 
     client.post("/auth/sign-out")
 
     assert [socket.receive("disconnect") for socket in sockets] == ["server disconnect"] * 2
 
 
-def test_sign_out_keeps_the_sockets_of_other_sessions(connect, create_client, buyer):
-    socket = connect(buyer.client)
+def test_sign_out_keeps_the_sockets_of_other_sessions(connect_socket, create_client, buyer):
+    socket = connect_socket(buyer.client)
 
     create_client(buyer.user).post("/auth/sign-out")
     message = buyer.send().json
