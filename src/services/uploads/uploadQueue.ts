@@ -82,13 +82,15 @@ export function listenForListingUploads(
 ): void {
   startListening({
     predicate: (_action, state) => selectNextUploadName(state) !== undefined,
-    effect: async (_action, { condition, dispatch, getState, signal }) => {
-      const name = selectNextUploadName(getState());
+    effect: async (_action, listener) => {
+      const name = selectNextUploadName(listener.getState());
       if (name !== undefined) {
-        // Returning aborts `signal`, which cancels the upload of a removed photo.
+        // Returning aborts the signal, which cancels the upload of a removed photo.
         await Promise.race([
-          dispatch(runUpload(name, signal)),
-          condition((_nextAction, state) => !selectUpload(state, name)),
+          listener.dispatch(runUpload(name, listener.signal)),
+          listener.condition(
+            (_nextAction, state) => !selectUpload(state, name),
+          ),
         ]);
       }
     },
