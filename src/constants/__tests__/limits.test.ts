@@ -1,7 +1,7 @@
 import openapi from '../../../server/openapi.json';
 import { LIMITS } from '../limits';
 
-const { placeQuery, ...listingLimits } = LIMITS;
+const { placeQuery, searchQuery, minYear, ...listingLimits } = LIMITS;
 const properties: Record<string, object> =
   openapi.components.schemas.ListingCreation.properties;
 
@@ -17,8 +17,17 @@ it.each(Object.entries(listingLimits))(
   },
 );
 
-it('limits a place query as the server does', () => {
-  const [parameter] = openapi.paths['/geocode'].get.parameters;
+it.each([
+  ['/geocode', 'q', placeQuery],
+  ['/listings', 'q', searchQuery],
+  ['/listings', 'minYear', minYear],
+] as const)(
+  'limits the %s parameter %s as the server does',
+  (path, name, limits) => {
+    const parameters: { name: string; schema: object }[] =
+      openapi.paths[path].get.parameters;
+    const parameter = parameters.find(candidate => candidate.name === name);
 
-  expect(parameter?.schema).toMatchObject(placeQuery);
-});
+    expect(flattenSchema(parameter?.schema)).toMatchObject(limits);
+  },
+);
