@@ -30,7 +30,9 @@ export const photoFiles: PhotoFiles = {
   },
   createUploadBody(uri) {
     const body = new FormData();
-    body.append('file', { uri, name: 'photo.jpg', type: 'image/jpeg' });
+    const file: unknown = { uri, name: 'photo.jpg', type: 'image/jpeg' };
+    // React Native streams the file at `uri`. The standard FormData type lacks this form.
+    body.append('file', file as Blob);
     return Promise.resolve(body);
   },
 };
