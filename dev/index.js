@@ -3,9 +3,14 @@ import { AppRegistry } from 'react-native';
 import { name } from '../app.json';
 import { App } from '../src/App';
 import { createNativePlatform } from '../src/platform/native/nativePlatform';
+import { createFakeBilling } from '../test/fakeBilling';
 
-const platform = createNativePlatform(
+const nativePlatform = createNativePlatform(
   process.env.BOLTYARD_API_URL ?? 'http://localhost:8000',
 );
+const platform = {
+  ...nativePlatform,
+  billing: createFakeBilling(nativePlatform.storage),
+};
 
 AppRegistry.registerComponent(name, () => () => <App platform={platform} />);

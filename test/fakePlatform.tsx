@@ -8,6 +8,7 @@ import type {
 } from '../src/platform/types';
 import { createFakePhotoServices } from './fakePhotos';
 import { FakePager, FakeWebView } from './fakeViews';
+import { createFakeBilling } from './fakeBilling';
 
 export const TORRANCE = { lat: 33.84, lng: -118.34 };
 
@@ -52,6 +53,7 @@ export function createFakePlatform(
       openSettings: jest.fn().mockResolvedValue(undefined),
     },
     location: { getPosition: jest.fn().mockResolvedValue(TORRANCE) },
+    billing: createFakeBilling(createMemoryStorage()),
     hideSplashScreen: jest.fn(),
     CachedImage: FakeImage,
     Pager: FakePager,

@@ -1,11 +1,18 @@
 import type { PlatformServices } from '../../src/platform/types';
-import { locale, location, network, permissions } from './device';
+import {
+  locale,
+  location,
+  network,
+  permissions,
+  readPreviewSetting,
+} from './device';
 import { imageResizer, photoFiles, photoPicker } from './photos';
 import { PreviewCamera } from './PreviewCamera';
 import { PreviewImage } from './PreviewImage';
 import { PreviewPager } from './PreviewPager';
 import { PreviewWebView } from './PreviewWebView';
 import { storage, tokenStorage } from './storage';
+import { createFakeBilling, type PaymentOutcome } from '../../test/fakeBilling';
 
 /** Defined by vite.config.mts. */
 declare const PREVIEW_API_URL: string;
@@ -22,6 +29,9 @@ export const previewPlatform: PlatformServices = {
   imageResizer,
   photoFiles,
   CameraView: PreviewCamera,
+  billing: createFakeBilling(storage, () =>
+    readPreviewSetting<PaymentOutcome>('paymentOutcome', 'paid'),
+  ),
   hideSplashScreen: () => undefined,
   CachedImage: PreviewImage,
   Pager: PreviewPager,

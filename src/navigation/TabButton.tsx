@@ -11,11 +11,13 @@ import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
 import { colors, tw } from '../constants/theme';
 import type { TabParamList } from './types';
+import Tag from 'lucide-react-native/icons/tag';
 
 const TABS: Record<keyof TabParamList, { label: string; icon: IconGlyph }> = {
   Browse: { label: 'Browse', icon: House },
   Search: { label: 'Search', icon: Search },
   Sell: { label: 'Sell', icon: Plus },
+  MyListings: { label: 'My Listings', icon: Tag },
 };
 
 function RaisedIcon({ icon }: { icon: IconGlyph }): ReactElement {

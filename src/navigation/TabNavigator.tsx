@@ -8,6 +8,7 @@ import { SearchScreen } from '../screens/search/SearchScreen';
 import { SellScreen } from '../screens/sell/SellScreen';
 import { FloatingTabBar } from './FloatingTabBar';
 import type { TabParamList } from './types';
+import { MyListingsScreen } from '../screens/myListings/MyListingsScreen';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -36,6 +37,7 @@ export function TabNavigator(): ReactElement {
           },
         })}
       />
+      <Tab.Screen name="MyListings" component={MyListingsScreen} />
     </Tab.Navigator>
   );
 }

@@ -13,6 +13,7 @@ export type TabParamList = {
   Browse: undefined;
   Search: { initialControl?: SearchControlName } | undefined;
   Sell: undefined;
+  MyListings: undefined;
 };
 
 export type RootStackParamList = {

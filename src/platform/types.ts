@@ -8,6 +8,7 @@ import type {
 } from './photos';
 
 import type { PagerProps, WebViewProps } from './views';
+import type { Billing } from './billing';
 
 export type Coordinates = { lat: number; lng: number };
 
@@ -73,6 +74,7 @@ export type PlatformServices = {
   imageResizer: ImageResizer;
   photoFiles: PhotoFiles;
   CameraView: ComponentType<CameraViewProps>;
+  billing: Billing;
   hideSplashScreen: () => void;
   CachedImage: ComponentType<CachedImageProps>;
   Pager: ComponentType<PagerProps>;

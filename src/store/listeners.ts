@@ -2,10 +2,12 @@ import { listenForListingUploads } from '../services/uploads/uploadQueue';
 import { listenForConnectivity } from './connectivityListeners';
 import { listenForSessionExpiry } from './sessionThunks';
 import type { AppStartListening } from './types';
+import { listenForUnfinishedPurchases } from './purchaseThunks';
 
 /** Starts the side effects that run outside React. */
 export function startListeners(startListening: AppStartListening): void {
   listenForConnectivity(startListening);
   listenForListingUploads(startListening);
   listenForSessionExpiry(startListening);
+  listenForUnfinishedPurchases(startListening);
 }

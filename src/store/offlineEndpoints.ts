@@ -3,5 +3,6 @@ export const OFFLINE_ENDPOINT_NAMES: string[] = [
   'getLegalDocuments',
   'getListing',
   'getMe',
+  'listMyListings',
   'searchListings',
 ];

@@ -5,7 +5,7 @@ import {
   type ListRenderItemInfo,
 } from '@shopify/flash-list';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactElement, useRef } from 'react';
+import { type ComponentType, type ReactElement, useRef } from 'react';
 import { RefreshControl, View } from 'react-native';
 
 import { colors, tw } from '../../constants/theme';
@@ -27,11 +27,16 @@ const PREFETCH_DISTANCE = 1.5;
 /** A heading above the listing at `startIndex`. */
 type ListingSection = { title: string; startIndex: number | undefined };
 
-function renderListing(
-  { item, index }: ListRenderItemInfo<Listing>,
+function DefaultCard({ listing }: { listing: Listing }): ReactElement {
+  const Card = listing.isFeatured ? FeaturedListingCard : ListingRow;
+  return <Card listing={listing} />;
+}
+
+function renderListing<Item>(
+  { item, index }: ListRenderItemInfo<Item>,
+  Card: ComponentType<{ listing: Item }>,
   section: ListingSection | undefined,
 ): ReactElement {
-  const Card = item.isFeatured ? FeaturedListingCard : ListingRow;
   return (
     <View style={tw`px-margin pb-3`}>
       {index === section?.startIndex && (
@@ -80,7 +85,10 @@ function NextPageStatus({ query }: QueryProps): ReactElement {
   );
 }
 
-export type ListingListProps = QueryProps & {
+export type ListingListProps<Item extends Listing> = {
+  query: ListingQuery<Item>;
+  /** By default, a large card for a featured listing and a row for any other. */
+  Card?: ComponentType<{ listing: Item }>;
   /** Scrolls with the cards, and stays in every state. */
   header?: ReactElement;
   section?: ListingSection;
@@ -89,16 +97,17 @@ export type ListingListProps = QueryProps & {
 };
 
 /** Paged listing cards with their loading and error states. Its tab's button scrolls it to the top. */
-export function ListingList({
+export function ListingList<Item extends Listing>({
   query,
+  Card = DefaultCard,
   header,
   section,
   emptyState,
-}: ListingListProps): ReactElement {
+}: ListingListProps<Item>): ReactElement {
   const { listings, isRefreshing, refresh, handleEndReached } =
     useListingPages(query);
   const bottomInset = useBottomInset();
-  const listRef = useRef<FlashListRef<Listing>>(null);
+  const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
   const hasNextPage = listings.length > 0 && query.hasNextPage;
 
@@ -107,7 +116,7 @@ export function ListingList({
       ref={listRef}
       testID="listing-list"
       data={listings}
-      renderItem={info => renderListing(info, section)}
+      renderItem={info => renderListing(info, Card, section)}
       keyExtractor={listing => listing.id}
       getItemType={listing => (listing.isFeatured ? 'featured' : 'row')}
       ListHeaderComponent={header}

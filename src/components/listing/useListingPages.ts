@@ -8,8 +8,8 @@ import { useShowToast } from '../ui/Toast';
 type Listing = Schemas['ListingCard'];
 
 /** The result of any infinite query hook whose pages hold listing cards. */
-export type ListingQuery = {
-  currentData?: { pages: { items: Listing[]; nextCursor: Cursor }[] };
+export type ListingQuery<Item extends Listing = Listing> = {
+  currentData?: { pages: { items: Item[]; nextCursor: Cursor }[] };
   error?: unknown;
   isError: boolean;
   isFetching: boolean;
@@ -21,15 +21,17 @@ export type ListingQuery = {
   }) => PromiseLike<{ error?: unknown }>;
 };
 
-export type ListingPages = {
-  listings: Listing[];
+export type ListingPages<Item> = {
+  listings: Item[];
   isRefreshing: boolean;
   /** Reloads from the first page. */
   refresh: () => Promise<void>;
   handleEndReached: () => void;
 };
 
-export function useListingPages(query: ListingQuery): ListingPages {
+export function useListingPages<Item extends Listing>(
+  query: ListingQuery<Item>,
+): ListingPages<Item> {
   const { currentData, hasNextPage, isFetching, isError, fetchNextPage } =
     query;
   const showToast = useShowToast();

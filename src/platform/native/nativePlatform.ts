@@ -14,6 +14,7 @@ import { photoFiles } from './photoFiles';
 import { photoPicker } from './photoPicker';
 import { tokenStorage } from './tokenStorage';
 import { WebView } from './WebView';
+import { createBilling } from './billing';
 
 export function createNativePlatform(apiUrl: string): PlatformServices {
   return {
@@ -28,6 +29,7 @@ export function createNativePlatform(apiUrl: string): PlatformServices {
     imageResizer,
     photoFiles,
     CameraView,
+    billing: createBilling(),
     hideSplashScreen: () => void BootSplash.hide({ fade: true }),
     CachedImage,
     Pager,

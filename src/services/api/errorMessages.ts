@@ -11,6 +11,10 @@ export const ERROR_MESSAGES: Record<string, string> = {
   seller_required: 'Only the seller can change this listing.',
   not_found: 'This is no longer available.',
   offline: 'You’re offline. Check your connection and try again.',
+  credit_unavailable: 'That credit has already been used.',
+  invalid_status_transition: 'This listing has changed in the meantime.',
+  listing_not_active: 'This listing is no longer on sale.',
+  store_unavailable: 'Your app store isn’t responding. Please try again.',
   too_many_requests: 'That was a lot at once. Wait a moment and try again.',
   verification_required: 'Verify your e-mail and phone first.',
 };

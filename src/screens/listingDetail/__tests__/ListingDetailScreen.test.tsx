@@ -114,7 +114,7 @@ it('opens the form for the owner', async () => {
   const user = buildCurrentUser({ id: CARD.sellerId });
   const { navigation } = await renderLoaded({}, { user });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Edit listing' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Edit' }));
 
   await waitFor(() =>
     expect(navigation.getCurrentRoute()).toMatchObject({
@@ -127,5 +127,5 @@ it('opens the form for the owner', async () => {
 it('offers no Edit to another user', async () => {
   await renderLoaded({}, { user: buildCurrentUser() });
 
-  expect(screen.queryByRole('button', { name: 'Edit listing' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
 });
