@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 
 import { useSessionExpiryToast } from '../hooks/useSessionExpiryToast';
 import { AuthScreen } from '../screens/auth/AuthScreen';
+import { ChatScreen } from '../screens/chat/ChatScreen';
 import { LegalScreen } from '../screens/legal/LegalScreen';
 import { EditListingScreen } from '../screens/editListing/EditListingScreen';
 import { ListingDetailScreen } from '../screens/listingDetail/ListingDetailScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
@@ -20,6 +22,8 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="EditListing" component={EditListingScreen} />
       <Stack.Screen name="ListingDetail" component={ListingDetailScreen} />
+      <Stack.Screen name="Chat" component={ChatScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="Auth" component={AuthScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Legal" component={LegalScreen} />

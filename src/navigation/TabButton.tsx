@@ -1,4 +1,5 @@
 import House from 'lucide-react-native/icons/house';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
@@ -18,6 +19,7 @@ const TABS: Record<keyof TabParamList, { label: string; icon: IconGlyph }> = {
   Search: { label: 'Search', icon: Search },
   Sell: { label: 'Sell', icon: Plus },
   MyListings: { label: 'My Listings', icon: Tag },
+  Inbox: { label: 'Inbox', icon: MessageCircle },
 };
 
 function RaisedIcon({ icon }: { icon: IconGlyph }): ReactElement {

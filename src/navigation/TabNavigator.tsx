@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { useVerifiedAction } from '../hooks/useVerifiedAction';
 import { BrowseScreen } from '../screens/browse/BrowseScreen';
+import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SellScreen } from '../screens/sell/SellScreen';
 import { FloatingTabBar } from './FloatingTabBar';
@@ -38,6 +39,7 @@ export function TabNavigator(): ReactElement {
         })}
       />
       <Tab.Screen name="MyListings" component={MyListingsScreen} />
+      <Tab.Screen name="Inbox" component={InboxScreen} />
     </Tab.Navigator>
   );
 }

@@ -14,6 +14,7 @@ export type TabParamList = {
   Search: { initialControl?: SearchControlName } | undefined;
   Sell: undefined;
   MyListings: undefined;
+  Inbox: undefined;
 };
 
 export type RootStackParamList = {
@@ -21,6 +22,11 @@ export type RootStackParamList = {
   Auth: { reason?: string; initialForm?: 'signUp' | 'signIn' } | undefined;
   Profile: undefined;
   Legal: { documentName: 'terms' | 'privacy' };
+  /** By `listingId`, it opens the user's conversation as that listing's buyer, which may be new. */
+  Chat: ({ conversationId: string } | { listingId: string }) & {
+    startsWithOffer?: boolean;
+  };
+  Notifications: undefined;
   EditListing: { listingId: string };
   ListingDetail: { listingId: string; card?: Schemas['ListingCard'] };
 };
