@@ -30,9 +30,10 @@ export const photoFiles: PhotoFiles = {
   },
   createUploadBody(uri) {
     const body = new FormData();
-    const file: unknown = { uri, name: 'photo.jpg', type: 'image/jpeg' };
     // React Native streams the file at `uri`. The standard FormData type lacks this form.
-    body.append('file', file as Blob);
+    const part = { uri, name: 'photo.jpg', type: 'image/jpeg' };
+    const file = part as unknown as Blob;
+    body.append('file', file);
     return Promise.resolve(body);
   },
 };
