@@ -4,9 +4,10 @@ import uuid
 from http import HTTPStatus
 from typing import NamedTuple
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import joinedload
+from sqlalchemy.orm.attributes import set_committed_value
 
 from boltyard.accounts.models import User
 from boltyard.chat.blocks import get_blocker_ids
@@ -18,9 +19,15 @@ from boltyard.core.errors import ApiError, NotFoundError
 from boltyard.listings.models import Listing, ListingStatus
 from boltyard.listings.service import load_listing
 
-CONVERSATION_LOAD_OPTIONS = (
-    joinedload(Conversation.members),
-    joinedload(Conversation.listing, innerjoin=True),
+# Statements that run for every message are built once, because building one is slow.
+CONVERSATION_STATEMENT = (
+    select(Conversation)
+    .filter_by(id=bindparam("id"))
+    .options(joinedload(Conversation.members), joinedload(Conversation.listing, innerjoin=True))
+    .execution_options(populate_existing=True)
+)
+LOCK_STATEMENT = (
+    select(Conversation.id).filter_by(id=bindparam("id")).with_for_update(key_share=True)
 )
 
 
@@ -41,10 +48,11 @@ def parse_conversation_id(conversation_id: str) -> ConversationKey:
 
 
 def find_member(key: ConversationKey, user: User) -> ConversationMember | None:
-    statement = select(Conversation).filter_by(id=str(key)).options(*CONVERSATION_LOAD_OPTIONS)
-    result = db.session.scalars(statement, execution_options={"populate_existing": True})
-    conversation = result.unique().one_or_none()
+    conversation = db.session.scalars(CONVERSATION_STATEMENT, {"id": str(key)}).unique().first()
     members = conversation.members if conversation else []
+    for member in members:
+        # The session holds rows weakly; without this reference it would load this one again.
+        set_committed_value(member, "conversation", conversation)
     return next((member for member in members if member.user_id == user.id), None)
 
 
@@ -94,8 +102,7 @@ def load_member(conversation_id: str, user: User) -> ConversationMember:
 
 def lock_conversation(conversation_id: str) -> bool:
     """Return whether it exists. Load it afterwards: a join would read rows from before the wait."""
-    statement = select(Conversation.id).filter_by(id=conversation_id)
-    return db.session.scalar(statement.with_for_update(key_share=True)) is not None
+    return db.session.scalar(LOCK_STATEMENT, {"id": conversation_id}) is not None
 
 
 def insert_conversation(key: ConversationKey, user: User) -> None:

@@ -3,7 +3,7 @@
 import uuid
 from http import HTTPStatus
 
-from sqlalchemy import delete, select
+from sqlalchemy import Uuid, bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from boltyard.accounts.models import User
@@ -13,6 +13,11 @@ from boltyard.core.database import db
 from boltyard.core.errors import ApiError, NotFoundError
 from boltyard.core.pagination import fetch_newest_page
 from boltyard.core.rate_limits import enforce_rate_limits
+
+USER_PAIR = [bindparam("first", type_=Uuid), bindparam("second", type_=Uuid)]
+BLOCKER_IDS_STATEMENT = select(Block.blocker_id).where(
+    Block.blocker_id.in_(USER_PAIR), Block.blocked_id.in_(USER_PAIR)
+)
 
 
 def block_user(blocker_id: uuid.UUID, blocked_id: uuid.UUID) -> None:
@@ -39,8 +44,4 @@ def list_blocked_users(blocker_id: uuid.UUID, cursor: str | None) -> tuple[list[
 
 def get_blocker_ids(first_id: uuid.UUID, second_id: uuid.UUID) -> set[uuid.UUID]:
     """Return those of the two users who have blocked the other."""
-    user_ids = [first_id, second_id]
-    statement = select(Block.blocker_id).where(
-        Block.blocker_id.in_(user_ids), Block.blocked_id.in_(user_ids)
-    )
-    return set(db.session.scalars(statement))
+    return set(db.session.scalars(BLOCKER_IDS_STATEMENT, {"first": first_id, "second": second_id}))

@@ -4,7 +4,7 @@ import uuid
 from collections.abc import Sequence
 from http import HTTPStatus
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, bindparam, func, select
 
 from boltyard.accounts.models import User
 from boltyard.chat import limits
@@ -24,11 +24,15 @@ from boltyard.notifications.service import mark_target_read
 HISTORY_PAGE_SIZE = 30
 MISSED_PAGE_SIZE = 100
 
+SENT_MESSAGE_STATEMENT = select(Message).filter_by(
+    sender_id=bindparam("sender_id"), client_id=bindparam("client_id")
+)
+
 
 def find_sent_message(sender: ConversationMember, client_id: str) -> Message | None:
     """Checked before every other rule, so that the resend of a stored message succeeds."""
-    statement = select(Message).filter_by(sender_id=sender.user_id, client_id=client_id)
-    message = db.session.scalar(statement)
+    parameters = {"sender_id": sender.user_id, "client_id": client_id}
+    message = db.session.scalar(SENT_MESSAGE_STATEMENT, parameters)
     if message and message.conversation_id != sender.conversation_id:
         description = f"clientId {client_id} belongs to a message of another conversation"
         raise ApiError(HTTPStatus.CONFLICT, "client_id_conflict", description)

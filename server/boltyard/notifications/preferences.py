@@ -2,7 +2,7 @@
 
 import uuid
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from boltyard.core.database import db
@@ -17,10 +17,11 @@ CATEGORIES_BY_TYPE = {
     NotificationType.PRICE_DROP: NotificationCategory.PRICE_DROPS,
     NotificationType.SAVED_SEARCH_MATCH: NotificationCategory.SAVED_SEARCHES,
 }
+MUTED_CATEGORIES_STATEMENT = select(MutedCategory.category).filter_by(user_id=bindparam("user_id"))
 
 
 def get_muted_categories(user_id: uuid.UUID) -> set[NotificationCategory]:
-    return set(db.session.scalars(select(MutedCategory.category).filter_by(user_id=user_id)))
+    return set(db.session.scalars(MUTED_CATEGORIES_STATEMENT, {"user_id": user_id}))
 
 
 def is_muted(user_id: uuid.UUID, notification_type: NotificationType) -> bool:

@@ -5,7 +5,7 @@ import uuid
 from datetime import timedelta
 
 from celery import shared_task
-from sqlalchemy import Select, delete, select
+from sqlalchemy import Select, bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from boltyard.accounts.models import UserSession
@@ -27,6 +27,14 @@ logger = logging.getLogger(__name__)
 RETRY_INTERVAL = timedelta(minutes=1)
 PUSH_LIFETIME = timedelta(hours=6)
 
+# The lock delays a concurrent sign-out, which would fail the insertion of a pending push.
+PUSH_TOKEN_IDS_STATEMENT = (
+    select(PushToken.id)
+    .join(UserSession)
+    .where(UserSession.user_id == bindparam("user_id"), UserSession.expires_at > bindparam("now"))
+    .with_for_update(read=True, key_share=True, of=PushToken)
+)
+
 
 def register_push_token(session_id: uuid.UUID, registration: PushTokenRegistration) -> None:
     """Replace the session's earlier token, and take the token from any other session."""
@@ -38,24 +46,14 @@ def register_push_token(session_id: uuid.UUID, registration: PushTokenRegistrati
     db.session.commit()
 
 
-def lock_push_token_ids(user_id: uuid.UUID) -> list[uuid.UUID]:
-    """The lock delays a concurrent sign-out, which would fail the caller's transaction."""
-    statement = (
-        select(PushToken.id)
-        .join(UserSession)
-        .where(UserSession.user_id == user_id, UserSession.expires_at > get_current_time())
-        .with_for_update(read=True, key_share=True, of=PushToken)
-    )
-    return list(db.session.scalars(statement))
-
-
 def add_pending_pushes(notification: Notification) -> None:
     data = PushData(
         notification_id=notification.id,
         target_type=notification.target_type,
         target_id=notification.target_id,
     )
-    for push_token_id in lock_push_token_ids(notification.user_id):
+    parameters = {"user_id": notification.user_id, "now": get_current_time()}
+    for push_token_id in db.session.scalars(PUSH_TOKEN_IDS_STATEMENT, parameters).all():
         push = PendingPush(
             id=uuid.uuid4(),
             push_token_id=push_token_id,

@@ -22,6 +22,20 @@ from boltyard.notifications.schemas import NotificationItem, NotificationTarget
 MAX_TEXT_LENGTH = 200
 NOTIFICATION_LIFETIME = timedelta(days=90)
 
+INSERT_STATEMENT = insert(Notification)
+UPSERT_STATEMENT = (
+    INSERT_STATEMENT.on_conflict_do_update(
+        index_elements=GROUP_COLUMN_NAMES,
+        index_where=~Notification.is_read,
+        set_={
+            **{name: INSERT_STATEMENT.excluded[name] for name in ("title", "body", "updated_at")},
+            "event_count": Notification.event_count + 1,
+        },
+    )
+    .returning(Notification)
+    .execution_options(populate_existing=True)
+)
+
 
 def truncate_text(text: str) -> str:
     return text if len(text) <= MAX_TEXT_LENGTH else f"{text[: MAX_TEXT_LENGTH - 1]}…"
@@ -40,24 +54,16 @@ def notify_user(
     """
     if is_muted(user_id, notification_type):
         return
-    content = {
+    values = {
+        "user_id": user_id,
+        "type": notification_type,
+        "target_type": target.type,
+        "target_id": target.id,
         "title": truncate_text(title),
         "body": truncate_text(body),
         "updated_at": get_current_time(),
     }
-    statement = (
-        insert(Notification)
-        .values(user_id=user_id, type=notification_type, **content)
-        .values(target_type=target.type, target_id=target.id)
-        .on_conflict_do_update(
-            index_elements=GROUP_COLUMN_NAMES,
-            index_where=~Notification.is_read,
-            set_={**content, "event_count": Notification.event_count + 1},
-        )
-        .returning(Notification)
-        .execution_options(populate_existing=True)
-    )
-    notification = db.session.scalars(statement).one()
+    notification = db.session.scalars(UPSERT_STATEMENT, values).one()
     emit_after_commit("notification:new", NotificationItem.model_validate(notification), [user_id])
     add_pending_pushes(notification)
 
