@@ -1,10 +1,13 @@
 """Base classes and field types of the API's request and response bodies."""
 
+import re
 import unicodedata
 from typing import Annotated, Any
 
 from pydantic import BaseModel, BeforeValidator, ConfigDict
 from pydantic.alias_generators import to_camel
+
+LONE_SURROGATE_PATTERN = re.compile(r"[\ud800-\udfff]")
 
 
 class RequestModel(BaseModel):
@@ -27,11 +30,13 @@ class ResponseModel(BaseModel):
 
 
 def normalize_multiline_text(value: Any) -> Any:
-    """Compose to NFC, trim, unify line breaks, and reject NUL, which PostgreSQL cannot store."""
+    """Compose to NFC, trim, unify line breaks, and reject what PostgreSQL cannot store."""
     if not isinstance(value, str):
         return value
     if "\x00" in value:
         raise ValueError("Text must not contain the NUL character")
+    if LONE_SURROGATE_PATTERN.search(value):
+        raise ValueError("Text must not contain an incomplete character")
     return "\n".join(unicodedata.normalize("NFC", value).strip().splitlines())
 
 
