@@ -1,5 +1,5 @@
 import Zap from 'lucide-react-native/icons/zap';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 
 import { tw } from '../../constants/theme';
 import { getErrorMessage } from '../../services/api/errors';
@@ -11,6 +11,7 @@ import { ErrorText } from '../ui/ErrorText';
 import { IconCircle } from '../ui/IconCircle';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
+import { useShowToast } from '../ui/Toast';
 import { useAnnouncement } from '../ui/useAnnouncement';
 import type { SheetController } from '../ui/useSheet';
 import { FeatureOptionList } from './FeatureOptionList';
@@ -86,7 +87,16 @@ export function FeatureSheet({
 }: FeatureSheetProps): ReactElement {
   const purchase = useFeaturePurchase(listing.id);
   const result = describeOutcome(purchase.outcome, listing.title);
-  useAnnouncement(result?.title);
+  const showToast = useShowToast();
+  useAnnouncement(sheet.isOpen ? result?.title : undefined);
+
+  // The seller can close the sheet while the receipt is being verified.
+  const reportResultIfClosed = useEffectEvent(() => {
+    if (result && !sheet.isOpen) {
+      showToast({ message: result.title, isError: result.tone === 'danger' });
+    }
+  });
+  useEffect(() => reportResultIfClosed(), [purchase.outcome]);
 
   if (result) {
     return (
