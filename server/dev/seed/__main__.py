@@ -6,7 +6,6 @@ from boltyard.accounts.models import User
 from boltyard.core.database import db
 from dev.seed.conversations import seed_conversations
 from dev.seed.listings import seed_listings
-from dev.seed.sales import seed_sales
 from dev.seed.social import suspend_sharing
 from dev.seed.users import seed_users
 
@@ -18,7 +17,6 @@ def seed_database() -> None:
     with suspend_sharing():
         listings = seed_listings(users)
     seed_conversations(users, listings)
-    seed_sales(listings)
     print(f"Seeded {len(users)} users and {len(listings)} listings")
 
 

@@ -39,7 +39,7 @@ export function SegmentedControl<Value>({
         const color = isSelected ? 'primary' : 'secondary';
         return (
           <Touchable
-            key={option.label}
+            key={String(option.value)}
             role="radio"
             aria-checked={isSelected}
             hitSlop={{ top: 8, bottom: 8 }}

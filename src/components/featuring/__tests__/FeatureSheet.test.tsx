@@ -140,16 +140,25 @@ it('offers a credit before any payment', async () => {
 
 it('reports a result that arrives after the sheet was closed', async () => {
   let sendReply = () => {};
-  server.onPost(RECEIPT_URL).reply(() => new Promise(resolve => {
-    sendReply = () => resolve([422, buildErrorBody('purchase_rejected')]);
-  }));
+  server.onPost(RECEIPT_URL).reply(
+    () =>
+      new Promise(resolve => {
+        sendReply = () => resolve([422, buildErrorBody('purchase_rejected')]);
+      }),
+  );
   await openSheet();
   await pressButton('Feature for $4.99');
-  fireEvent.press(screen.getByLabelText('Close Put it at the top', { includeHiddenElements: true }));
+  fireEvent.press(
+    screen.getByLabelText('Close Put it at the top', {
+      includeHiddenElements: true,
+    }),
+  );
   await act(() => jest.runOnlyPendingTimersAsync());
 
   sendReply();
 
-  expect(await screen.findByText('Purchase could not be verified')).toBeVisible();
+  expect(
+    await screen.findByText('Purchase could not be verified'),
+  ).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
 });
