@@ -1,8 +1,9 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { StatusBar } from 'react-native';
 
 import { AppProviders } from './AppProviders';
+import { createLinking } from './navigation/linking';
 import { NAVIGATION_THEME } from './navigation/navigationTheme';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { PlatformServices } from './platform/types';
@@ -28,6 +29,7 @@ function useLoadedStore(platform: PlatformServices): AppStore | null {
 
 export function App({ platform }: AppProps): ReactElement | null {
   const store = useLoadedStore(platform);
+  const linking = useMemo(() => createLinking(platform.apiUrl), [platform]);
   if (!store) {
     return null;
   }
@@ -35,6 +37,7 @@ export function App({ platform }: AppProps): ReactElement | null {
     <AppProviders platform={platform} store={store}>
       <StatusBar barStyle="light-content" />
       <NavigationContainer
+        linking={linking}
         theme={NAVIGATION_THEME}
         documentTitle={{ enabled: false }}
         onReady={platform.hideSplashScreen}

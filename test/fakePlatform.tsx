@@ -54,6 +54,8 @@ export function createFakePlatform(
     },
     location: { getPosition: jest.fn().mockResolvedValue(TORRANCE) },
     billing: createFakeBilling(createMemoryStorage()),
+    share: jest.fn().mockResolvedValue(undefined),
+    AdSlot: () => null,
     hideSplashScreen: jest.fn(),
     CachedImage: FakeImage,
     Pager: FakePager,

@@ -1,4 +1,6 @@
+import { BannerAdSlot } from '../../src/components/ads/BannerAdSlot';
 import type { PlatformServices } from '../../src/platform/types';
+import { PlaceholderAdSlot } from '../PlaceholderAdSlot';
 import {
   locale,
   location,
@@ -11,6 +13,7 @@ import { PreviewCamera } from './PreviewCamera';
 import { PreviewImage } from './PreviewImage';
 import { PreviewPager } from './PreviewPager';
 import { PreviewWebView } from './PreviewWebView';
+import { shareLink } from './share';
 import { storage, tokenStorage } from './storage';
 import { createFakeBilling, type PaymentOutcome } from '../../test/fakeBilling';
 
@@ -32,6 +35,10 @@ export const previewPlatform: PlatformServices = {
   billing: createFakeBilling(storage, () =>
     readPreviewSetting<PaymentOutcome>('paymentOutcome', 'paid'),
   ),
+  share: shareLink,
+  AdSlot: readPreviewSetting('usesBanners', false)
+    ? BannerAdSlot
+    : PlaceholderAdSlot,
   hideSplashScreen: () => undefined,
   CachedImage: PreviewImage,
   Pager: PreviewPager,

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { AdSlotProps } from './ads';
 import type {
   CameraViewProps,
   ImageResizer,
@@ -9,6 +10,7 @@ import type {
 
 import type { PagerProps, WebViewProps } from './views';
 import type { Billing } from './billing';
+import type { ShareLink } from './sharing';
 
 export type Coordinates = { lat: number; lng: number };
 
@@ -75,6 +77,9 @@ export type PlatformServices = {
   photoFiles: PhotoFiles;
   CameraView: ComponentType<CameraViewProps>;
   billing: Billing;
+  share: ShareLink;
+  /** Renders an ad with its own top margin, or nothing. */
+  AdSlot: ComponentType<AdSlotProps>;
   hideSplashScreen: () => void;
   CachedImage: ComponentType<CachedImageProps>;
   Pager: ComponentType<PagerProps>;

@@ -36,6 +36,7 @@ function renderListing<Item>(
   { item, index }: ListRenderItemInfo<Item>,
   Card: ComponentType<{ listing: Item }>,
   section: ListingSection | undefined,
+  renderAfterCard: ListingListProps<Listing>['renderAfterCard'],
 ): ReactElement {
   return (
     <View style={tw`px-margin pb-3`}>
@@ -50,6 +51,7 @@ function renderListing<Item>(
         </Text>
       )}
       <Card listing={item} />
+      {renderAfterCard?.(index)}
     </View>
   );
 }
@@ -92,6 +94,7 @@ export type ListingListProps<Item extends Listing> = {
   /** Scrolls with the cards, and stays in every state. */
   header?: ReactElement;
   section?: ListingSection;
+  renderAfterCard?: (cardIndex: number) => ReactElement;
   /** Shown when the query has answered with no listings. */
   emptyState: ReactElement;
 };
@@ -102,6 +105,7 @@ export function ListingList<Item extends Listing>({
   Card = DefaultCard,
   header,
   section,
+  renderAfterCard,
   emptyState,
 }: ListingListProps<Item>): ReactElement {
   const { listings, isRefreshing, refresh, handleEndReached } =
@@ -116,7 +120,7 @@ export function ListingList<Item extends Listing>({
       ref={listRef}
       testID="listing-list"
       data={listings}
-      renderItem={info => renderListing(info, Card, section)}
+      renderItem={info => renderListing(info, Card, section, renderAfterCard)}
       keyExtractor={listing => listing.id}
       getItemType={listing => (listing.isFeatured ? 'featured' : 'row')}
       ListHeaderComponent={header}

@@ -20,6 +20,8 @@ import { VideoSection } from './VideoSection';
 export type ListingFormProps = {
   submitLabel: string;
   offlineLabel: string;
+  /** Follows the last field. */
+  footer?: ReactElement;
   /** A rejection is shown at its fields, or above the button. */
   onSave: (content: ListingContent) => Promise<void>;
 };
@@ -28,6 +30,7 @@ export type ListingFormProps = {
 export function ListingForm({
   submitLabel,
   offlineLabel,
+  footer,
   onSave,
 }: ListingFormProps): ReactElement {
   const { anchors, scrollRef, contentRef, scrollToFields } = useFieldAnchors();
@@ -67,6 +70,7 @@ export function ListingForm({
           <TagsSection />
           <VideoSection />
           <LocationSection />
+          {footer}
         </View>
       </FormScrollView>
       <SubmitBar

@@ -12,11 +12,15 @@ import { Pager } from './Pager';
 import { createPermissions } from './permissions';
 import { photoFiles } from './photoFiles';
 import { photoPicker } from './photoPicker';
+import { shareLink } from './share';
 import { tokenStorage } from './tokenStorage';
 import { WebView } from './WebView';
 import { createBilling } from './billing';
 
-export function createNativePlatform(apiUrl: string): PlatformServices {
+export function createNativePlatform(
+  apiUrl: string,
+  AdSlot: PlatformServices['AdSlot'],
+): PlatformServices {
   return {
     apiUrl,
     storage: createAsyncStorage('boltyard'),
@@ -30,6 +34,8 @@ export function createNativePlatform(apiUrl: string): PlatformServices {
     photoFiles,
     CameraView,
     billing: createBilling(),
+    share: shareLink,
+    AdSlot,
     hideSplashScreen: () => void BootSplash.hide({ fade: true }),
     CachedImage,
     Pager,

@@ -16,6 +16,7 @@ import { formatDate, formatTime, type Timestamp } from '../../utils/dates';
 import { BrowseHeader } from './BrowseHeader';
 import { CategoryChips } from './CategoryChips';
 import { EmptyFeed } from './EmptyFeed';
+import { FeedAd } from './FeedAd';
 
 function describeCachedFeed(fetchedAt: Timestamp): string {
   const date = formatDate(fetchedAt);
@@ -47,6 +48,7 @@ export function BrowseScreen(): ReactElement {
             </View>
           </>
         }
+        renderAfterCard={cardIndex => <FeedAd cardIndex={cardIndex} />}
         emptyState={
           <EmptyFeed
             search={search}

@@ -12,14 +12,19 @@ import { Gradient } from '../../components/ui/Gradient';
 import { IconButton } from '../../components/ui/IconButton';
 import { Text } from '../../components/ui/Text';
 import { tw } from '../../constants/theme';
+import type { Schemas } from '../../services/api/types';
+import { ShareButton } from './ShareButton';
 
 const FADE_DURATION_MS = 160;
 
-export type DetailHeaderProps = { title: string | undefined; isSolid: boolean };
+export type DetailHeaderProps = {
+  listing: Schemas['ListingCard'] | undefined;
+  isSolid: boolean;
+};
 
 /** Floats over the photo, then turns solid and shows the title. */
 export function DetailHeader({
-  title,
+  listing,
   isSolid,
 }: DetailHeaderProps): ReactElement {
   const navigation = useNavigation();
@@ -27,6 +32,7 @@ export function DetailHeader({
   const backgroundStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isSolid ? 1 : 0, { duration: FADE_DURATION_MS }),
   }));
+  const buttonVariant = isSolid ? 'surface' : 'overlay';
   return (
     <View
       pointerEvents={isSolid ? 'auto' : 'box-none'}
@@ -51,16 +57,17 @@ export function DetailHeader({
       <IconButton
         label="Back"
         icon={ChevronLeft}
-        variant={isSolid ? 'surface' : 'overlay'}
+        variant={buttonVariant}
         onPress={navigation.goBack}
       />
       <View pointerEvents="none" style={tw`flex-1 pl-1`}>
         {isSolid && (
           <Text variant="heading" numberOfLines={1}>
-            {title}
+            {listing?.title}
           </Text>
         )}
       </View>
+      {listing && <ShareButton listing={listing} variant={buttonVariant} />}
     </View>
   );
 }

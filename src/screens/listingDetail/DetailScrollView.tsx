@@ -9,19 +9,19 @@ import { ScrollView, View } from 'react-native';
 import { OfflineBanner } from '../../components/layout/OfflineBanner';
 import { useBottomInset } from '../../components/layout/useBottomInset';
 import { tw } from '../../constants/theme';
-import { DetailHeader } from './DetailHeader';
+import { DetailHeader, type DetailHeaderProps } from './DetailHeader';
 
 /** The header turns solid when less than this share of the hero remains on screen. */
 const MIN_VISIBLE_HERO_SHARE = 0.5;
 
 export type DetailScrollViewProps = PropsWithChildren<{
-  title: string | undefined;
+  listing: DetailHeaderProps['listing'];
   hero: ReactNode;
 }>;
 
 /** The hero runs under the status bar and the header; the children follow as sections. */
 export function DetailScrollView({
-  title,
+  listing,
   hero,
   children,
 }: DetailScrollViewProps): ReactElement {
@@ -31,7 +31,7 @@ export function DetailScrollView({
   const solidOffset = heroHeight * (1 - MIN_VISIBLE_HERO_SHARE);
   return (
     <View style={tw`flex-1`}>
-      <DetailHeader title={title} isSolid={isHeaderSolid} />
+      <DetailHeader listing={listing} isSolid={isHeaderSolid} />
       <ScrollView
         testID="listing-detail"
         scrollEventThrottle={32}

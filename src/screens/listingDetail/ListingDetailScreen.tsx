@@ -30,9 +30,10 @@ export function ListingDetailScreen({
     return <UnavailableListing />;
   }
   return (
-    <View style={tw`flex-1 bg-background`}>
+    // A link can replace the listing of an open screen; the key resets its scroll and photo.
+    <View key={listingId} style={tw`flex-1 bg-background`}>
       <DetailScrollView
-        title={summary?.title}
+        listing={summary}
         hero={<PhotoCarousel card={summary} images={listing?.images} />}
       >
         {summary && (

@@ -19,6 +19,7 @@ import { clearDraft } from '../../store/draftThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { createEmptyFormValues } from '../../store/listingFormValues';
 import type { RootState } from '../../store/types';
+import { SharingNote } from './SharingNote';
 
 /** Reads the draft without subscribing to it, so that saving a keystroke re-renders nothing. */
 export function DraftForm(): ReactElement {
@@ -58,6 +59,7 @@ export function DraftForm(): ReactElement {
       <ListingForm
         submitLabel="Publish for free"
         offlineLabel="Connect to post"
+        footer={<SharingNote />}
         onSave={publishListing}
       />
     </FormProvider>

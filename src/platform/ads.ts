@@ -1,0 +1,4 @@
+export type AdSlotProps = {
+  /** 0 for the first slot of a list. */
+  slotIndex: number;
+};
