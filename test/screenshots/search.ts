@@ -1,6 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, expect, openApp, test } from '../e2e/support';
+import {
+  captureScreen,
+  createListing,
+  createUser,
+  expect,
+  openApp,
+  test,
+} from '../e2e/support';
 import {
   getButton,
   getCards,
@@ -16,7 +23,7 @@ async function openLocalSearch(page: Page) {
 
 test('keyword', async ({ page }) => {
   await openLocalSearch(page);
-  await submitKeyword(page, 'forgde wheels');
+  await submitKeyword(page, 'forgde pistons');
   await expect(page.getByText('Partial matches')).toBeAttached();
   await captureScreen(page, 'search-results');
 
@@ -72,6 +79,22 @@ test('map', async ({ page }) => {
   await getCards(page).click();
   await getButton(page, 'Directions').scrollIntoViewIfNeeded();
   await captureScreen(page, 'listing-area');
+});
+
+test('listings at one point', async ({ page }) => {
+  const seller = await createUser();
+  await createListing(seller, { title: 'Miata hardtop' });
+  await createListing(seller, {
+    title:
+      'ＢＮＲ３２純正 hardtop with headliner, defroster, side latches and a storage stand',
+    priceCents: 99_999_999,
+  });
+  await openLocalSearch(page);
+  await submitKeyword(page, 'hardtop');
+  await page.getByRole('radio', { name: 'Map' }).click();
+  await getButton(page, '2 listings').click();
+  await expect(getCards(page)).toHaveCount(2);
+  await captureScreen(page, 'search-map-shared-point');
 });
 
 test('loading, error and offline', async ({ page, consoleMonitor }) => {

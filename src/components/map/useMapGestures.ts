@@ -27,7 +27,7 @@ const DECELERATION = 0.996;
 function startMomentum(viewport: Viewport, velocity: Point): void {
   'worklet';
   const zoom = viewport.zoom.get();
-  // withDecay stops below 1 unit per second, so the velocity stays in points and the factor converts it.
+  // withDecay stops at a fixed velocity, so the velocity stays in points and the factor converts it.
   const decay = {
     deceleration: DECELERATION,
     velocityFactor: 1 / getWorldSize(zoom),

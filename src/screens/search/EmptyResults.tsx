@@ -62,7 +62,7 @@ export function EmptyResults({
       title="No matches"
       message={
         hasRemedy
-          ? 'One change brings up results.'
+          ? 'You’re one change away from some results.'
           : 'Try another word, such as a part name or a chassis code.'
       }
     >

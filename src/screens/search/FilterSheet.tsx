@@ -26,15 +26,14 @@ type ApplyButtonProps = { draft: SearchCriteria; onPress: () => void };
 function ApplyButton({ draft, onPress }: ApplyButtonProps): ReactElement {
   const countedDraft = useDebouncedValue(draft);
   const query = useSearchQuery(countedDraft);
-  const { data, isError } = useCountListingsQuery(
+  const { currentData: count } = useCountListingsQuery(
     query && areCriteriaValid(countedDraft) ? query : skipToken,
   );
-  const isValid = areCriteriaValid(draft);
-  const hasCount = isValid && data && !isError;
+  const isCounted = count !== undefined && draft === countedDraft;
   return (
     <Button
-      label={`Show ${hasCount ? formatResultCount(data) : 'results'}`}
-      isDisabled={!isValid}
+      label={`Show ${isCounted ? formatResultCount(count) : 'results'}`}
+      isDisabled={!areCriteriaValid(draft)}
       onPress={onPress}
     />
   );

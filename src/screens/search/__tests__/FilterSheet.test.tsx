@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { server } from '../../../../test/fakeServer';
 import {
   getLastParams,
   mockResults,
@@ -23,6 +24,15 @@ test('the button counts the results of the draft', async () => {
   await pressControl('Wheels', 'checkbox');
 
   expect(screen.getByRole('button', { name: 'Show 14 results' })).toBeEnabled();
+});
+
+test('the button drops the old count while the new one loads', async () => {
+  await openFilters({});
+  server.onGet('/search/count').reply(() => new Promise(() => {}));
+
+  await pressControl('Wheels', 'checkbox');
+
+  expect(screen.getByRole('button', { name: 'Show results' })).toBeEnabled();
 });
 
 test('a typed price is applied in minor units with its currency', async () => {

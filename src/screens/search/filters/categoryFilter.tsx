@@ -16,7 +16,7 @@ function CategorySection({
 }: FilterSectionProps): ReactElement {
   return (
     <Field label="Category">
-      <View style={tw`flex-row flex-wrap gap-x-2 gap-y-2.5`}>
+      <View style={tw`flex-row flex-wrap gap-x-1.5 gap-y-2.5`}>
         {OPTIONS.map(({ value, label }) => {
           const isSelected = value === criteria.category;
           return (

@@ -30,7 +30,7 @@ export function groupPins(pins: Pin[], zoom: number): PinGroup[] {
     })),
   );
   return index
-    .getClusters([-180, -90, 180, 90], Math.floor(zoom))
+    .getClusters([-180, -90, 180, 90], Math.round(zoom))
     .map(({ properties, geometry }) => {
       const [lng, lat] = geometry.coordinates as [number, number];
       const coordinates = { lat, lng };
