@@ -66,6 +66,18 @@ test('a price pin leads to its listing', async ({ page }) => {
   await expect(page.getByText('Approximate area')).toBeAttached();
 });
 
+test('a selected pin moves clear of its card', async ({ page }) => {
+  await openMap(page, [{ ...WEST_PIN, lat: 33.34 }]);
+  const pin = getButton(page, 'Listing, $200');
+
+  await pin.tap();
+
+  const cardBox = await getCards(page).boundingBox();
+  await expect
+    .poll(async () => (await getCenter(pin)).y)
+    .toBeLessThan(cardBox!.y);
+});
+
 test('a tap on the map closes the card', async ({ page }) => {
   await openMap(page, [WEST_PIN]);
   await getButton(page, 'Listing, $200').tap();

@@ -33,6 +33,18 @@ test('a misspelled keyword is corrected', async ({ page }) => {
   await expect(getCards(page)).toHaveText([/Street coilovers/]);
 });
 
+test('cancelling an edit returns to the results', async ({ page }) => {
+  await createListing(await createUser(), { title: 'Small turbo' });
+  await openApp(page);
+  await openSearchTab(page);
+  await submitKeyword(page, 'turbo');
+  await page.getByRole('searchbox').fill('wheels');
+
+  await getButton(page, 'Cancel').click();
+
+  await expect(getCards(page, 'Small turbo')).toBeInViewport();
+});
+
 test('the list is sorted by price', async ({ page }) => {
   const seller = await createUser();
   await createListing(seller, { title: 'Small turbo', priceCents: 20_000 });

@@ -134,6 +134,7 @@ export function ListingList<Item extends Listing>({
       onEndReachedThreshold={PREFETCH_DISTANCE}
       // By default, a listing that is new at the top would arrive above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
+      scrollEnabled={query.currentData !== undefined || query.isError}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[tw`grow`, { paddingBottom: bottomInset }]}

@@ -33,6 +33,21 @@ export function panInDirection(viewport: Viewport, direction: Point): void {
   animateCamera(viewport, panCamera(getCamera(viewport), offset, size));
 }
 
+/** Pans the least distance that lifts a place above the lowest `coveredHeight` points of the viewport. */
+export function revealPlace(
+  viewport: Viewport,
+  coordinates: Coordinates,
+  coveredHeight: number,
+): void {
+  const { size } = viewport;
+  const camera = getCamera(viewport);
+  const { y } = convertToScreen(projectCoordinates(coordinates), camera, size);
+  const overlap = y - (size.height - coveredHeight);
+  if (overlap > 0) {
+    animateCamera(viewport, panCamera(camera, { x: 0, y: -overlap }, size));
+  }
+}
+
 function isNearby(viewport: Viewport, target: Camera): boolean {
   const camera = getCamera(viewport);
   const { width, height } = viewport.size;

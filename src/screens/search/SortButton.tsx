@@ -49,7 +49,8 @@ export function SortButton({ query, onChange }: SortButtonProps): ReactElement {
       <Touchable
         aria-label={`Sort: ${SORT_LABELS[sort]}`}
         onPress={sheet.open}
-        style={tw`min-h-11 shrink flex-row items-center gap-1`}
+        hitSlop={{ top: 13, bottom: 13 }}
+        style={tw`shrink flex-row items-center gap-1`}
       >
         <Text
           variant="control"

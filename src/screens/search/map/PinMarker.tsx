@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { formatPrice } from '../../../components/listing/listingText';
-import { centerOnPlace } from '../../../components/map/cameraCommands';
+import {
+  centerOnPlace,
+  revealPlace,
+} from '../../../components/map/cameraCommands';
 import { MapMarker } from '../../../components/map/MapMarker';
 import { useViewport } from '../../../components/map/viewport';
 import { Text } from '../../../components/ui/Text';
@@ -9,6 +12,9 @@ import { Touchable } from '../../../components/ui/Touchable';
 import { tw } from '../../../constants/theme';
 import { formatCount } from '../../../utils/text';
 import type { PinGroup } from './clusters';
+
+/** In points: the selected pin's card, the attribution below it, and a margin. */
+const CARD_AREA_HEIGHT = 180;
 
 export type PinMarkerProps = {
   group: PinGroup;
@@ -25,6 +31,14 @@ export function PinMarker({
   const viewport = useViewport();
   const isCluster = pins.length > 1;
   const price = formatPrice(pins[0]);
+  const handlePress = (): void => {
+    if (expansionZoom === null) {
+      onSelect();
+      revealPlace(viewport, coordinates, CARD_AREA_HEIGHT);
+    } else {
+      centerOnPlace(viewport, coordinates, expansionZoom);
+    }
+  };
   return (
     <MapMarker coordinates={coordinates} isRaised={isSelected}>
       <Touchable
@@ -33,11 +47,7 @@ export function PinMarker({
         }
         aria-expanded={isSelected}
         hitSlop={isCluster ? 2 : 7}
-        onPress={() =>
-          expansionZoom === null
-            ? onSelect()
-            : centerOnPlace(viewport, coordinates, expansionZoom)
-        }
+        onPress={handlePress}
         style={[
           tw`items-center justify-center rounded-full`,
           isCluster
