@@ -39,11 +39,11 @@ def test_featured_listings_come_first_by_end_time_then_the_newest(guest_client, 
 @pytest.mark.parametrize("status", ["sold", "hidden", "deleted"])
 def test_featured_listing_that_is_not_active_is_absent_everywhere(guest_client, status):
     listing = ListingFactory(title="Turbo kit", featured_until=add_days(28), status=status)
-    world = {"south": -90, "west": -180, "north": 90, "east": 180}
+    world_view = {"south": -90, "west": -180, "north": 90, "east": 180}
 
     assert search_ids(guest_client) == []
     assert search_ids(guest_client, q="turbo") == []
-    assert get_json(guest_client, "/search/pins", **world)["items"] == []
+    assert get_json(guest_client, "/search/pins", **world_view)["items"] == []
     assert get_json(guest_client, "/search/cards", ids=str(listing.id))["items"] == []
 
 
