@@ -19,7 +19,10 @@ export function createLinking(
     config: {
       // Puts the tabs under the linked screen, so that Back leads to them.
       initialRouteName: 'Tabs',
-      screens: { ListingDetail: `listings/:listingId(${ID_PATTERN})` },
+      screens: {
+        ListingDetail: `listings/:listingId(${ID_PATTERN})`,
+        Chat: `conversations/:conversationId(${ID_PATTERN})`,
+      },
     },
     // A query, such as a network's tracking code, would otherwise become the screen's params.
     getStateFromPath: (path, config) =>

@@ -1,4 +1,7 @@
-import { NavigationContainer } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  NavigationContainer,
+} from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
@@ -11,6 +14,7 @@ import { createLinking } from '../linking';
 import { RootNavigator } from '../RootNavigator';
 
 const LISTING_ID = '3f2a6c1e-8b7d-4e5f-9a0b-1c2d3e4f5a6b';
+const CONVERSATION_ID = '7c9e6679-7425-40de-944b-e07fc1f90ae7';
 const APP_LINK = `boltyard://listings/${LISTING_ID}`;
 const PUBLIC_LINK = `https://boltyard.example/public/listings/${LISTING_ID}`;
 
@@ -18,13 +22,19 @@ async function launchApp(url: string | null) {
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(url);
   const platform = createFakePlatform();
   const { store } = await createTestStore(platform);
+  const navigation = createNavigationContainerRef();
   render(
     <AppProviders platform={platform} store={store}>
-      <NavigationContainer linking={createLinking(platform.apiUrl)}>
+      <NavigationContainer
+        ref={navigation}
+        linking={createLinking(platform.apiUrl)}
+      >
         <RootNavigator />
       </NavigationContainer>
     </AppProviders>,
   );
+  await act(() => Promise.resolve());
+  return navigation;
 }
 
 beforeEach(() => {
@@ -42,6 +52,20 @@ it.each([APP_LINK, PUBLIC_LINK, `${PUBLIC_LINK}?fbclid=1&card=text#photo`])(
     await launchApp(url);
 
     expect(await screen.findByText('Hardtop')).toBeOnTheScreen();
+  },
+);
+
+it.each(['boltyard://', 'https://boltyard.example/public/'])(
+  'opens a conversation above the tabs from %s',
+  async prefix => {
+    const navigation = await launchApp(
+      `${prefix}conversations/${CONVERSATION_ID}`,
+    );
+
+    expect(navigation.getRootState().routes).toMatchObject([
+      { name: 'Tabs' },
+      { name: 'Chat', params: { conversationId: CONVERSATION_ID } },
+    ]);
   },
 );
 
