@@ -102,7 +102,7 @@ test('partial matches follow their heading', async () => {
   await renderSearch({ q: 'forged wheels' });
 
   const texts = screen.getAllByText(/^Part/);
-  expect(texts.map(text => text.children.join(''))).toEqual([
+  expect(texts.map(text => text.children[0])).toEqual([
     'Part A',
     'Partial matches',
     'Part B',

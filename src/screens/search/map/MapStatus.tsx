@@ -34,11 +34,12 @@ function getNotice({ isError, total, refetch }: MapPins): NoticeProps | null {
 
 export type MapStatusProps = { pins: MapPins };
 
+/** At the top of the map, so that the buttons at the bottom do not move when it appears. */
 export function MapStatus({ pins }: MapStatusProps): ReactElement | null {
   const notice = getNotice(pins);
   return (
     notice && (
-      <View style={tw`px-margin`}>
+      <View style={tw`absolute inset-x-margin top-2`}>
         <Notice {...notice} />
       </View>
     )

@@ -60,11 +60,7 @@ export function ResultsMap({
           <LocateButton />
         </MapControls>
       </View>
-      {cardIds.length > 0 ? (
-        <PinCards listingIds={cardIds} />
-      ) : (
-        <MapStatus pins={pins} />
-      )}
+      {cardIds.length > 0 && <PinCards listingIds={cardIds} />}
     </View>
   );
 
@@ -94,6 +90,7 @@ export function ResultsMap({
         to={{ color: 'background', opacity: 0 }}
         style={tw`absolute inset-x-0 top-0 h-6`}
       />
+      <MapStatus pins={pins} />
     </View>
   );
 }
