@@ -21,11 +21,14 @@ from boltyard.listings import view_counting
 from boltyard.maps import routes as maps_routes
 from boltyard.media import routes as media_routes
 from boltyard.media import tasks as media_tasks
+from boltyard.moderation import routes as moderation_routes
 from boltyard.notifications import push as push_delivery
 from boltyard.notifications import routes as notification_routes
 from boltyard.notifications import service as notification_service
+from boltyard.reviews import routes as review_routes
 from boltyard.search import routes as search_routes
 from boltyard.sellers import my_listings_routes
+from boltyard.sellers import page_routes as seller_page_routes
 from boltyard.social import tasks as social_tasks
 from boltyard.web import routes as web_routes
 
@@ -40,7 +43,10 @@ BLUEPRINTS = [
     legal_routes.blueprint,
     listing_routes.blueprint,
     media_routes.blueprint,
+    moderation_routes.blueprint,
     my_listings_routes.blueprint,
+    review_routes.blueprint,
+    seller_page_routes.blueprint,
     search_routes.blueprint,
     ad_routes.blueprint,
     web_routes.blueprint,

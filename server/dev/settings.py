@@ -20,4 +20,5 @@ class DevSettings(Settings):
     public_url: str = "http://localhost:8000"
     operator_name: str = "the operator of this development server"
     contact_email: str = "contact@example.com"
+    moderation_terms: str = "western union, gift card, odometer rollback"
     media_url: str = str(SERVER_DIRECTORY / "var" / "media")

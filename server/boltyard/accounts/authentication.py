@@ -31,8 +31,14 @@ class InvalidCredentialsError(ApiError):
         )
 
 
+def require_unsuspended(user: User) -> None:
+    if user.is_suspended:
+        raise ApiError(HTTPStatus.FORBIDDEN, "account_suspended", f"User {user.id} is suspended")
+
+
 def start_session(user: User) -> SessionResponse:
     """Every way of signing in passes through here."""
+    require_unsuspended(user)
     return SessionResponse(token=create_session_token(user), user=CurrentUser.model_validate(user))
 
 

@@ -65,6 +65,7 @@ class User(UserMixin, Entity):  # type: ignore[misc]
     business_type: Mapped[BusinessType | None]
     avatar_url: Mapped[str | None]
     role: Mapped[Role] = mapped_column(default=Role.USER)
+    suspended_at: Mapped[datetime | None]
 
     @property
     def is_business(self) -> bool:
@@ -73,6 +74,10 @@ class User(UserMixin, Entity):  # type: ignore[misc]
     @property
     def is_verified(self) -> bool:
         return self.email_verified and self.phone_verified
+
+    @property
+    def is_suspended(self) -> bool:
+        return self.suspended_at is not None
 
     @property
     def is_moderator(self) -> bool:

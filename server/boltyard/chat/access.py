@@ -135,7 +135,7 @@ def find_send_restriction(member: ConversationMember) -> SendRestriction | None:
     if member.user_id in blocker_ids:
         return SendRestriction.RECIPIENT_BLOCKED
     # A deleted account is no longer verified.
-    if blocker_ids or not counterpart.user.is_verified:
+    if blocker_ids or not counterpart.user.is_verified or counterpart.user.is_suspended:
         return SendRestriction.RECIPIENT_UNAVAILABLE
     status = conversation.listing.status
     # After a sale, those who were already talking still arrange the handover.

@@ -26,6 +26,8 @@ class Settings(BaseSettings):
     # The app's store pages, linked from the public pages.
     ios_download_url: str = ""
     android_download_url: str = ""
+    # Words and phrases, separated by commas. A listing or review that contains one is reported.
+    moderation_terms: str = ""
 
     @property
     def sqlalchemy_url(self) -> URL:

@@ -114,6 +114,7 @@ LISTING_CHECKS = {
     "coordinates_rounded": "scale(lat::numeric) <= 2 AND scale(lng::numeric) <= 2",
     "buyer_not_active": "buyer_id IS NULL OR status <> 'active'",
     "reserved_only_active": "reserved_for_user_id IS NULL OR status = 'active'",
+    "hide_reason_not_public": "hide_reason IS NULL OR status IN ('hidden', 'deleted')",
     "rating_range": "rating_sum BETWEEN rating_count AND 5 * rating_count",
 }
 
@@ -164,6 +165,10 @@ class Listing(Entity):
     geohash: Mapped[str] = mapped_column(Text(collation="C"))
     keywords: Mapped[list[str]]
     status: Mapped[ListingStatus] = mapped_column(default=ListingStatus.ACTIVE)
+    # The status to which Restore returns the listing.
+    status_before_hide: Mapped[ListingStatus | None]
+    # Null if only the seller's suspension hides the listing.
+    hide_reason: Mapped[str | None]
     reserved_for_user_id: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("users.id"))
     featured_until: Mapped[datetime | None]
     rating_sum: Mapped[int] = mapped_column(default=0)

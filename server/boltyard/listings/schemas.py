@@ -18,6 +18,7 @@ from boltyard.listings.models import (
 )
 from boltyard.media.models import ImageVariant
 from boltyard.media.schemas import ImageDetail, build_image_url
+from boltyard.media.signed_urls import build_signed_image_url
 
 # The null fields of other categories would add a fifth to the size of a feed page.
 OMITTED_IF_NULL = Field(exclude_if=lambda value: value is None)
@@ -57,10 +58,23 @@ class ListingCard(ResponseModel):
         return self.build_cover_url(ImageVariant.LARGE)
 
     def build_cover_url(self, variant: ImageVariant) -> str | None:
-        return build_image_url(self.cover_image_id, variant) if self.cover_image_id else None
+        if self.cover_image_id is None or self.status is ListingStatus.HIDDEN:
+            return None
+        return build_image_url(self.cover_image_id, variant)
 
 
-class ListingDetail(ListingCard):
+class AuthorizedListingCard(ListingCard):
+    """If the listing is hidden, only its seller and moderators may receive this."""
+
+    hide_reason: Annotated[str | None, OMITTED_IF_NULL] = None
+
+    def build_cover_url(self, variant: ImageVariant) -> str | None:
+        if self.cover_image_id and self.status is ListingStatus.HIDDEN:
+            return build_signed_image_url(self.cover_image_id, variant)
+        return super().build_cover_url(variant)
+
+
+class ListingDetail(AuthorizedListingCard):
     description: str
     tags: list[str]
     youtube_video_id: str | None

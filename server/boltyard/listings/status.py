@@ -13,6 +13,9 @@ from boltyard.listings.signals import listing_status_changed
 class StatusAction(StrEnum):
     MARK_SOLD = "mark_sold"
     RELIST = "relist"
+    HIDE = "hide"
+    RESTORE_AS_ACTIVE = "restore_as_active"
+    RESTORE_AS_SOLD = "restore_as_sold"
     DELETE = "delete"
 
 
@@ -20,6 +23,10 @@ class StatusAction(StrEnum):
 STATUS_TRANSITIONS = {
     (StatusAction.MARK_SOLD, ListingStatus.ACTIVE): ListingStatus.SOLD,
     (StatusAction.RELIST, ListingStatus.SOLD): ListingStatus.ACTIVE,
+    (StatusAction.HIDE, ListingStatus.ACTIVE): ListingStatus.HIDDEN,
+    (StatusAction.HIDE, ListingStatus.SOLD): ListingStatus.HIDDEN,
+    (StatusAction.RESTORE_AS_ACTIVE, ListingStatus.HIDDEN): ListingStatus.ACTIVE,
+    (StatusAction.RESTORE_AS_SOLD, ListingStatus.HIDDEN): ListingStatus.SOLD,
     (StatusAction.DELETE, ListingStatus.ACTIVE): ListingStatus.DELETED,
     (StatusAction.DELETE, ListingStatus.SOLD): ListingStatus.DELETED,
     (StatusAction.DELETE, ListingStatus.HIDDEN): ListingStatus.DELETED,

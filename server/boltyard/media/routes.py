@@ -10,6 +10,7 @@ from boltyard.core.routing import ApiBlueprint
 from boltyard.media import service
 from boltyard.media.models import ImageVariant
 from boltyard.media.schemas import ImageDetail, ImageUpload
+from boltyard.media.signed_urls import load_signed_image
 
 UPLOAD_RATE_LIMIT = "300 per hour;1500 per day"
 
@@ -27,3 +28,10 @@ def upload_image(form: ImageUpload) -> ImageDetail:
 )
 def get_image_file(image_id: uuid.UUID, variant: str) -> Response:
     return service.build_image_response(service.get_public_image(image_id), ImageVariant(variant))
+
+
+@blueprint.add_route(
+    "GET", "/signed-images/<token>/<any(large, thumbnail):variant>.jpg", access=Access.PUBLIC
+)
+def get_signed_image_file(token: str, variant: str) -> Response:
+    return service.build_image_response(load_signed_image(token), ImageVariant(variant))

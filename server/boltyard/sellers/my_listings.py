@@ -65,6 +65,7 @@ def build_items(listings: Sequence[Listing]) -> list[MyListing]:
     return [
         MyListing(
             **dict(card),
+            hide_reason=listing.hide_reason,
             view_count=listing.view_count,
             message_count=message_counts[listing.id],
             featured_until=listing.featured_until,

@@ -7,7 +7,7 @@ from pydantic import Field
 from boltyard.accounts.schemas import PublicUser
 from boltyard.core.pagination import PageQuery
 from boltyard.core.schemas import RequestModel, ResponseModel, SingleLineText
-from boltyard.listings.schemas import ListingCard
+from boltyard.listings.schemas import AuthorizedListingCard
 
 
 class MyListingQuery(PageQuery):
@@ -19,7 +19,7 @@ class Sale(RequestModel):
     buyer_id: uuid.UUID | None = None
 
 
-class MyListing(ListingCard):
+class MyListing(AuthorizedListingCard):
     view_count: int
     message_count: int
     featured_until: datetime | None
