@@ -11,6 +11,7 @@ import { tw } from '../../constants/theme';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { IdentityCard, UnfinishedSignUpCard } from './IdentityCard';
 import { LegalGroup } from './LegalGroup';
+import { ShortcutGroup } from './ShortcutGroup';
 import { SignOutRow } from './SignOutRow';
 
 function ProfileContent(): ReactElement {
@@ -27,6 +28,7 @@ function ProfileContent(): ReactElement {
           ) : (
             <UnfinishedSignUpCard user={user} />
           ))}
+        <ShortcutGroup />
         <LegalGroup />
         <ListGroup title="Account">
           <SignOutRow />
