@@ -19,6 +19,11 @@ function getFeaturedEndInOneWeek(page: Page) {
   return page.getByText(new RegExp(`^Featured until ${date}\\b`));
 }
 
+/** A recycling list positions its cards absolutely, so their document order proves nothing. */
+async function getCardTop(page: Page, title: string) {
+  return (await page.getByRole('link', { name: title }).boundingBox())!.y;
+}
+
 /** Posts the TITLE listing and then a newer one. */
 async function openMyListings(page: Page) {
   const user = await createUser();
@@ -40,7 +45,12 @@ test(
 
     await expect(getFeaturedEndInOneWeek(page)).toBeVisible();
     await openTab(page, 'Browse');
-    await expect(page.getByRole('link').first()).toContainText(TITLE);
+    await expect(page.getByRole('link', { name: TITLE })).toContainText(
+      'Featured ad',
+    );
+    expect(await getCardTop(page, TITLE)).toBeLessThan(
+      await getCardTop(page, 'Miata roll bar'),
+    );
   },
 );
 

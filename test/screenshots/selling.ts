@@ -157,6 +157,7 @@ test('search and extreme content', async ({ page }) => {
       title:
         'ＢＮＲ３２純正ホイール 16インチ 4本セット 鍛造 センターキャップ付き ガリ傷なし 美品',
       status: index === 1 ? 'hidden' : item.status,
+      isFeatured: false,
       priceCents: 99_999_999,
       viewCount: 1_234_567,
       messageCount: 1234,

@@ -54,7 +54,9 @@ def fetch_listing_page(
 
 def load_buyer_names(listings: Sequence[Listing]) -> dict[uuid.UUID | None, str]:
     buyer_ids = [listing.buyer_id for listing in listings if listing.buyer_id]
-    buyers = db.session.scalars(select(User).where(User.id.in_(buyer_ids))) if buyer_ids else []
+    if not buyer_ids:
+        return {}
+    buyers = db.session.scalars(select(User).where(User.id.in_(buyer_ids)))
     return {buyer.id: buyer.display_name for buyer in buyers}
 
 

@@ -17,7 +17,7 @@ const CONTENT_BY_STATUS: Record<MyListingFilter['status'], EmptyStateProps> = {
     icon: Tag,
     title: 'Nothing on sale',
     message:
-      'That part on your shelf is one somebody is hunting for. Posting is free.',
+      'Somebody is hunting for that part on your shelf. Posting is free.',
   },
   sold: {
     icon: Handshake,
