@@ -66,6 +66,7 @@ test('own sold listing with a video', async ({ page }) => {
   await expect(page.getByText(listing.title)).toBeVisible();
   await seller.api.POST('/listings/{listing_id}/mark-sold', {
     params: { path: { listing_id: listing.id } },
+    body: {},
   });
   await openListing(page, /Two-row radiator/);
   await expect(page.getByText('Sold', { exact: true })).toBeVisible();

@@ -90,6 +90,7 @@ test('public listing with extreme content, then sold', async ({ page }) => {
 
   await seller.api.POST('/listings/{listing_id}/mark-sold', {
     params: { path: { listing_id: id } },
+    body: {},
   });
   await captureWebPage(page, `/public/listings/${id}`, 'sold');
 });
