@@ -79,3 +79,13 @@ def test_a_timeout_is_retryable(create_publisher):
 
         with pytest.raises(RetryableDeliveryError, match="Timeout"):
             create_publisher(url, timeout_seconds=0.05).publish(POST)
+
+
+def test_an_error_does_not_repeat_a_credential(httpserver):
+    body = {"error": {"code": 190, "message": "Malformed access token page-token"}}
+    httpserver.expect_request(POST_PATH_PATTERN).respond_with_json(body, 400)
+
+    with pytest.raises(PermanentDeliveryError, match="Malformed") as exception_info:
+        create_facebook_publisher(httpserver.url_for("/")).publish(POST)
+
+    assert "page-token" not in str(exception_info.value)

@@ -18,7 +18,7 @@ from tests.listings.payloads import publish_listing
 
 
 @pytest.fixture
-def tumblr(monkeypatch):
+def tumblr_publisher(monkeypatch):
     """The fake Tumblr publisher, whose `publish` records its calls and can be made to fail."""
     publisher = get_integrations().social_publishers[SocialNetwork.TUMBLR]
     monkeypatch.setattr(publisher, "publish", Mock(wraps=publisher.publish))
@@ -35,11 +35,11 @@ def run_beat_after(time_machine):
 
 
 @pytest.fixture
-def failed_listing(client, tumblr):
+def failed_listing(client, tumblr_publisher):
     """A listing that only Tumblr, which has since recovered, failed to share."""
-    tumblr.publish.side_effect = RetryableDeliveryError("Unavailable")
+    tumblr_publisher.publish.side_effect = RetryableDeliveryError("Unavailable")
     listing = publish_listing(client)
-    tumblr.publish.side_effect = None
+    tumblr_publisher.publish.side_effect = None
     return listing
 
 
@@ -97,10 +97,10 @@ def test_one_failed_network_makes_the_status_failed(client, failed_listing):
 
 
 @pytest.mark.usefixtures("failed_listing")
-def test_a_failed_share_waits_an_hour(tumblr, run_beat_after):
+def test_a_failed_share_waits_an_hour(tumblr_publisher, run_beat_after):
     run_beat_after(minutes=59)
 
-    assert tumblr.publish.call_count == 1
+    assert tumblr_publisher.publish.call_count == 1
 
 
 def test_a_successful_retry_makes_the_status_sent(client, failed_listing, run_beat_after):
@@ -120,20 +120,34 @@ def test_a_retry_delivered_twice_posts_once_and_only_to_the_failed_network(outbo
     assert list_posted_networks(outbox) == ["facebook", "pinterest", "tumblr", "x"]
 
 
+@pytest.mark.usefixtures("failed_listing")
+def test_a_retry_delivered_again_during_its_request_posts_once(tumblr_publisher, run_beat_after):
+    def deliver_again(_post):
+        requeue_due_shares.delay()
+        return "remote-id"
+
+    tumblr_publisher.publish.reset_mock()
+    tumblr_publisher.publish.side_effect = deliver_again
+
+    run_beat_after(hours=1)
+
+    assert tumblr_publisher.publish.call_count == 1
+
+
 @pytest.mark.parametrize(
     ("error_type", "expected_call_count"),
     [(RetryableDeliveryError, 6), (PermanentDeliveryError, 1)],
 )
 def test_only_a_retryable_failure_is_retried_five_times(
-    client, tumblr, run_beat_after, error_type, expected_call_count
+    client, tumblr_publisher, run_beat_after, error_type, expected_call_count
 ):
-    tumblr.publish.side_effect = error_type("Failed")
+    tumblr_publisher.publish.side_effect = error_type("Failed")
     publish_listing(client)
 
     for _ in range(7):
         run_beat_after(hours=1)
 
-    assert tumblr.publish.call_count == expected_call_count
+    assert tumblr_publisher.publish.call_count == expected_call_count
 
 
 def test_a_listing_that_is_no_longer_active_is_not_shared(
@@ -157,23 +171,23 @@ def test_beat_delivers_shares_that_the_broker_lost(client, monkeypatch, run_beat
     assert get_share_status(client, listing) == "sent"
 
 
-def test_a_network_gets_no_more_than_its_daily_cap(client, tumblr, monkeypatch):
-    monkeypatch.setattr(tumblr, "daily_cap", 1)
+def test_a_network_gets_no_more_than_its_daily_cap(client, tumblr_publisher, monkeypatch):
+    monkeypatch.setattr(tumblr_publisher, "daily_cap", 1)
 
     publish_listing(client)
     publish_listing(client)
 
-    assert tumblr.publish.call_count == 1
+    assert tumblr_publisher.publish.call_count == 1
 
 
 def test_a_capped_share_is_sent_once_the_window_has_moved(
-    client, tumblr, monkeypatch, run_beat_after
+    client, tumblr_publisher, monkeypatch, run_beat_after
 ):
-    monkeypatch.setattr(tumblr, "daily_cap", 1)
+    monkeypatch.setattr(tumblr_publisher, "daily_cap", 1)
     publish_listing(client)
     run_beat_after(hours=23, minutes=30)
     publish_listing(client)
 
     run_beat_after(hours=1)
 
-    assert tumblr.publish.call_count == 2
+    assert tumblr_publisher.publish.call_count == 2

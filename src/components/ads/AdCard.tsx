@@ -29,11 +29,14 @@ export function AdCard({
         from={{ color: 'avatar', opacity: 0.7 }}
         to={{ color: 'avatar', opacity: 0 }}
       />
-      <View style={tw`min-h-[74px] flex-row items-center gap-3 px-3.5 py-3`}>
+      {/* The button moves to its own line when the headline would get too narrow. */}
+      <View
+        style={tw`min-h-[74px] flex-row flex-wrap content-center items-center justify-end gap-3 px-3.5 py-3`}
+      >
         {imageUrl ? (
           <Photo uri={imageUrl} style={tw`size-12 rounded-[10px]`} />
         ) : null}
-        <View style={tw`flex-1 gap-0.5`}>
+        <View style={tw`grow basis-[140px] gap-0.5`}>
           <Text variant="label" color="secondary">
             Ad
           </Text>
@@ -44,7 +47,6 @@ export function AdCard({
           variant="secondary"
           size="small"
           onPress={onAction}
-          style={tw`max-w-[45%]`}
         />
       </View>
     </Card>

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from typing import Any, Generic, TypeVar
 
 import httpx
-from pydantic import BaseModel, HttpUrl, PositiveFloat, PositiveInt, ValidationError
+from pydantic import BaseModel, HttpUrl, PositiveFloat, PositiveInt, SecretStr, ValidationError
 from pydantic_settings import BaseSettings
 
 from boltyard.core.integrations import PermanentDeliveryError, RetryableDeliveryError
@@ -52,16 +52,25 @@ class HttpPublisher(Generic[SettingsType]):
     def is_retryable(self, response: httpx.Response) -> bool:
         return response.is_server_error or response.status_code == httpx.codes.TOO_MANY_REQUESTS
 
+    def redact_reply(self, text: str) -> str:
+        """An error can quote the credential that it refuses."""
+        for _name, value in self.settings:
+            if isinstance(value, SecretStr):
+                text = text.replace(value.get_secret_value(), str(value))
+        return text[:MAX_LOGGED_REPLY_LENGTH]
+
     def read_reply(self, response: httpx.Response, reply_type: type[Reply]) -> Reply:
         """An unreadable success is permanent: the post may exist, and a retry would repeat it."""
         message = f"POST {response.url.path} replied {response.status_code}"
         if not response.is_success:
             retryable = self.is_retryable(response)
             error_type = RetryableDeliveryError if retryable else PermanentDeliveryError
-            raise error_type(f"{message}: {response.text[:MAX_LOGGED_REPLY_LENGTH]}")
+            raise error_type(f"{message}: {self.redact_reply(response.text)}")
         reply = parse_body(response, reply_type)
         if reply is None:
-            raise PermanentDeliveryError(f"{message} with a body that is no {reply_type.__name__}")
+            raise PermanentDeliveryError(
+                f"{message} with a body that is not a {reply_type.__name__}"
+            )
         return reply
 
 

@@ -175,18 +175,18 @@
   }
 
   .gallery {
-    display: grid;
-    grid-template-columns: repeat(3, 1fr);
+    flex-wrap: wrap;
     gap: 12px;
     overflow: visible;
   }
 
   .gallery a {
+    flex: 1 1 30%;
     border-radius: 14px;
   }
 
   .gallery a:first-child {
-    grid-column: 1 / -1;
+    flex-basis: 100%;
     border-radius: 22px;
   }
 
