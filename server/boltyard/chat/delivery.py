@@ -1,12 +1,11 @@
 """The one way in which a message of any kind enters a conversation and reaches its members."""
 
-from babel.numbers import format_currency, get_currency_precision
-
-from boltyard.chat.models import ConversationMember, Message, MessageKind, Offer
+from boltyard.chat.models import ConversationMember, Message, MessageKind
 from boltyard.chat.schemas import ChatMessage
 from boltyard.core.clock import get_current_time
 from boltyard.core.database import db
 from boltyard.core.sockets import emit_after_commit
+from boltyard.listings.presentation import format_money
 from boltyard.notifications.models import NotificationTargetType, NotificationType
 from boltyard.notifications.schemas import NotificationTarget
 from boltyard.notifications.service import notify_user
@@ -24,18 +23,14 @@ NOTIFICATION_TEMPLATES = {
 }
 
 
-def format_amount(offer: Offer) -> str:
-    amount = offer.amount_cents / 10 ** get_currency_precision(offer.currency)
-    return format_currency(amount, offer.currency, locale="en_US").removesuffix(".00")
-
-
 def build_notification_target(conversation_id: str) -> NotificationTarget:
     return NotificationTarget(type=NotificationTargetType.CONVERSATION, id=conversation_id)
 
 
 def notify_recipient(sender: ConversationMember, message: Message) -> None:
     is_written = message.kind in (MessageKind.TEXT, MessageKind.PHOTO)
-    amount = format_amount(message.offer) if message.offer else None
+    offer = message.offer
+    amount = format_money(offer.amount_cents, offer.currency) if offer else None
     sender_name = sender.user.business_name or sender.user.display_name
     notify_user(
         sender.counterpart.user_id,

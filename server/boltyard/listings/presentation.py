@@ -1,4 +1,4 @@
-"""How a listing is written outside the app: on its public page and in social posts."""
+"""How a listing is written outside the app: on web pages, in posts and in notifications."""
 
 import uuid
 from decimal import Decimal
