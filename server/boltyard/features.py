@@ -30,6 +30,7 @@ from boltyard.search import routes as search_routes
 from boltyard.sellers import my_listings_routes
 from boltyard.sellers import page_routes as seller_page_routes
 from boltyard.social import tasks as social_tasks
+from boltyard.vehicles import routes as vehicle_routes
 from boltyard.web import routes as web_routes
 
 BLUEPRINTS = [
@@ -49,6 +50,7 @@ BLUEPRINTS = [
     seller_page_routes.blueprint,
     search_routes.blueprint,
     ad_routes.blueprint,
+    vehicle_routes.blueprint,
     web_routes.blueprint,
 ]
 

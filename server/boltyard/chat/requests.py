@@ -8,8 +8,8 @@ from pydantic import Field, StrictInt, model_validator
 from boltyard.chat.models import MAX_MESSAGE_LENGTH, ConversationRole
 from boltyard.core.errors import InvalidFieldsError
 from boltyard.core.pagination import PageQuery
-from boltyard.core.schemas import MultilineText, RequestModel
-from boltyard.listings.fields import MAX_PRICE_CENTS, replace_error_message
+from boltyard.core.schemas import MultilineText, RequestModel, replace_error_message
+from boltyard.listings.fields import MAX_PRICE_CENTS
 
 MAX_SEQUENCE = 2**31 - 1
 

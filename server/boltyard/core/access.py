@@ -1,5 +1,6 @@
 """The access level that each route and socket event requires."""
 
+import uuid
 from enum import StrEnum
 from http import HTTPStatus
 
@@ -13,6 +14,11 @@ class Access(StrEnum):
     SIGNED_IN = "signed_in"
     VERIFIED = "verified"
     MODERATOR = "moderator"
+
+
+def get_viewer_id() -> uuid.UUID | None:
+    """None for a guest, and outside a request."""
+    return current_user.id if current_user and current_user.is_authenticated else None
 
 
 def require_access(access: Access) -> None:

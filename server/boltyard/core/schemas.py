@@ -4,7 +4,14 @@ import re
 import unicodedata
 from typing import Annotated, Any
 
-from pydantic import BaseModel, BeforeValidator, ConfigDict
+from pydantic import (
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    ValidationError,
+    ValidatorFunctionWrapHandler,
+    WrapValidator,
+)
 from pydantic.alias_generators import to_camel
 
 LONE_SURROGATE_PATTERN = re.compile(r"[\ud800-\udfff]")
@@ -27,6 +34,20 @@ class ResponseModel(BaseModel):
         from_attributes=True,
         json_schema_serialization_defaults_required=True,
     )
+
+
+def replace_error_message(message: str) -> WrapValidator:
+    """Report a failed type or range with `message`. A validator's own message is kept."""
+
+    def validate(value: Any, handler: ValidatorFunctionWrapHandler) -> Any:
+        try:
+            return handler(value)
+        except ValidationError as error:
+            if error.errors()[0]["type"] == "value_error":
+                raise
+            raise ValueError(message) from error
+
+    return WrapValidator(validate)
 
 
 def normalize_multiline_text(value: Any) -> Any:

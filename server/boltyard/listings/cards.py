@@ -7,8 +7,10 @@ from typing import Any
 from sqlalchemy import ARRAY, Select, Uuid, and_, any_, bindparam, func, select
 
 from boltyard.accounts.models import User
+from boltyard.core.access import get_viewer_id
 from boltyard.core.clock import get_current_time
 from boltyard.core.database import db
+from boltyard.listings.fitment import FITS_SELECTED_VEHICLE
 from boltyard.listings.models import Listing, ListingImage, ListingStatus
 from boltyard.listings.schemas import ListingCard
 
@@ -21,6 +23,7 @@ CARD_STATEMENT = select(
     *(column for column in Listing.__table__.c if column.name in ListingCard.model_fields),
     Listing.reserved_for_user_id.is_not(None).label("is_reserved"),
     func.coalesce(IS_FEATURED, False).label("is_featured"),
+    FITS_SELECTED_VEHICLE.label("fits_vehicle"),
     select(User.business_name.is_not(None))
     .where(User.id == Listing.seller_id)
     .correlate(Listing)
@@ -38,7 +41,7 @@ def fetch_cards(
     statement: Select[*tuple[Any, ...]], parameters: Mapping[str, Any] | None = None
 ) -> list[ListingCard]:
     """Run a statement derived from CARD_STATEMENT."""
-    values = {"now": get_current_time(), **(parameters or {})}
+    values = {"now": get_current_time(), "viewer_id": get_viewer_id(), **(parameters or {})}
     # The connection bypasses ORM row processing, and with it the automatic flush.
     db.session.flush()
     result = db.session.connection().execute(statement, values)

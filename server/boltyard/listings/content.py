@@ -7,14 +7,17 @@ from pydantic import ValidationError
 from boltyard.core.clock import get_current_time
 from boltyard.core.errors import convert_validation_error
 from boltyard.geo.geohash import encode_geohash
+from boltyard.listings.attribute_fields import FitmentEntry
+from boltyard.listings.fitment import build_fitments
 from boltyard.listings.keywords import extract_keywords
 from boltyard.listings.models import Listing, ListingImage
+from boltyard.listings.part_outs import check_donor
 from boltyard.listings.requests import ListingChanges, ListingContent
 from boltyard.listings.youtube import build_video_url, parse_video_id
 from boltyard.media import service as media_service
 
 # The fields that have a Listing column of the same name.
-COLUMN_FIELDS = ListingContent.model_fields.keys() - {"image_ids", "youtube_url"}
+COLUMN_FIELDS = ListingContent.model_fields.keys() - {"image_ids", "youtube_url", "fitments"}
 
 
 def read_content(listing: Listing) -> ListingContent:
@@ -22,6 +25,10 @@ def read_content(listing: Listing) -> ListingContent:
     return ListingContent.model_construct(
         image_ids=listing.image_ids,
         youtube_url=build_video_url(video_id) if video_id else None,
+        fitments=[
+            FitmentEntry.model_validate(fitment, from_attributes=True)
+            for fitment in listing.fitments
+        ],
         **{name: getattr(listing, name) for name in COLUMN_FIELDS},
     )
 
@@ -47,12 +54,12 @@ def replace_images(listing: Listing, image_ids: list[uuid.UUID]) -> None:
 
 
 def write_content(listing: Listing, content: ListingContent) -> None:
+    check_donor(listing, content.donor_listing_id)
     replace_images(listing, content.image_ids)
+    listing.fitments = build_fitments(content.fitments)
     for name in COLUMN_FIELDS:
         setattr(listing, name, getattr(content, name))
     listing.youtube_video_id = parse_video_id(content.youtube_url or "")
     listing.geohash = encode_geohash(content.lat, content.lng)
-    listing.keywords = extract_keywords(
-        content.title, *content.tags, content.vehicle_make, content.vehicle_model
-    )
+    listing.keywords = extract_keywords(*listing.searchable_texts)
     listing.updated_at = get_current_time()

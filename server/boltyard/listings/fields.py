@@ -1,24 +1,19 @@
 """The rules of a listing's individual fields. The app shows their messages at the field."""
 
 import uuid
-from typing import Annotated, Any, TypeVar
+from typing import Annotated, TypeVar
 
 from babel.numbers import is_currency
 from pydantic import (
     AfterValidator,
     Field,
     StrictInt,
-    ValidationError,
-    ValidatorFunctionWrapHandler,
-    WrapValidator,
 )
 
-from boltyard.core.clock import get_current_time
-from boltyard.core.schemas import MultilineText, SingleLineText
+from boltyard.core.schemas import MultilineText, SingleLineText, replace_error_message
 from boltyard.geo.schemas import Latitude, Longitude
 from boltyard.listings.youtube import parse_video_id
 
-MIN_VEHICLE_YEAR = 1900
 MAX_PRICE_CENTS = 100_000_000
 MAX_TAG_COUNT = 10
 MIN_TAG_LENGTH = 2
@@ -27,20 +22,6 @@ MAX_TAG_LENGTH = 24
 COORDINATE_DECIMAL_COUNT = 2
 
 Item = TypeVar("Item")
-
-
-def replace_error_message(message: str) -> WrapValidator:
-    """Report a failed type or range with `message`. A validator's own message is kept."""
-
-    def validate(value: Any, handler: ValidatorFunctionWrapHandler) -> Any:
-        try:
-            return handler(value)
-        except ValidationError as error:
-            if error.errors()[0]["type"] == "value_error":
-                raise
-            raise ValueError(message) from error
-
-    return WrapValidator(validate)
 
 
 def remove_duplicates(items: list[Item]) -> list[Item]:
@@ -60,13 +41,6 @@ def normalize_currency(value: str) -> str:
     if not is_currency(value.upper()):
         raise ValueError("Choose a currency such as USD, EUR or JPY")
     return value.upper()
-
-
-def check_vehicle_year(year: int) -> int:
-    max_year = get_current_time().year + 1
-    if not MIN_VEHICLE_YEAR <= year <= max_year:
-        raise ValueError(f"Enter a year from {MIN_VEHICLE_YEAR} to {max_year}")
-    return year
 
 
 def check_youtube_url(url: str) -> str:
@@ -90,15 +64,7 @@ Description = Annotated[
     replace_error_message("Enter a description of at most 5,000 characters"),
 ]
 # json_schema_extra publishes a limit that a validator checks, for the app's form.
-VehicleYear = Annotated[
-    StrictInt,
-    Field(json_schema_extra={"minimum": MIN_VEHICLE_YEAR}),
-    AfterValidator(check_vehicle_year),
-]
 PriceCents = Annotated[StrictInt, Field(json_schema_extra={"maximum": MAX_PRICE_CENTS})]
-VehicleName = Annotated[
-    SingleLineText, Field(max_length=40), replace_error_message("Use at most 40 characters")
-]
 VehicleMileage = Annotated[
     StrictInt,
     Field(ge=0, le=2_000_000),

@@ -9,6 +9,8 @@ import unicodedata
 from collections.abc import Iterator
 from itertools import pairwise
 
+from boltyard.vehicles.bolt_patterns import replace_standard_pattern
+
 MAX_KEYWORD_LENGTH = 40
 # A part number has at most this many space-separated groups, as in "11 42 7 953 129".
 MAX_GROUP_COUNT = 5
@@ -43,7 +45,8 @@ def fold_text(text: str) -> str:
 
 
 def split_words(text: str) -> list[str]:
-    return WORD_PATTERN.findall(MULTIPLICATION_PATTERN.sub("x", fold_text(text)))
+    words = WORD_PATTERN.findall(MULTIPLICATION_PATTERN.sub("x", fold_text(text)))
+    return [replace_standard_pattern(word) for word in words]
 
 
 def remove_plural(word: str) -> str:

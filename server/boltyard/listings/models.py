@@ -2,7 +2,7 @@ import uuid
 from datetime import date, datetime
 from enum import StrEnum
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint, false, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from boltyard.accounts.models import User
@@ -32,6 +32,18 @@ class MileageUnit(StrEnum):
     MI = "mi"
 
 
+class Transmission(StrEnum):
+    MANUAL = "manual"
+    AUTOMATIC = "automatic"
+
+
+class PartCondition(StrEnum):
+    NEW = "new"
+    USED = "used"
+    REBUILT = "rebuilt"
+    DAMAGED = "damaged"
+
+
 class PriceType(StrEnum):
     FIXED = "fixed"
     NEGOTIABLE = "negotiable"
@@ -43,6 +55,9 @@ class ListingStatus(StrEnum):
     SOLD = "sold"
     HIDDEN = "hidden"
     DELETED = "deleted"
+
+
+PUBLIC_STATUSES = (ListingStatus.ACTIVE, ListingStatus.SOLD)
 
 
 class SocialShareStatus(StrEnum):
@@ -67,6 +82,25 @@ class ListingImage(Base):
     position: Mapped[int]
 
     image: Mapped[Image] = relationship(lazy="joined", innerjoin=True)
+
+
+class ListingFitment(Base):
+    """Vehicles that a part fits. A null year leaves that end of the range open."""
+
+    __tablename__ = "listing_fitments"
+    __table_args__ = (
+        CheckConstraint("position BETWEEN 0 AND 19", name="position_range"),
+        CheckConstraint("first_year <= last_year", name="year_order"),
+    )
+
+    listing_id: Mapped[uuid.UUID] = mapped_column(
+        ForeignKey("listings.id", ondelete="CASCADE"), primary_key=True
+    )
+    position: Mapped[int] = mapped_column(primary_key=True)
+    make: Mapped[str]
+    model: Mapped[str]
+    first_year: Mapped[int | None]
+    last_year: Mapped[int | None]
 
 
 class ListingViewCount(Base):
@@ -99,6 +133,21 @@ LISTING_CHECKS = {
         "CASE WHEN category = 'vehicles'"
         " THEN num_nulls(vehicle_year, vehicle_make, vehicle_model) = 0"
         " ELSE num_nonnulls(vehicle_year, vehicle_make, vehicle_model, vehicle_mileage) = 0 END"
+    ),
+    "wheel_size_fields": (
+        "category = 'wheels' OR bolt_patterns = '{}'"
+        " AND num_nonnulls(wheel_diameter, wheel_width, wheel_offset, wheel_quantity) = 0"
+    ),
+    "wheel_size_range": (
+        "wheel_diameter BETWEEN 10 AND 30 AND wheel_width BETWEEN 3 AND 16"
+        " AND wheel_offset BETWEEN -150 AND 150 AND wheel_quantity BETWEEN 1 AND 20"
+    ),
+    "bolt_pattern_count": "cardinality(bolt_patterns) <= 2",
+    "part_fields": (
+        "CASE WHEN category = 'vehicles'"
+        " THEN num_nonnulls(condition, brand, part_number, donor_listing_id) = 0"
+        " AND NOT will_ship AND NOT is_universal"
+        " ELSE transmission IS NULL AND NOT is_part_out END"
     ),
     "vehicle_year_range": "vehicle_year >= 1900",
     "vehicle_mileage_range": "vehicle_mileage BETWEEN 0 AND 2000000",
@@ -134,6 +183,11 @@ class Listing(Entity):
             "reserved_for_user_id",
             postgresql_where=text("reserved_for_user_id IS NOT NULL"),
         ),
+        Index(
+            "ix_listings_donor_listing_id",
+            "donor_listing_id",
+            postgresql_where=text("donor_listing_id IS NOT NULL"),
+        ),
         Index("ix_listings_seller_id_created_at", "seller_id", "created_at"),
         Index("ix_listings_buyer_id", "buyer_id", postgresql_where=text("buyer_id IS NOT NULL")),
         *(CheckConstraint(condition, name=name) for name, condition in LISTING_CHECKS.items()),
@@ -147,11 +201,28 @@ class Listing(Entity):
     description: Mapped[str] = mapped_column(default="")
     category: Mapped[Category]
     wheel_pieces: Mapped[WheelPieces | None]
+    # Diameter and width are in inches, and the offset is in millimeters.
+    wheel_diameter: Mapped[float | None]
+    wheel_width: Mapped[float | None]
+    wheel_offset: Mapped[int | None]
+    wheel_quantity: Mapped[int | None]
+    bolt_patterns: Mapped[list[str]] = mapped_column(default=list, server_default="{}")
+    condition: Mapped[PartCondition | None]
+    brand: Mapped[str | None]
+    part_number: Mapped[str | None]
+    will_ship: Mapped[bool] = mapped_column(server_default=false())
+    is_universal: Mapped[bool] = mapped_column(server_default=false())
+    # The seller's own vehicle from which this part comes.
+    donor_listing_id: Mapped[uuid.UUID | None] = mapped_column(
+        ForeignKey("listings.id", ondelete="SET NULL")
+    )
     vehicle_year: Mapped[int | None]
     vehicle_make: Mapped[str | None]
     vehicle_model: Mapped[str | None]
     vehicle_mileage: Mapped[int | None]
     mileage_unit: Mapped[MileageUnit | None]
+    transmission: Mapped[Transmission | None]
+    is_part_out: Mapped[bool] = mapped_column(server_default=false())
     price_type: Mapped[PriceType]
     # Minor units of `currency`; JPY has none, so 85000 is ¥85,000.
     price_cents: Mapped[int]
@@ -182,6 +253,10 @@ class Listing(Entity):
     listing_images: Mapped[list[ListingImage]] = relationship(
         order_by=ListingImage.position, cascade="all, delete-orphan"
     )
+    fitments: Mapped[list[ListingFitment]] = relationship(
+        order_by=ListingFitment.position, cascade="all, delete-orphan"
+    )
+    donor_listing: Mapped["Listing | None"] = relationship(remote_side="Listing.id")
     view_counter: Mapped[ListingViewCount | None] = relationship(cascade="all, delete-orphan")
 
     @property
@@ -208,6 +283,28 @@ class Listing(Entity):
             and self.featured_until is not None
             and self.featured_until > get_current_time()
         )
+
+    @property
+    def shows_parts(self) -> bool:
+        return self.is_part_out and self.status in PUBLIC_STATUSES
+
+    @property
+    def public_donor(self) -> "Listing | None":
+        donor = self.donor_listing
+        return donor if donor is not None and donor.shows_parts else None
+
+    @property
+    def searchable_texts(self) -> list[str | None]:
+        return [
+            self.title,
+            *self.tags,
+            self.vehicle_make,
+            self.vehicle_model,
+            self.brand,
+            self.part_number,
+            *self.bolt_patterns,
+            *(name for fitment in self.fitments for name in (fitment.make, fitment.model)),
+        ]
 
     @property
     def is_reserved(self) -> bool:

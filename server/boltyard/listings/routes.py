@@ -7,8 +7,10 @@ from boltyard.core.access import Access
 from boltyard.core.rate_limits import limiter
 from boltyard.core.routing import ApiBlueprint
 from boltyard.listings import service
+from boltyard.listings.fitment import fits_selected_vehicle
+from boltyard.listings.part_outs import list_parts
 from boltyard.listings.requests import ListingChanges, ListingCreation
-from boltyard.listings.schemas import ListingDetail
+from boltyard.listings.schemas import ListingDetail, ListingPartList
 from boltyard.listings.service import Permission
 from boltyard.listings.status import StatusAction
 from boltyard.listings.view_counting import count_view
@@ -31,7 +33,15 @@ def get_listing(listing_id: uuid.UUID) -> ListingDetail:
     viewer = current_user if current_user.is_authenticated else None
     listing = service.load_listing(listing_id, viewer)
     count_view(listing, viewer)
-    return ListingDetail.model_validate(listing)
+    detail = ListingDetail.model_validate(listing)
+    detail.fits_vehicle = viewer is not None and fits_selected_vehicle(listing, viewer.id)
+    return detail
+
+
+@blueprint.add_route("GET", "/listings/<uuid:listing_id>/parts", access=Access.PUBLIC)
+def list_listing_parts(listing_id: uuid.UUID) -> ListingPartList:
+    viewer = current_user if current_user.is_authenticated else None
+    return ListingPartList(items=list_parts(service.load_listing(listing_id, viewer)))
 
 
 @blueprint.add_route("PATCH", "/listings/<uuid:listing_id>", access=Access.VERIFIED)

@@ -12,16 +12,19 @@ from boltyard.listings.models import (
     Category,
     ListingStatus,
     MileageUnit,
+    PartCondition,
     PriceType,
     SocialShareStatus,
+    Transmission,
     WheelPieces,
 )
 from boltyard.media.models import ImageVariant
 from boltyard.media.schemas import ImageDetail, build_image_url
 from boltyard.media.signed_urls import build_signed_image_url
 
-# The null fields of other categories would add a fifth to the size of a feed page.
+# Null fields and false flags would put a feed page above its 15 KB.
 OMITTED_IF_NULL = Field(exclude_if=lambda value: value is None)
+OMITTED_IF_EMPTY = Field(exclude_if=lambda value: not value)
 
 
 class ListingCard(ResponseModel):
@@ -31,11 +34,22 @@ class ListingCard(ResponseModel):
     title: str
     category: Category
     wheel_pieces: Annotated[WheelPieces | None, OMITTED_IF_NULL] = None
+    wheel_diameter: Annotated[float | None, OMITTED_IF_NULL] = None
+    wheel_width: Annotated[float | None, OMITTED_IF_NULL] = None
+    wheel_offset: Annotated[int | None, OMITTED_IF_NULL] = None
+    bolt_patterns: Annotated[list[str], OMITTED_IF_EMPTY] = Field(default_factory=list)
+    condition: Annotated[PartCondition | None, OMITTED_IF_NULL] = None
+    brand: Annotated[str | None, OMITTED_IF_NULL] = None
+    fits_vehicle: Annotated[bool, OMITTED_IF_EMPTY] = Field(
+        default=False, description="The seller says that it fits the viewer's selected vehicle."
+    )
     vehicle_year: Annotated[int | None, OMITTED_IF_NULL] = None
     vehicle_make: Annotated[str | None, OMITTED_IF_NULL] = None
     vehicle_model: Annotated[str | None, OMITTED_IF_NULL] = None
     vehicle_mileage: Annotated[int | None, OMITTED_IF_NULL] = None
     mileage_unit: Annotated[MileageUnit | None, OMITTED_IF_NULL] = None
+    transmission: Annotated[Transmission | None, OMITTED_IF_NULL] = None
+    is_part_out: Annotated[bool, OMITTED_IF_EMPTY] = False
     price_type: PriceType
     price_cents: int
     currency: str
@@ -44,8 +58,8 @@ class ListingCard(ResponseModel):
     lng: float
     status: ListingStatus
     is_featured: bool
-    is_reserved: bool
-    is_business_seller: bool
+    is_reserved: Annotated[bool, OMITTED_IF_EMPTY] = False
+    is_business_seller: Annotated[bool, OMITTED_IF_EMPTY] = False
     created_at: datetime
     cover_image_id: uuid.UUID | None = Field(exclude=True)
 
@@ -74,7 +88,26 @@ class AuthorizedListingCard(ListingCard):
         return super().build_cover_url(variant)
 
 
+class ListingPartList(ResponseModel):
+    items: list[ListingCard]
+
+
+class FitmentDetail(ResponseModel):
+    make: str
+    model: str
+    first_year: int | None
+    last_year: int | None
+
+
 class ListingDetail(AuthorizedListingCard):
+    wheel_quantity: int | None
+    part_number: str | None
+    will_ship: bool
+    is_universal: bool
+    fitments: list[FitmentDetail]
+    public_donor: ListingCard | None = Field(
+        description="The vehicle from which this part comes, while that is being parted out."
+    )
     description: str
     tags: list[str]
     youtube_video_id: str | None

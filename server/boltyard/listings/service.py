@@ -41,10 +41,14 @@ def load_listing(
     listing_id: uuid.UUID, user: User | None, permission: Permission = Permission.VIEW
 ) -> Listing:
     """Load a listing and check `user`'s access. MANAGE also locks the row until the commit."""
+    options = [joinedload(Listing.seller, innerjoin=True), joinedload(Listing.view_counter)]
+    if permission is Permission.VIEW:
+        # Rows that are joined to a locking read can be stale once the lock is granted.
+        options.append(joinedload(Listing.fitments))
     listing = db.session.get(
         Listing,
         listing_id,
-        options=[joinedload(Listing.seller, innerjoin=True), joinedload(Listing.view_counter)],
+        options=options,
         with_for_update={"of": Listing} if permission is Permission.MANAGE else None,
         populate_existing=True,
     )

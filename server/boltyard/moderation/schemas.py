@@ -7,8 +7,13 @@ from pydantic import Field, ValidationInfo, field_validator
 
 from boltyard.accounts.schemas import PublicUser
 from boltyard.core.pagination import PageQuery
-from boltyard.core.schemas import MultilineText, RequestModel, ResponseModel, SingleLineText
-from boltyard.listings.fields import replace_error_message
+from boltyard.core.schemas import (
+    MultilineText,
+    RequestModel,
+    ResponseModel,
+    SingleLineText,
+    replace_error_message,
+)
 from boltyard.moderation.models import (
     MAX_NOTE_LENGTH,
     MAX_REASON_LENGTH,

@@ -5,8 +5,7 @@ from typing import Annotated
 from pydantic import Field, StrictInt
 
 from boltyard.accounts.schemas import PublicUser
-from boltyard.core.schemas import MultilineText, RequestModel, ResponseModel
-from boltyard.listings.fields import replace_error_message
+from boltyard.core.schemas import MultilineText, RequestModel, ResponseModel, replace_error_message
 from boltyard.reviews.models import MAX_TEXT_LENGTH, MIN_TEXT_LENGTH, ReviewStatus
 
 

@@ -1,11 +1,23 @@
 """The SQL condition of each filter. A new filter is a field of ListingFilters and an entry here."""
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, bindparam, case, func
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    SQLColumnExpression,
+    Text,
+    and_,
+    any_,
+    bindparam,
+    case,
+    func,
+)
 
+from boltyard.listings.fitment import build_fit_condition
 from boltyard.listings.models import Listing, MileageUnit
 from boltyard.search.criteria import Condition, Criteria
 from boltyard.search.models import IS_ACTIVE, IS_FREE
 from boltyard.search.requests import ListingFilters
+from boltyard.vehicles.names import is_same_name
 
 KM_PER_MILE = 1.609344
 
@@ -23,9 +35,25 @@ IS_IN_CURRENCY = case((IS_FREE, True), else_=Listing.currency == bindparam("curr
 FILTER_CONDITIONS: dict[str, Condition] = {
     "category": Listing.category == bindparam("category"),
     "wheel_pieces": Listing.wheel_pieces == bindparam("wheel_pieces"),
+    "wheel_diameter": Listing.wheel_diameter == bindparam("wheel_diameter"),
+    "min_wheel_width": Listing.wheel_width >= bindparam("min_wheel_width"),
+    "max_wheel_width": Listing.wheel_width <= bindparam("max_wheel_width"),
+    "min_wheel_offset": Listing.wheel_offset >= bindparam("min_wheel_offset"),
+    "max_wheel_offset": Listing.wheel_offset <= bindparam("max_wheel_offset"),
+    "min_wheel_quantity": Listing.wheel_quantity >= bindparam("min_wheel_quantity"),
+    "bolt_pattern": any_(Listing.bolt_patterns) == bindparam("bolt_pattern", type_=Text),
+    "condition": Listing.condition == bindparam("condition"),
+    "brand": is_same_name(Listing.brand, bindparam("brand")),
+    "part_number": is_same_name(Listing.part_number, bindparam("part_number")),
+    "will_ship": Listing.will_ship == bindparam("will_ship"),
+    "fits_model": build_fit_condition(
+        bindparam("fits_year", type_=Integer), bindparam("fits_make"), bindparam("fits_model")
+    ),
+    "transmission": Listing.transmission == bindparam("transmission"),
+    "is_part_out": Listing.is_part_out == bindparam("is_part_out"),
     "min_year": Listing.vehicle_year >= bindparam("min_year"),
     "max_year": Listing.vehicle_year <= bindparam("max_year"),
-    "make": func.normalize_name(Listing.vehicle_make) == func.normalize_name(bindparam("make")),
+    "make": is_same_name(Listing.vehicle_make, bindparam("make")),
     # The first word alone also matches, so that "Skyline" finds a "Skyline GT-R".
     "model": func.normalize_name(bindparam("model")).in_(
         [

@@ -12,7 +12,16 @@ from boltyard.core.pagination import PAGE_SIZE, PageQuery
 from boltyard.core.schemas import RequestModel, SingleLineText
 from boltyard.geo.geometry import BoundingBox
 from boltyard.geo.schemas import Latitude, Longitude
-from boltyard.listings.models import Category, MileageUnit, PriceType, WheelPieces
+from boltyard.listings.attribute_fields import PartLabel
+from boltyard.listings.models import (
+    Category,
+    MileageUnit,
+    PartCondition,
+    PriceType,
+    Transmission,
+    WheelPieces,
+)
+from boltyard.vehicles.fields import BoltPattern
 
 MAX_QUERY_LENGTH = 100
 MAX_NAME_LENGTH = 60
@@ -21,6 +30,8 @@ MAX_RADIUS_KM = 250
 QueryText = Annotated[SingleLineText, Field(max_length=MAX_QUERY_LENGTH)]
 VehicleName = Annotated[SingleLineText, Field(max_length=MAX_NAME_LENGTH)]
 Year = Annotated[int, Field(ge=1900, le=2100)]
+Inches = Annotated[float, Field(ge=1, le=30)]
+Offset = Annotated[int, Field(ge=-150, le=150)]
 Amount = Annotated[int, Field(ge=0, le=2_000_000_000)]
 # To 1 cm. PostgreSQL raises an underflow error when it squares a value such as 1e-200.
 ROUNDED = AfterValidator(lambda coordinate: round(coordinate, 7))
@@ -52,6 +63,25 @@ class ListingFilters(ValidatedQuery):
     q: QueryText = ""
     category: Category | None = None
     wheel_pieces: WheelPieces | None = None
+    wheel_diameter: Inches | None = None
+    min_wheel_width: Inches | None = None
+    max_wheel_width: Inches | None = None
+    min_wheel_offset: Offset | None = None
+    max_wheel_offset: Offset | None = None
+    min_wheel_quantity: Amount | None = None
+    bolt_pattern: BoltPattern | None = None
+    condition: PartCondition | None = None
+    brand: PartLabel | None = None
+    part_number: PartLabel | None = None
+    will_ship: bool | None = None
+    fits_year: Year | None = None
+    fits_make: VehicleName | None = None
+    fits_model: VehicleName | None = Field(
+        default=None,
+        description="With fitsYear and fitsMake: parts for this vehicle, and universal parts.",
+    )
+    transmission: Transmission | None = None
+    is_part_out: bool | None = None
     min_year: Year | None = None
     max_year: Year | None = None
     make: VehicleName | None = None
@@ -72,6 +102,10 @@ class ListingFilters(ValidatedQuery):
     def validate_filters(self) -> Self:
         self.require_order("min_year", "max_year", "Can't be before the first year")
         self.require_order("min_price_cents", "max_price_cents", "Can't be below the minimum price")
+        self.require_order("min_wheel_width", "max_wheel_width", "Can't be below the minimum")
+        self.require_order("min_wheel_offset", "max_wheel_offset", "Can't be below the minimum")
+        if self.fits_model:
+            self.require_fields(["fits_year", "fits_make"], "fitsModel")
         if self.max_mileage is not None:
             self.require_fields(["mileage_unit"], "maxMileage")
         if self.min_price_cents is not None or self.max_price_cents is not None:

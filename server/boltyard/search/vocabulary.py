@@ -126,9 +126,7 @@ def store_spellings(_mapper: Any, connection: Connection, listing: Listing) -> N
     """Fill in the spelling of the vocabulary rows that the trigger has just created."""
     if listing.status != ListingStatus.ACTIVE:
         return
-    spellings = extract_spellings(
-        listing.title, *listing.tags, listing.vehicle_make, listing.vehicle_model
-    )
+    spellings = extract_spellings(*listing.searchable_texts)
     pairs = (
         func.unnest(
             bindparam("keywords", list(spellings), ARRAY(Text)),

@@ -43,7 +43,10 @@ def parse_bolt_pattern(text: str) -> str | None:
         return None
     bolt_count, circle = int(match[1]), float(match[2])
     circle_mm = circle if circle >= MIN_CIRCLE_MM else circle * MM_PER_INCH
-    if MIN_BOLT_COUNT <= bolt_count <= MAX_BOLT_COUNT and MIN_CIRCLE_MM <= circle_mm <= MAX_CIRCLE_MM:
+    if (
+        MIN_BOLT_COUNT <= bolt_count <= MAX_BOLT_COUNT
+        and MIN_CIRCLE_MM <= circle_mm <= MAX_CIRCLE_MM
+    ):
         return f"{bolt_count}x{snap_to_standard(bolt_count, circle_mm):g}"
     return None
 

@@ -54,5 +54,7 @@ def resolve_names(names: list[tuple[str, str]]) -> list[tuple[str, str]]:
     for make_name, model_name in names:
         make = load_catalog().get(keys[make_name])
         model = make.find_model(keys[model_name]) if make else None
-        resolved_names.append((make.name if make else make_name, model.name if model else model_name))
+        resolved_names.append(
+            (make.name if make else make_name, model.name if model else model_name)
+        )
     return resolved_names

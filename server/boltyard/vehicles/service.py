@@ -3,9 +3,10 @@
 import uuid
 from http import HTTPStatus
 
-from sqlalchemy import select, update
+from sqlalchemy import delete, select, update
 
 from boltyard.accounts.models import User
+from boltyard.accounts.signals import account_deleted
 from boltyard.core.database import db
 from boltyard.core.errors import ApiError, NotFoundError
 from boltyard.vehicles.catalog import resolve_names
@@ -70,3 +71,8 @@ def delete_vehicle(vehicle: SavedVehicle, user: User) -> None:
     if vehicle.is_selected and remaining_vehicles:
         remaining_vehicles[-1].is_selected = True
     db.session.commit()
+
+
+@account_deleted.connect
+def delete_user_vehicles(_sender: object, user: User) -> None:
+    db.session.execute(delete(SavedVehicle).filter_by(user_id=user.id))

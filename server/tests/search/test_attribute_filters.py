@@ -98,7 +98,13 @@ def test_page_of_fully_described_wheels_is_at_most_15_kb(client, user):
     size = {"wheel_diameter": 18, "wheel_width": 10.5, "wheel_offset": -15}
     part = {"condition": "rebuilt", "brand": "Work Wheels", "is_universal": True}
     ListingFactory.create_batch(
-        21, seller=user, wheels=True, title="x" * 80, bolt_patterns=["5x114.3", "5x120"], **size, **part
+        21,
+        seller=user,
+        wheels=True,
+        title="x" * 80,
+        bolt_patterns=["5x114.3", "5x120"],
+        **size,
+        **part,
     )
     save_vehicle(client)
 

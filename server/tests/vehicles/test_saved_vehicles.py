@@ -1,5 +1,8 @@
 import pytest
 
+from boltyard.accounts.signals import account_deleted
+from boltyard.core.database import db
+from boltyard.vehicles.models import SavedVehicle
 from tests.client import get_error_code, get_field_errors
 from tests.factories.accounts import UserFactory
 from tests.vehicles.steps import save_vehicle
@@ -69,3 +72,11 @@ def test_another_users_vehicle_is_not_found(client, create_client):
 @pytest.mark.parametrize("fields", [{"year": 95}, {"make": " "}, {"model": "--"}])
 def test_invalid_value_gets_a_message_at_its_field(client, fields):
     assert get_field_errors(save_vehicle(client, **fields)).keys() == fields.keys()
+
+
+def test_account_deletion_erases_the_vehicles(client, user):
+    save_vehicle(client)
+
+    account_deleted.send(user=user)
+
+    assert db.session.query(SavedVehicle).count() == 0
