@@ -20,7 +20,11 @@ def test_omitted_fields_keep_their_values(client):
 
     updated = patch_listing(client, listing["id"], title="A new title").json
 
-    assert updated == listing | {"title": "A new title", "updatedAt": updated["updatedAt"]}
+    assert updated == listing | {
+        "title": "A new title",
+        "updatedAt": updated["updatedAt"],
+        "socialShareStatus": "sent",
+    }
 
 
 @pytest.mark.parametrize(
