@@ -1,12 +1,40 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 
+import { SignUpPrompt } from '../../components/account/SignUpPrompt';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import type { RootScreenProps } from '../../navigation/types';
+import { ConversationLoader } from './ConversationLoader';
 
-export function ChatScreen(): ReactElement {
+export function ChatScreen({
+  route: { params },
+}: RootScreenProps<'Chat'>): ReactElement {
+  const { user, isVerified } = useCurrentUser();
+  if (!user || !isVerified) {
+    return (
+      <Screen>
+        <StackHeader title="Chat" />
+        <SignUpPrompt
+          icon={MessageCircle}
+          title="Sign in to chat"
+          message="Your conversations are private, so they need your account."
+        />
+      </Screen>
+    );
+  }
+  const conversationId =
+    'conversationId' in params
+      ? params.conversationId
+      : `${params.listingId}_${user.id}`;
   return (
-    <Screen>
-      <StackHeader title="Chat" />
+    <Screen offlineDetail="Messages send when you’re back">
+      <ConversationLoader
+        key={conversationId}
+        conversationId={conversationId}
+        startsWithOffer={params.startsWithOffer ?? false}
+      />
     </Screen>
   );
 }

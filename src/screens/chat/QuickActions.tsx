@@ -1,0 +1,83 @@
+import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Chip } from '../../components/ui/Chip';
+import { Notice } from '../../components/ui/Notice';
+import { tw } from '../../constants/theme';
+import { composerChanged, selectComposerText } from '../../store/chatSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectQueuedMessages } from '../../store/messageQueueSlice';
+import type { ChatMenuProps } from './ChatMenu';
+import type { ConversationProps } from './types';
+import { useReservation } from './useConversationAction';
+
+const SUGGESTED_MESSAGES = [
+  'Is this still available?',
+  'What condition is it in?',
+  'When can I see it?',
+];
+
+function ReservationNotice({ conversation }: ConversationProps): ReactElement {
+  const { isReservedForBuyer } = conversation;
+  const { isPending, setEnabled } = useReservation(conversation);
+  return (
+    <Notice
+      icon={BookmarkCheck}
+      iconColor="success"
+      message={
+        isReservedForBuyer
+          ? 'Reserved for this buyer until you sell or release it.'
+          : 'You agreed on a price. Hold it for this buyer?'
+      }
+      action={{
+        label: isReservedForBuyer ? 'Release' : 'Reserve',
+        isDisabled: isPending,
+        onPress: () => setEnabled(!isReservedForBuyer),
+      }}
+    />
+  );
+}
+
+/** Above the composer: first messages for a new conversation, or the seller's reservation. */
+export function QuickActions({
+  conversation,
+  onMakeOffer,
+}: ChatMenuProps): ReactElement | null {
+  const { id: conversationId, role, lastSequence, canMakeOffer } = conversation;
+  const dispatch = useAppDispatch();
+  const hasWritten = useAppSelector(
+    state =>
+      selectComposerText(state, conversationId) !== '' ||
+      selectQueuedMessages(state).some(
+        message => message.conversationId === conversationId,
+      ),
+  );
+  if (role === 'seller') {
+    return conversation.canReserve || conversation.isReservedForBuyer ? (
+      <ReservationNotice conversation={conversation} />
+    ) : null;
+  }
+  if (lastSequence > 0 || hasWritten) {
+    return null;
+  }
+  return (
+    <View style={tw`flex-row flex-wrap gap-2.5 pb-1`}>
+      {SUGGESTED_MESSAGES.map(text => (
+        <Chip
+          key={text}
+          label={text}
+          onPress={() => dispatch(composerChanged({ conversationId, text }))}
+        />
+      ))}
+      {canMakeOffer && (
+        <Chip
+          label="Make an offer"
+          leadingIcon={HandCoins}
+          onPress={onMakeOffer}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+import type { Conversation } from '../../services/api/chatApi';
+
+export type ConversationProps = { conversation: Conversation };
