@@ -37,7 +37,7 @@ export function ListingHeader({
           {label && (
             <Badge
               label={label}
-              tone={listing.status === 'active' ? 'accent' : 'danger'}
+              tone={listing.status === 'active' ? 'success' : 'danger'}
             />
           )}
         </View>
