@@ -8,6 +8,7 @@ import { NAVIGATION_THEME } from './navigation/navigationTheme';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { PlatformServices } from './platform/types';
 import { createHttpClient } from './services/api/httpClient';
+import { createSocketFactory } from './services/chat/socket';
 import { createStore } from './store/createStore';
 import type { AppStore } from './store/types';
 
@@ -20,6 +21,7 @@ function useLoadedStore(platform: PlatformServices): AppStore | null {
     const loading = createStore({
       platform,
       httpClient: createHttpClient(platform.apiUrl),
+      createSocket: createSocketFactory(platform.apiUrl),
     });
     void loading.then(handle => setStore(handle.store));
     return () => void loading.then(handle => handle.dispose());

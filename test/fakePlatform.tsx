@@ -56,6 +56,7 @@ export function createFakePlatform(
     billing: createFakeBilling(createMemoryStorage()),
     share: jest.fn().mockResolvedValue(undefined),
     AdSlot: () => null,
+    push: null,
     hideSplashScreen: jest.fn(),
     CachedImage: FakeImage,
     Pager: FakePager,

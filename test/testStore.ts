@@ -5,13 +5,14 @@ import { api } from '../src/services/api/api';
 import { createStore, type StoreHandle } from '../src/store/createStore';
 import { createFakePlatform } from './fakePlatform';
 import { httpClient } from './fakeServer';
+import { createSocket } from './fakeSocket';
 
 const openHandles: StoreHandle[] = [];
 
 export async function createTestStore(
   platform: PlatformServices = createFakePlatform(),
 ) {
-  const handle = await createStore({ platform, httpClient });
+  const handle = await createStore({ platform, httpClient, createSocket });
   openHandles.push(handle);
   return handle;
 }

@@ -13,6 +13,7 @@ import { PreviewCamera } from './PreviewCamera';
 import { PreviewImage } from './PreviewImage';
 import { PreviewPager } from './PreviewPager';
 import { PreviewWebView } from './PreviewWebView';
+import { push } from './push';
 import { shareLink } from './share';
 import { storage, tokenStorage } from './storage';
 import { createFakeBilling, type PaymentOutcome } from '../../test/fakeBilling';
@@ -28,6 +29,7 @@ export const previewPlatform: PlatformServices = {
   locale,
   permissions,
   location,
+  push,
   photoPicker,
   imageResizer,
   photoFiles,

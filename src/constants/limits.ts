@@ -14,3 +14,5 @@ export const LIMITS = {
   tags: { maxItems: 10, items: { minLength: 2, maxLength: 24 } },
   youtubeUrl: { maxLength: 500 },
 } as const;
+
+export const MAX_MESSAGE_LENGTH = 2000;

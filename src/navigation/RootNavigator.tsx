@@ -9,6 +9,7 @@ import { EditListingScreen } from '../screens/editListing/EditListingScreen';
 import { ListingDetailScreen } from '../screens/listingDetail/ListingDetailScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { usePushTaps } from './notificationTargets';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
@@ -16,6 +17,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator(): ReactElement {
   useSessionExpiryToast();
+  usePushTaps();
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>

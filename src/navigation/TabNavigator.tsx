@@ -10,11 +10,13 @@ import { SellScreen } from '../screens/sell/SellScreen';
 import { FloatingTabBar } from './FloatingTabBar';
 import type { TabParamList } from './types';
 import { MyListingsScreen } from '../screens/myListings/MyListingsScreen';
+import { useInboxBadge } from './useInboxBadge';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   const { isVerified } = useCurrentUser();
+  const inboxBadge = useInboxBadge();
   const runVerified = useVerifiedAction(
     'Sell parts and cars for free. Signing up takes about a minute.',
   );
@@ -39,7 +41,11 @@ export function TabNavigator(): ReactElement {
         })}
       />
       <Tab.Screen name="MyListings" component={MyListingsScreen} />
-      <Tab.Screen name="Inbox" component={InboxScreen} />
+      <Tab.Screen
+        name="Inbox"
+        component={InboxScreen}
+        options={{ tabBarBadge: inboxBadge }}
+      />
     </Tab.Navigator>
   );
 }

@@ -29,7 +29,7 @@ const pushDataSchema = v.object({
   notificationId: idSchema,
   targetType: v.picklist(Object.keys(TARGET_OPENERS) as TargetType[]),
   targetId: idSchema,
-}) satisfies v.GenericSchema<Schemas['PushData']>;
+});
 
 export function openNotificationTarget(
   navigation: Navigation,

@@ -8,6 +8,7 @@ import type {
   PhotoPicker,
 } from './photos';
 
+import type { PushService } from './push';
 import type { PagerProps, WebViewProps } from './views';
 import type { Billing } from './billing';
 import type { ShareLink } from './sharing';
@@ -72,6 +73,8 @@ export type PlatformServices = {
   locale: Locale;
   permissions: Permissions;
   location: Location;
+  /** Null on a system that cannot receive pushes. */
+  push: PushService | null;
   photoPicker: PhotoPicker;
   imageResizer: ImageResizer;
   photoFiles: PhotoFiles;

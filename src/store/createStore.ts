@@ -2,6 +2,7 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { type Persistor, persistStore } from 'redux-persist';
 
 import { api } from '../services/api/api';
+import { listenForChat } from '../services/chat/chatListeners';
 import { networkChanged } from './connectivitySlice';
 import { startListeners } from './listeners';
 import { createRootReducer } from './reducers';
@@ -26,7 +27,7 @@ function rehydrateStore(store: AppStore): Promise<Persistor> {
   });
 }
 
-/** Resolves when the stored state and the token are loaded. It sends no request. */
+/** Resolves when the stored state and the token are loaded. It waits for no request. */
 export async function createStore(
   dependencies: StoreDependencies,
 ): Promise<StoreHandle> {
@@ -51,6 +52,7 @@ export async function createStore(
   });
   startListeners(listeners.startListening);
   const persistor = await rehydrateStore(store);
+  listenForChat(listeners.startListening, persistor);
   await store.dispatch(restoreSession());
   const unsubscribe = dependencies.platform.network.subscribe(isConnected => {
     store.dispatch(networkChanged(isConnected));

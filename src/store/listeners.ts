@@ -1,3 +1,4 @@
+import { listenForNotifications } from '../services/notifications/notificationListeners';
 import { listenForListingUploads } from '../services/uploads/uploadQueue';
 import { listenForConnectivity } from './connectivityListeners';
 import { listenForSessionExpiry } from './sessionThunks';
@@ -8,6 +9,7 @@ import { listenForUnfinishedPurchases } from './purchaseThunks';
 export function startListeners(startListening: AppStartListening): void {
   listenForConnectivity(startListening);
   listenForListingUploads(startListening);
+  listenForNotifications(startListening);
   listenForSessionExpiry(startListening);
   listenForUnfinishedPurchases(startListening);
 }

@@ -4,12 +4,17 @@ import type { KeyValueStorage } from '../platform/types';
 import { api } from '../services/api/api';
 import { persistApiCache } from './apiCachePersistence';
 import { areaSlice, storedAreaSchema } from './areaSlice';
+import { chatSlice } from './chatSlice';
 import { connectivitySlice } from './connectivitySlice';
 import { draftSlice, storedDraftSchema } from './draftSlice';
 import {
   listingUploadsSlice,
   storedListingUploadsSchema,
 } from './listingUploadsSlice';
+import {
+  messageQueueSlice,
+  storedMessageQueueSchema,
+} from './messageQueueSlice';
 import { persistSlice } from './persistence';
 import { searchSlice, storedSearchSchema } from './searchSlice';
 import { sessionSlice, storedSessionSchema } from './sessionSlice';
@@ -17,9 +22,11 @@ import { sessionSlice, storedSessionSchema } from './sessionSlice';
 export type RootState = {
   api: ReturnType<typeof api.reducer>;
   area: ReturnType<typeof areaSlice.reducer>;
+  chat: ReturnType<typeof chatSlice.reducer>;
   connectivity: ReturnType<typeof connectivitySlice.reducer>;
   draft: ReturnType<typeof draftSlice.reducer>;
   listingUploads: ReturnType<typeof listingUploadsSlice.reducer>;
+  messageQueue: ReturnType<typeof messageQueueSlice.reducer>;
   search: ReturnType<typeof searchSlice.reducer>;
   session: ReturnType<typeof sessionSlice.reducer>;
 };
@@ -33,6 +40,7 @@ export function createRootReducer(
       schema: storedAreaSchema,
       version: 1,
     }),
+    chat: chatSlice.reducer,
     connectivity: connectivitySlice.reducer,
     draft: persistSlice(draftSlice, storage, {
       schema: storedDraftSchema,
@@ -40,6 +48,10 @@ export function createRootReducer(
     }),
     listingUploads: persistSlice(listingUploadsSlice, storage, {
       schema: storedListingUploadsSchema,
+      version: 1,
+    }),
+    messageQueue: persistSlice(messageQueueSlice, storage, {
+      schema: storedMessageQueueSchema,
       version: 1,
     }),
     search: persistSlice(searchSlice, storage, {

@@ -8,6 +8,7 @@ import type {
 import type { AxiosInstance } from 'axios';
 
 import type { PlatformServices } from '../platform/types';
+import type { SocketFactory } from '../services/chat/socket';
 import type { RootState } from './reducers';
 
 export type { RootState };
@@ -16,6 +17,7 @@ export type { RootState };
 export type StoreDependencies = {
   platform: PlatformServices;
   httpClient: AxiosInstance;
+  createSocket: SocketFactory;
 };
 
 export type AppDispatch = ThunkDispatch<

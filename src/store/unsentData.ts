@@ -1,9 +1,14 @@
 import { selectHasDraft } from './draftSlice';
+import { selectHasQueuedMessages } from './messageQueueSlice';
 import type { RootState } from './types';
 
 /** Private data that exists only on this phone, with its name in the sign-out warning. */
 const UNSENT_DATA_SOURCES = [
   { description: 'your unfinished listing', selectIsPresent: selectHasDraft },
+  {
+    description: 'your unsent messages',
+    selectIsPresent: selectHasQueuedMessages,
+  },
 ];
 
 /** Names what signing out would delete. Empty when nothing would be lost. */

@@ -1,4 +1,9 @@
-import { DAY_MS, formatDate, formatTime, type Timestamp } from '../../utils/dates';
+import {
+  DAY_MS,
+  formatDate,
+  formatTime,
+  type Timestamp,
+} from '../../utils/dates';
 
 const WEEK_DAY_COUNT = 7;
 

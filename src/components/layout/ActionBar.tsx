@@ -7,11 +7,17 @@ import { useBottomInset } from './useBottomInset';
 
 const VERTICAL_PADDING = 12;
 
+/** How much less than the keyboard's height an ActionBar rises, since the keyboard covers the home bar. */
+export function useActionBarKeyboardOffset(): number {
+  return useBottomInset() - VERTICAL_PADDING;
+}
+
 /** A screen's main actions, below its scrolling content and above the keyboard. */
 export function ActionBar({ children }: PropsWithChildren): ReactElement {
   const bottomInset = useBottomInset();
+  const keyboardOffset = useActionBarKeyboardOffset();
   return (
-    <KeyboardStickyView offset={{ opened: bottomInset - VERTICAL_PADDING }}>
+    <KeyboardStickyView offset={{ opened: keyboardOffset }}>
       <View
         style={[
           tw`gap-2 border-t border-border bg-background px-margin`,

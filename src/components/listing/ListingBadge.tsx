@@ -9,6 +9,9 @@ import type { ListingCardProps } from './types';
 export function ListingBadge({
   listing,
 }: ListingCardProps): ReactElement | null {
+  if (listing.isReserved) {
+    return <Badge label="Reserved" tone="success" />;
+  }
   if (listing.isBusinessSeller) {
     return <Badge label="Business" tone="accent" icon={Store} />;
   }

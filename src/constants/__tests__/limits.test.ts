@@ -1,5 +1,5 @@
 import openapi from '../../../server/openapi.json';
-import { LIMITS } from '../limits';
+import { LIMITS, MAX_MESSAGE_LENGTH } from '../limits';
 
 const { placeQuery, searchQuery, minYear, ...listingLimits } = LIMITS;
 const properties: Record<string, object> =
@@ -31,3 +31,9 @@ it.each([
     expect(flattenSchema(parameter?.schema)).toMatchObject(limits);
   },
 );
+
+it('limits a message as the server does', () => {
+  const { text } = openapi.components.schemas.MessageCreation.properties;
+
+  expect(flattenSchema(text)).toMatchObject({ maxLength: MAX_MESSAGE_LENGTH });
+});

@@ -12,6 +12,7 @@ import { Pager } from './Pager';
 import { createPermissions } from './permissions';
 import { photoFiles } from './photoFiles';
 import { photoPicker } from './photoPicker';
+import { createPushService } from './push';
 import { shareLink } from './share';
 import { tokenStorage } from './tokenStorage';
 import { WebView } from './WebView';
@@ -29,6 +30,7 @@ export function createNativePlatform(
     locale: readLocale(),
     permissions: createPermissions(),
     location,
+    push: createPushService(),
     photoPicker,
     imageResizer,
     photoFiles,

@@ -5,6 +5,7 @@ import { ProfileButton } from '../../components/account/ProfileButton';
 import { Logo } from '../../components/ui/Logo';
 import { Text } from '../../components/ui/Text';
 import { tw } from '../../constants/theme';
+import { NotificationBell } from './NotificationBell';
 
 export function BrowseHeader(): ReactElement {
   return (
@@ -13,6 +14,7 @@ export function BrowseHeader(): ReactElement {
       <Text role="heading" variant="section" style={tw`flex-1 text-[23px]`}>
         Boltyard
       </Text>
+      <NotificationBell />
       <ProfileButton />
     </View>
   );

@@ -48,7 +48,9 @@ export function ChatMenu({
           <OptionRow
             label={isBlocked ? 'Unblock User' : 'Block User'}
             icon={Ban}
-            onPress={() => menu.closeThen(isBlocked ? unblock : blockSheet.open)}
+            onPress={() =>
+              menu.closeThen(isBlocked ? unblock : blockSheet.open)
+            }
             {...onlineOnly}
           />
         </View>

@@ -89,7 +89,9 @@ export function MessageList({
       data={items}
       renderItem={renderItem}
       keyExtractor={item => item.key}
-      getItemType={item => (item.type === 'sent' ? item.message.kind : 'queued')}
+      getItemType={item =>
+        item.type === 'sent' ? item.message.kind : 'queued'
+      }
       ListHeaderComponent={
         <HistoryStart
           hasOlder={hasOlder}

@@ -50,7 +50,9 @@ function OfferActions({
     isDisabled: isOffline || isPending,
     style: tw`grow px-2.5`,
   } satisfies Partial<ButtonProps>;
-  const getProps = (resolution: OfferResolution): Omit<ButtonProps, 'label'> => ({
+  const getProps = (
+    resolution: OfferResolution,
+  ): Omit<ButtonProps, 'label'> => ({
     ...sharedProps,
     isLoading: isPending && chosenResolution === resolution,
     onPress: () => {

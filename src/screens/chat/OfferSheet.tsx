@@ -83,8 +83,8 @@ function OfferForm({
       <Text color="secondary">
         {counteredOffer &&
           `They offered ${formatMoney(counteredOffer.amountCents, currency)}. `}
-        The asking price is {formatMoney(listing.priceCents, currency)}. No money
-        moves in the app.
+        The asking price is {formatMoney(listing.priceCents, currency)}. No
+        money moves in the app.
       </Text>
       <PriceField
         label="Your offer"

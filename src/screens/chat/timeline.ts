@@ -60,7 +60,10 @@ function listSentItems(
   const lastOwnMessage = messages
     .filter(message => message.senderId !== counterpart.id && message.clientId)
     .at(-1);
-  const getFooter = (message: ChatMessage, index: number): SentItem['footer'] => {
+  const getFooter = (
+    message: ChatMessage,
+    index: number,
+  ): SentItem['footer'] => {
     if (message === lastOwnMessage) {
       return message.sequence <= counterpartReadSequence ? 'read' : 'sent';
     }

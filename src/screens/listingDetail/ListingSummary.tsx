@@ -18,6 +18,9 @@ function PriceBadge({ listing }: ListingCardProps): ReactElement | null {
   if (listing.status === 'sold') {
     return <Badge label="Sold" tone="danger" />;
   }
+  if (listing.isReserved) {
+    return <Badge label="Reserved" tone="success" />;
+  }
   if (listing.priceType === 'free') {
     return null;
   }

@@ -5,9 +5,12 @@ import { Touchable } from '../../components/ui/Touchable';
 import { tw } from '../../constants/theme';
 import { usePlatform } from '../../platform/PlatformContext';
 import type { Schemas } from '../../services/api/types';
-import { PhotoCounter } from './PhotoCounter';
-import { PhotoViewer } from './PhotoViewer';
-import { type PhotoUrls, ProgressivePhoto } from './ProgressivePhoto';
+import { PhotoCounter } from '../../components/photos/PhotoCounter';
+import { PhotoViewer } from '../../components/photos/PhotoViewer';
+import {
+  type PhotoUrls,
+  ProgressivePhoto,
+} from '../../components/photos/ProgressivePhoto';
 
 export type PhotoCarouselProps = {
   /** Supplies the cover photo until `images` has loaded. */

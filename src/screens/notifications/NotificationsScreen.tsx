@@ -50,7 +50,11 @@ export function NotificationsScreen(): ReactElement {
         {hasUnread && <MarkAllReadButton />}
       </StackHeader>
       {isGuest ? (
-        <SignUpPrompt icon={Bell} title="Never miss one" message={DESCRIPTION} />
+        <SignUpPrompt
+          icon={Bell}
+          title="Never miss one"
+          message={DESCRIPTION}
+        />
       ) : (
         <PagedList
           query={query}

@@ -15,6 +15,16 @@ export const ERROR_MESSAGES: Record<string, string> = {
   invalid_status_transition: 'This listing has changed in the meantime.',
   listing_not_active: 'This listing is no longer on sale.',
   store_unavailable: 'Your app store isn’t responding. Please try again.',
+  accepted_offer_required: 'Accept an offer before you reserve the listing.',
+  listing_not_negotiable: 'This listing no longer takes offers.',
+  listing_reserved: 'This listing is reserved for another buyer.',
+  listing_unavailable:
+    'This listing is no longer available, so the conversation is closed.',
+  offer_already_open: 'There’s already an offer waiting for an answer.',
+  offer_not_open: 'That offer is no longer open.',
+  own_listing: 'This is your own listing.',
+  recipient_blocked: 'You blocked this user.',
+  recipient_unavailable: 'This user can’t receive your messages.',
   too_many_requests: 'That was a lot at once. Wait a moment and try again.',
   verification_required: 'Verify your e-mail and phone first.',
 };

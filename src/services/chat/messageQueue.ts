@@ -72,7 +72,9 @@ export function retryMessage(clientId: string): UnknownAction {
 }
 
 function listPhotoNames(state: RootState): string[] {
-  return selectQueuedMessages(state).flatMap(({ photoName }) => photoName ?? []);
+  return selectQueuedMessages(state).flatMap(
+    ({ photoName }) => photoName ?? [],
+  );
 }
 
 /** Deletes a photo's file when its message leaves the queue: sent, deleted, or signed out. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '../../components/ui/Text';
+import { Text } from '../ui/Text';
 import { tw } from '../../constants/theme';
 
 export type PhotoCounterProps = { index: number; count: number };

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Photo } from '../../components/ui/Photo';
+import { Photo } from '../ui/Photo';
 import { tw } from '../../constants/theme';
 import { usePlatform } from '../../platform/PlatformContext';
 import type { CachedImageProps } from '../../platform/types';
 import type { Schemas } from '../../services/api/types';
 
-export type PhotoUrls = Pick<Schemas['ImageDetail'], 'url' | 'thumbnailUrl'>;
+export type PhotoUrls = Pick<Schemas['ImageDetail'], 'url' | 'thumbnailUrl'> &
+  Pick<CachedImageProps, 'headers'>;
 
 export type ProgressivePhotoProps = Pick<CachedImageProps, 'resizeMode'> & {
   photo: PhotoUrls;
@@ -23,10 +24,15 @@ export function ProgressivePhoto({
     <View aria-hidden style={tw`flex-1`}>
       <Photo
         uri={photo.thumbnailUrl}
+        headers={photo.headers}
         resizeMode={resizeMode}
         style={tw`absolute inset-0 bg-transparent`}
       />
-      <CachedImage uri={photo.url} resizeMode={resizeMode} />
+      <CachedImage
+        uri={photo.url}
+        headers={photo.headers}
+        resizeMode={resizeMode}
+      />
     </View>
   );
 }

@@ -2,13 +2,10 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { getErrorMessage } from '../../services/api/errors';
 import { type Cursor, flattenPages } from '../../services/api/pagination';
-import type { Schemas } from '../../services/api/types';
 import { useShowToast } from '../ui/Toast';
 
-type Listing = Schemas['ListingCard'];
-
-/** The result of any infinite query hook whose pages hold listing cards. */
-export type ListingQuery<Item extends Listing = Listing> = {
+/** The result of any infinite query hook with cursor pagination. */
+export type PagedQuery<Item> = {
   currentData?: { pages: { items: Item[]; nextCursor: Cursor }[] };
   error?: unknown;
   isError: boolean;
@@ -21,21 +18,19 @@ export type ListingQuery<Item extends Listing = Listing> = {
   }) => PromiseLike<{ error?: unknown }>;
 };
 
-export type ListingPages<Item> = {
-  listings: Item[];
+export type Pages<Item> = {
+  items: Item[];
   isRefreshing: boolean;
   /** Reloads from the first page. */
   refresh: () => Promise<void>;
   handleEndReached: () => void;
 };
 
-export function useListingPages<Item extends Listing>(
-  query: ListingQuery<Item>,
-): ListingPages<Item> {
+export function usePages<Item>(query: PagedQuery<Item>): Pages<Item> {
   const { currentData, hasNextPage, isFetching, isError, fetchNextPage } =
     query;
   const showToast = useShowToast();
-  const listings = useMemo(() => flattenPages(currentData), [currentData]);
+  const items = useMemo(() => flattenPages(currentData), [currentData]);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   // The list reports its end once, possibly during a refetch, so the report is kept as state.
@@ -62,7 +57,7 @@ export function useListingPages<Item extends Listing>(
   };
 
   return {
-    listings,
+    items,
     isRefreshing,
     refresh,
     handleEndReached: () => setReachedCursor(nextCursor),

@@ -9,7 +9,7 @@ import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '../../components/ui/IconButton';
+import { IconButton } from '../ui/IconButton';
 import { tw } from '../../constants/theme';
 import { usePlatform } from '../../platform/PlatformContext';
 import { PhotoCounter } from './PhotoCounter';
