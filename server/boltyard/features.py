@@ -1,14 +1,19 @@
-"""The routes, socket events and periodic tasks that the feature packages contribute."""
+"""The routes, socket events and periodic tasks that the feature packages contribute.
+
+Importing an `account_deletion` module connects its signal receivers.
+"""
 
 from datetime import timedelta
 
 from boltyard.accounts import delivery as account_delivery
 from boltyard.accounts import routes as account_routes
+from boltyard.accounts import settings_routes as account_settings_routes
 from boltyard.accounts import sockets as account_sockets
 from boltyard.accounts import tasks as account_tasks
 from boltyard.ads import routes as ad_routes
 from boltyard.billing import routes as billing_routes
 from boltyard.billing import tasks as billing_tasks
+from boltyard.chat import account_deletion as chat_account_deletion  # noqa: F401
 from boltyard.chat import events as chat_events
 from boltyard.chat import routes as chat_routes
 from boltyard.core.jobs import Schedule
@@ -16,12 +21,15 @@ from boltyard.core.sockets import EventHandlers
 from boltyard.geo import routes as geo_routes
 from boltyard.health import routes as health_routes
 from boltyard.legal import routes as legal_routes
+from boltyard.listings import account_deletion as listing_account_deletion  # noqa: F401
 from boltyard.listings import routes as listing_routes
 from boltyard.listings import view_counting
 from boltyard.maps import routes as maps_routes
+from boltyard.media import avatars
 from boltyard.media import routes as media_routes
 from boltyard.media import tasks as media_tasks
 from boltyard.moderation import routes as moderation_routes
+from boltyard.notifications import account_deletion as notification_account_deletion  # noqa: F401
 from boltyard.notifications import push as push_delivery
 from boltyard.notifications import routes as notification_routes
 from boltyard.notifications import service as notification_service
@@ -31,10 +39,13 @@ from boltyard.sellers import my_listings_routes
 from boltyard.sellers import page_routes as seller_page_routes
 from boltyard.social import tasks as social_tasks
 from boltyard.vehicles import routes as vehicle_routes
+from boltyard.web import deletion_page
 from boltyard.web import routes as web_routes
 
 BLUEPRINTS = [
     account_routes.blueprint,
+    account_settings_routes.blueprint,
+    avatars.blueprint,
     billing_routes.blueprint,
     chat_routes.blueprint,
     notification_routes.blueprint,
@@ -52,6 +63,7 @@ BLUEPRINTS = [
     ad_routes.blueprint,
     vehicle_routes.blueprint,
     web_routes.blueprint,
+    deletion_page.blueprint,
 ]
 
 SOCKET_EVENT_HANDLERS: EventHandlers = {

@@ -2,6 +2,7 @@
 
 from http import HTTPStatus
 
+from sqlalchemy import ColumnElement
 from werkzeug.security import check_password_hash, generate_password_hash
 
 from boltyard.accounts.codes import ExpiredCodeError, consume_code, discard_codes, issue_code
@@ -61,12 +62,17 @@ def authenticate_user(email: str, password: str) -> User:
     raise InvalidCredentialsError
 
 
-def sign_in(email: str, password: str) -> SessionResponse:
-    # The attempt counts as failed until it succeeds, so parallel guesses cannot exceed the limit.
+def authenticate_within_limits(email: str, password: str) -> User:
+    """The attempt counts as failed until the caller commits, so parallel guesses all count."""
     events = record_event(list_sign_in_limits(email))
     db.session.commit()
-    session = start_session(authenticate_user(email, password))
+    user = authenticate_user(email, password)
     delete_events(events)
+    return user
+
+
+def sign_in(email: str, password: str) -> SessionResponse:
+    session = start_session(authenticate_within_limits(email, password))
     db.session.commit()
     return session
 
@@ -97,10 +103,10 @@ def send_password_reset_code(email: str) -> int:
     return wait_seconds
 
 
-def replace_password(user: User, password: str) -> None:
-    """Set the password, and revoke every session and code that predates it."""
+def replace_password(user: User, password: str, *session_conditions: ColumnElement[bool]) -> None:
+    """Set the password, and revoke the user's codes and matching sessions."""
     user.password_hash = generate_password_hash(password)
-    end_sessions(UserSession.user_id == user.id)
+    end_sessions(UserSession.user_id == user.id, *session_conditions)
     discard_codes(user)
 
 

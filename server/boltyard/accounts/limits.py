@@ -47,3 +47,8 @@ def list_sign_in_limits(email: str) -> list[Limit]:
         Limit(10, SIGN_IN_WINDOW, ("sign_in", email, address)),
         Limit(100, SIGN_IN_WINDOW, ("sign_in", address)),
     ]
+
+
+def list_password_confirmation_limits(user: User) -> list[Limit]:
+    """Only a session can exhaust this, so it omits the client address."""
+    return [Limit(10, SIGN_IN_WINDOW, ("password_confirmation", user.id))]

@@ -7,9 +7,11 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, tex
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from boltyard.core.database import Entity
+from boltyard.core.settings import get_settings
 
 # Shown until the last sign-up step sets a name.
 DEFAULT_DISPLAY_NAME = "Boltyard member"
+DELETED_DISPLAY_NAME = "Deleted user"
 
 
 class Role(StrEnum):
@@ -63,9 +65,18 @@ class User(UserMixin, Entity):  # type: ignore[misc]
     display_name: Mapped[str] = mapped_column(default=DEFAULT_DISPLAY_NAME)
     business_name: Mapped[str | None]
     business_type: Mapped[BusinessType | None]
-    avatar_url: Mapped[str | None]
+    # No foreign key, because images refer to users and the two tables would form a cycle.
+    avatar_image_id: Mapped[uuid.UUID | None]
     role: Mapped[Role] = mapped_column(default=Role.USER)
     suspended_at: Mapped[datetime | None]
+    deleted_at: Mapped[datetime | None]
+
+    @property
+    def avatar_url(self) -> str | None:
+        if self.avatar_image_id is None:
+            return None
+        public_url = get_settings().public_url.rstrip("/")
+        return f"{public_url}/images/{self.avatar_image_id}/thumbnail.jpg"
 
     @property
     def is_business(self) -> bool:

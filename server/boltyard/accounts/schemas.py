@@ -95,3 +95,23 @@ class ProfileUpdate(RequestModel):
     display_name: DisplayName | None = None
     business_name: BusinessName | None = None
     business_type: BusinessType | None = None
+
+
+class PasswordConfirmation(RequestModel):
+    password: Password
+
+
+class PasswordChange(PasswordConfirmation):
+    new_password: NewPassword
+
+
+class EmailChange(PasswordConfirmation):
+    email: EmailAddress
+
+
+class PhoneChange(PasswordConfirmation):
+    phone: PhoneNumber
+
+
+class AvatarChange(RequestModel):
+    image_id: uuid.UUID | None = Field(description="An upload of the user; null removes the avatar")

@@ -3,4 +3,4 @@
 from blinker import Signal
 
 sessions_ended = Signal("Sessions were revoked or expired. Argument: session_ids, a list of UUIDs")
-account_deleted = Signal("A user deletes their account. Argument: user, a User not yet anonymized")
+account_deleted = Signal("A user deletes their account. Argument: user, whose row is anonymized")

@@ -8,11 +8,22 @@ from collections.abc import Sequence
 from http import HTTPStatus
 
 from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy.exc import IntegrityError
 
 from boltyard.accounts.models import User, UserSession
 from boltyard.accounts.sessions import end_sessions
 from boltyard.core.database import db
 from boltyard.core.errors import ApiError
+
+
+class EmailTakenError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(
+            HTTPStatus.CONFLICT,
+            "email_taken",
+            "Another account has verified this e-mail address",
+            {"email": "This address already has an account. Sign in or reset your password"},
+        )
 
 
 def lock_users(condition: ColumnElement[bool]) -> Sequence[User]:
@@ -22,7 +33,7 @@ def lock_users(condition: ColumnElement[bool]) -> Sequence[User]:
 
 
 def lock_user(user: User) -> None:
-    if not lock_users(User.id == user.id):
+    if not lock_users((User.id == user.id) & User.deleted_at.is_(None)):
         raise ApiError(
             HTTPStatus.UNAUTHORIZED, "authentication_required", f"User {user.id} was deleted"
         )
@@ -30,6 +41,10 @@ def lock_user(user: User) -> None:
 
 def find_email_owner(email: str) -> User | None:
     return db.session.scalar(select(User).where(User.email == email, User.email_verified))
+
+
+def find_phone_owner(phone: str) -> User | None:
+    return db.session.scalar(select(User).where(User.phone == phone, User.phone_verified))
 
 
 def list_users_by_email(email: str, max_count: int) -> Sequence[User]:
@@ -42,12 +57,7 @@ def list_users_by_email(email: str, max_count: int) -> Sequence[User]:
 
 def require_available_email(email: str) -> None:
     if find_email_owner(email):
-        raise ApiError(
-            HTTPStatus.CONFLICT,
-            "email_taken",
-            "Another account has verified this e-mail address",
-            {"email": "This address already has an account. Sign in or reset your password"},
-        )
+        raise EmailTakenError
 
 
 def require_verified_email(user: User) -> None:
@@ -61,14 +71,19 @@ def require_verified_email(user: User) -> None:
 
 
 def delete_unverified_users(condition: ColumnElement[bool]) -> None:
-    user_ids = [user.id for user in lock_users(condition & ~User.email_verified)]
+    is_unverified = ~User.email_verified & User.deleted_at.is_(None)
+    user_ids = [user.id for user in lock_users(condition & is_unverified)]
     end_sessions(UserSession.user_id.in_(user_ids))
     db.session.execute(delete(User).where(User.id.in_(user_ids)))
 
 
 def claim_email(user: User, email: str) -> None:
-    """Make `user` the owner of `email`. The caller has locked the users with that address."""
+    """Make `user` the owner of `email`. The caller has locked `user`."""
     require_available_email(email)
     user.email = email
     user.email_verified = True
+    try:
+        db.session.flush()
+    except IntegrityError as error:
+        raise EmailTakenError from error
     delete_unverified_users(User.email == email)

@@ -1,8 +1,7 @@
-"""Proof of the e-mail address and phone number during sign-up."""
+"""Proof of the e-mail address and phone number, at sign-up and when they change."""
 
 from http import HTTPStatus
 
-from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
 from boltyard.accounts.codes import consume_code, discard_codes, issue_code
@@ -11,6 +10,7 @@ from boltyard.accounts.models import CodePurpose, User
 from boltyard.accounts.throttling import get_wait_seconds, record_event
 from boltyard.accounts.users import (
     claim_email,
+    find_phone_owner,
     lock_user,
     lock_users,
     require_available_email,
@@ -62,6 +62,8 @@ def confirm_email(user: User, code: str) -> None:
     lock_users(User.email == user.email)
     lock_user(user)
     claim_email(user, consume_code(user, CodePurpose.EMAIL_VERIFICATION, code))
+    # A reset code that went to the previous address ends with it.
+    discard_codes(user)
     db.session.commit()
 
 
@@ -70,7 +72,7 @@ def send_phone_code(user: User, phone: str) -> int:
     require_verified_email(user)
     if user.phone_verified:
         raise AlreadyVerifiedError("phone")
-    if db.session.scalar(select(User.id).where(User.phone == phone, User.phone_verified)):
+    if find_phone_owner(phone):
         raise PhoneTakenError
     user.phone = phone
     wait_seconds = issue_verification_code(user, CodePurpose.PHONE_VERIFICATION, phone)

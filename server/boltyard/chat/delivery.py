@@ -27,16 +27,20 @@ def build_notification_target(conversation_id: str) -> NotificationTarget:
     return NotificationTarget(type=NotificationTargetType.CONVERSATION, id=conversation_id)
 
 
+def build_notification_title(sender: ConversationMember) -> str:
+    sender_name = sender.user.business_name or sender.user.display_name
+    return f"{sender_name} · {sender.conversation.listing.title}"
+
+
 def notify_recipient(sender: ConversationMember, message: Message) -> None:
     is_written = message.kind in (MessageKind.TEXT, MessageKind.PHOTO)
     offer = message.offer
     amount = format_money(offer.amount_cents, offer.currency) if offer else None
-    sender_name = sender.user.business_name or sender.user.display_name
     notify_user(
         sender.counterpart.user_id,
         NotificationType.MESSAGE if is_written else NotificationType.OFFER,
         build_notification_target(message.conversation_id),
-        title=f"{sender_name} · {sender.conversation.listing.title}",
+        title=build_notification_title(sender),
         body=NOTIFICATION_TEMPLATES[message.kind].format(text=message.text, amount=amount),
     )
 

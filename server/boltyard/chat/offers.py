@@ -136,6 +136,11 @@ def append_seller_event(seller: ConversationMember, message: Message) -> None:
     append_message(seller, message, is_silent)
 
 
+def close_offer(seller: ConversationMember, offer: Offer) -> None:
+    offer.status = OfferStatus.CLOSED
+    append_seller_event(seller, Message(kind=MESSAGE_KINDS[offer.status], offer=offer))
+
+
 def list_open_offers(listing: Listing) -> Iterable[Offer]:
     statement = select(Offer).filter_by(status=OfferStatus.OPEN).join(Conversation)
     return db.session.scalars(statement.filter_by(listing_id=listing.id)).all()
@@ -147,6 +152,4 @@ def close_invalid_offers(listing: Listing, **_arguments: object) -> None:
     """The sender of the signal holds the listing's lock, so no offer changes meanwhile."""
     for offer in list_open_offers(listing):
         if not is_negotiable(listing) or offer.currency != listing.currency:
-            seller = lock_member(offer.conversation_id, listing.seller)
-            offer.status = OfferStatus.CLOSED
-            append_seller_event(seller, Message(kind=MESSAGE_KINDS[offer.status], offer=offer))
+            close_offer(lock_member(offer.conversation_id, listing.seller), offer)

@@ -40,11 +40,16 @@ def reserve_listing(conversation_id: str, user: User) -> None:
     db.session.commit()
 
 
-def release_listing(listing_id: uuid.UUID, user: User) -> None:
-    listing = load_listing(listing_id, user, Permission.MANAGE)
+def end_reservation(listing: Listing) -> None:
+    """The caller holds the listing's row lock and commits."""
     if listing.reserved_for_user_id is None:
         return
-    seller = lock_member(str(ConversationKey(listing.id, listing.reserved_for_user_id)), user)
+    key = ConversationKey(listing.id, listing.reserved_for_user_id)
+    seller = lock_member(str(key), listing.seller)
     listing.reserved_for_user_id = None
     append_seller_event(seller, Message(kind=MessageKind.LISTING_RELEASED))
+
+
+def release_listing(listing_id: uuid.UUID, user: User) -> None:
+    end_reservation(load_listing(listing_id, user, Permission.MANAGE))
     db.session.commit()

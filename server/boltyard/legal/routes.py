@@ -8,5 +8,5 @@ blueprint = ApiBlueprint("legal", __name__)
 
 @blueprint.add_route("GET", "/legal", access=Access.PUBLIC)
 def get_legal_documents() -> LegalDocuments:
-    """The terms of use and the privacy policy, as plain text."""
+    """The terms, privacy policy, safety tips, contact details and credits, as plain text."""
     return service.load_documents()

@@ -14,3 +14,7 @@ class LegalDocument(ResponseModel):
 class LegalDocuments(ResponseModel):
     terms: LegalDocument
     privacy: LegalDocument
+    safety: LegalDocument
+    contact: LegalDocument
+    credits: LegalDocument
+    contact_email: str

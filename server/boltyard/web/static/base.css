@@ -168,6 +168,10 @@ a {
   mask: var(--icon) center / contain no-repeat;
 }
 
+.check {
+  --icon: url(icons/check.svg);
+}
+
 .map-pin {
   --icon: url(icons/map-pin.svg);
 }

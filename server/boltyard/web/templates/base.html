@@ -25,6 +25,7 @@
       <nav aria-label="About Boltyard">
         <a href="{{ url_for('web.get_legal_page', document_name='terms') }}">Terms</a>
         <a href="{{ url_for('web.get_legal_page', document_name='privacy') }}">Privacy</a>
+        <a href="{{ url_for('deletion_page.get_deletion_page') }}">Delete account</a>
         <a href="mailto:{{ contact_email }}">Contact</a>
       </nav>
     </footer>
