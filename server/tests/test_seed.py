@@ -5,6 +5,7 @@ from sqlalchemy import select
 from boltyard.core.clock import get_current_time
 from boltyard.core.database import db
 from boltyard.listings.models import Category, Listing
+from boltyard.moderation.queue import list_queue
 from dev.seed.__main__ import seed_database
 from tests.factories.accounts import UserFactory
 
@@ -14,7 +15,7 @@ def test_seed_publishes_the_demo_listings():
 
     listings = db.session.scalars(select(Listing)).all()
     featured_ends = [listing.featured_until for listing in listings if listing.is_featured]
-    assert len(listings) == 31
+    assert len(listings) == 32
     assert {listing.category for listing in listings} == set(Category)
     assert len(featured_ends) == 2
     assert max(featured_ends) < get_current_time() + timedelta(days=6)
@@ -32,3 +33,9 @@ def test_seed_shares_nothing(outbox):
     seed_database()
 
     assert outbox.list_messages("social") == []
+
+
+def test_seed_fills_the_moderation_queue():
+    seed_database()
+
+    assert [item.report_count for item in list_queue(cursor=None).items] == [3, 1, 1, 1]

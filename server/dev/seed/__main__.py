@@ -6,6 +6,8 @@ from boltyard.accounts.models import User
 from boltyard.core.database import db
 from dev.seed.conversations import seed_conversations
 from dev.seed.listings import seed_listings
+from dev.seed.moderation import seed_moderation
+from dev.seed.reviews import seed_reviews
 from dev.seed.social import suspend_sharing
 from dev.seed.users import seed_users
 
@@ -17,6 +19,8 @@ def seed_database() -> None:
     with suspend_sharing():
         listings = seed_listings(users)
     seed_conversations(users, listings)
+    reviews = seed_reviews(users, listings)
+    seed_moderation(users, listings, reviews)
     print(f"Seeded {len(users)} users and {len(listings)} listings")
 
 
