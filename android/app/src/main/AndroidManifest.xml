@@ -51,6 +51,7 @@
         <data android:scheme="https" />
         <data android:host="${appLinkHost}" />
         <data android:pathPrefix="/public/listings/" />
+        <data android:pathPrefix="/public/conversations/" />
       </intent-filter>
     </activity>
 
