@@ -3,6 +3,7 @@
 from pathlib import Path
 
 from flask import Flask
+from flask_compress import Compress
 from flask_migrate import Migrate
 
 from boltyard.accounts.sessions import login_manager
@@ -35,6 +36,7 @@ def create_app(settings: Settings, integrations: Integrations) -> Flask:
     init_rate_limits(app, settings)
     init_celery(app, settings, SCHEDULE)
     init_sockets(app, settings, SOCKET_EVENT_HANDLERS)
+    Compress(app)
     register_error_handlers(app)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)

@@ -106,3 +106,14 @@ def test_page_of_vehicles_with_the_longest_titles_is_at_most_15_kb(guest_client,
     )
 
     assert len(guest_client.get("/listings").data) <= 15_000
+
+
+def test_page_with_the_longest_han_titles_transfers_at_most_15_kb(guest_client, user):
+    for index in range(21):
+        title = "".join(chr(0x4E00 + index * 80 + offset) for offset in range(80))
+        ListingFactory(seller=user, vehicle=True, title=title)
+
+    response = guest_client.get("/listings", headers={"Accept-Encoding": "gzip"})
+
+    assert response.content_encoding == "gzip"
+    assert len(response.data) <= 15_000
