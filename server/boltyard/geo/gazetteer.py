@@ -1,6 +1,7 @@
 """Queries on the gazetteer, an indexed file that needs no loading at start."""
 
-from typing import NamedTuple
+from collections.abc import Iterator
+from typing import Any, NamedTuple
 
 from boltyard.core.bundled_data import DATA_DIRECTORY, query_sqlite_file
 from boltyard.geo.geometry import BoundingBox
@@ -21,6 +22,14 @@ NAME_PREFIX_QUERY = f"""
         FROM names WHERE name BETWEEN :prefix AND :prefix || '{LAST_CHARACTER}'
         ORDER BY score DESC LIMIT {MAX_PREFIX_ROW_COUNT}
     ) JOIN places ON id = place_id
+"""
+NEARBY_PREFIX_QUERY = f"""
+    SELECT weight * iif(name = :prefix, {EXACT_NAME_FACTOR}, 1) AS score, {PLACE_COLUMNS}
+    FROM names JOIN places ON id = place_id
+    WHERE name BETWEEN :prefix AND :prefix || '{LAST_CHARACTER}' AND place_id IN (
+        SELECT id FROM places WHERE lat BETWEEN :south AND :north AND lng BETWEEN :west AND :east
+    )
+    ORDER BY score DESC LIMIT {MAX_PREFIX_ROW_COUNT}
 """
 EXACT_NAME_QUERY = f"""
     SELECT weight * {EXACT_NAME_FACTOR}, {PLACE_COLUMNS}
@@ -48,9 +57,23 @@ class NameMatch(NamedTuple):
     place: Place
 
 
+def query_box(statement: str, box: BoundingBox, **parameters: object) -> Iterator[Any]:
+    """Run `statement` once for each side of the antimeridian that `box` covers."""
+    for west, east in box.list_longitude_spans():
+        bounds = box._replace(west=west, east=east)._asdict()
+        yield from query_sqlite_file(GAZETTEER_PATH, statement, **bounds, **parameters)
+
+
 def find_by_name_prefix(prefix: str) -> list[NameMatch]:
     rows = query_sqlite_file(GAZETTEER_PATH, NAME_PREFIX_QUERY, prefix=prefix)
     return [NameMatch(score, Place(*columns)) for score, *columns in rows]
+
+
+def find_nearby_by_name_prefix(prefix: str, box: BoundingBox) -> list[NameMatch]:
+    return [
+        NameMatch(score, Place(*columns))
+        for score, *columns in query_box(NEARBY_PREFIX_QUERY, box, prefix=prefix)
+    ]
 
 
 def find_by_exact_name(name: str) -> list[NameMatch]:
@@ -75,10 +98,4 @@ def find_by_postal_code_prefix(prefix: str) -> list[Place]:
 
 
 def find_largest_towns(box: BoundingBox) -> list[Place]:
-    return [
-        Place(*row)
-        for west, east in box.list_longitude_spans()
-        for row in query_sqlite_file(
-            GAZETTEER_PATH, NEARBY_QUERY, south=box.south, north=box.north, west=west, east=east
-        )
-    ]
+    return [Place(*row) for row in query_box(NEARBY_QUERY, box)]

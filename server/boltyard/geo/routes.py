@@ -15,7 +15,7 @@ blueprint = ApiBlueprint("geo", __name__)
 @blueprint.add_route("GET", "/geocode", access=Access.PUBLIC)
 @limiter.limit("240/minute")
 def suggest_places(query: GeocodeQuery) -> PlaceListResponse:
-    return PlaceListResponse(items=service.suggest_places(query.q))
+    return PlaceListResponse(items=service.suggest_places(query.q, query.lat, query.lng))
 
 
 @blueprint.add_route("GET", "/geocode/reverse", access=Access.PUBLIC)

@@ -12,6 +12,8 @@ Longitude = Annotated[float, Field(ge=-180, le=180)]
 
 class GeocodeQuery(RequestModel):
     q: SingleLineText = Field(max_length=MAX_GEOCODE_QUERY_LENGTH)
+    lat: Latitude | None = Field(default=None, description="With lng, ranks nearby towns higher")
+    lng: Longitude | None = None
 
 
 class ReverseGeocodeQuery(RequestModel):

@@ -15,6 +15,9 @@ ZIP_CODE_PATTERN = re.compile(r"(\d{1,5})(?: ?\d{1,4})?")
 POSTAL_CODE_PATTERN = re.compile(r"\b\d{4,}\b")
 # Ranks "Richmond, CA" in California above any Richmond in Canada, whose country code is CA.
 STATE_CODE_FACTOR = 1000
+# A nearby town ranks like a distant one that has this many times its population.
+NEARBY_FACTOR = 200
+NEARBY_RADIUS_KM = 100
 
 # No point on Earth is farther from a town than the last radius.
 REVERSE_SEARCH_RADII_KM = (25, 100, 400, 1600, 6400)
@@ -22,10 +25,12 @@ MIN_RANKED_POPULATION = 500
 POPULATION_EXPONENT = 0.3
 
 
-def suggest_places(query: str) -> list[PlaceResponse]:
+def suggest_places(
+    query: str, lat: float | None = None, lng: float | None = None
+) -> list[PlaceResponse]:
     """Return the best places for a partly typed town or US ZIP code, each with a unique name."""
     suggestions: dict[str, Place] = {}
-    for place in find_places(query):
+    for place in find_places(query, lat, lng):
         suggestions.setdefault(format_place_name(place), place)
         if len(suggestions) == MAX_SUGGESTION_COUNT:
             break
@@ -43,15 +48,24 @@ def format_place_name(place: Place) -> str:
     return place.short_name if place.region == largest_region else place.long_name
 
 
-def find_places(query: str) -> list[Place]:
+def find_places(query: str, lat: float | None, lng: float | None) -> list[Place]:
     if zip_code_match := ZIP_CODE_PATTERN.fullmatch(normalize_place_name(query)):
         return gazetteer.find_by_postal_code_prefix(zip_code_match[1])
     # Beside a town the postal code is dropped, since that of "80331 München" is not a ZIP code.
     words = normalize_place_name(POSTAL_CODE_PATTERN.sub("", query)).split()
     if not words:
         return []
-    matches = [*gazetteer.find_by_name_prefix(" ".join(words)), *find_qualified_names(words)]
+    prefix = " ".join(words)
+    matches = [*gazetteer.find_by_name_prefix(prefix), *find_qualified_names(words)]
+    if lat is not None and lng is not None:
+        matches += find_nearby_names(prefix, lat, lng)
     return [match.place for match in sorted(matches, reverse=True)]
+
+
+def find_nearby_names(prefix: str, lat: float, lng: float) -> Iterator[NameMatch]:
+    box = compute_bounding_box(lat, lng, NEARBY_RADIUS_KM)
+    for score, place in gazetteer.find_nearby_by_name_prefix(prefix, box):
+        yield NameMatch(score * NEARBY_FACTOR, place)
 
 
 def find_qualified_names(words: list[str]) -> Iterator[NameMatch]:

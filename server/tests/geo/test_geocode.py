@@ -3,8 +3,8 @@ import pytest
 from tests.client import get_field_errors
 
 
-def list_place_names(client, query):
-    response = client.get("/geocode", query_string={"q": query})
+def list_place_names(client, query, **position):
+    response = client.get("/geocode", query_string={"q": query, **position})
     assert response.status_code == 200, response.text
     return [item["placeName"] for item in response.json["items"]]
 
@@ -86,3 +86,17 @@ def test_suggestions_are_rate_limited(guest_client):
     statuses = [guest_client.get("/geocode?q=").status_code for _ in range(241)]
 
     assert statuses[-2:] == [200, 429]
+
+
+@pytest.mark.parametrize(
+    ("query", "lat", "lng", "expected_name"),
+    [
+        ("la", 33.84, -118.34, "Los Angeles, California"),
+        ("springfield", 44.05, -123.09, "Springfield, Oregon"),
+        ("birmingham", 33.52, -86.81, "Birmingham, Alabama"),
+        ("munich", 33.84, -118.34, "Munich, Germany"),
+        ("Springfield, IL", 44.05, -123.09, "Springfield, Illinois"),
+    ],
+)
+def test_position_decides_between_similar_names(guest_client, query, lat, lng, expected_name):
+    assert list_place_names(guest_client, query, lat=lat, lng=lng)[0] == expected_name
