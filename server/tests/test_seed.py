@@ -1,12 +1,16 @@
 from datetime import timedelta
 
+import pytest
 from sqlalchemy import select
 
+from boltyard.accounts.models import User
 from boltyard.core.clock import get_current_time
 from boltyard.core.database import db
 from boltyard.listings.models import Category, Listing
 from boltyard.moderation.queue import list_queue
 from dev.seed.__main__ import seed_database
+from dev.seed.transaction import open_outer_transaction
+from dev.seed.users import seed_users
 from tests.factories.accounts import UserFactory
 
 
@@ -39,3 +43,16 @@ def test_seed_fills_the_moderation_queue():
     seed_database()
 
     assert [item.report_count for item in list_queue(cursor=None).items] == [3, 1, 1, 1]
+
+
+def interrupt_seed():
+    seed_users()
+    db.session.commit()
+    raise KeyboardInterrupt
+
+
+def test_interrupted_seed_stores_no_user():
+    with pytest.raises(KeyboardInterrupt), open_outer_transaction():
+        interrupt_seed()
+
+    assert db.session.query(User).count() == 0

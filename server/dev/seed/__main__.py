@@ -9,6 +9,7 @@ from dev.seed.listings import seed_listings
 from dev.seed.moderation import seed_moderation
 from dev.seed.reviews import seed_reviews
 from dev.seed.social import suspend_sharing
+from dev.seed.transaction import open_outer_transaction
 from dev.seed.users import seed_users
 
 
@@ -28,5 +29,5 @@ if __name__ == "__main__":
     # Imported here, because the import creates the development application.
     from dev.app import app
 
-    with app.app_context():
+    with app.app_context(), open_outer_transaction():
         seed_database()
