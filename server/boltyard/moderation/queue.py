@@ -4,8 +4,8 @@ import uuid
 from collections import Counter, defaultdict
 from collections.abc import Sequence
 
-from sqlalchemy import func, literal_column, select, true, tuple_
-from sqlalchemy.orm import aliased
+from sqlalchemy import Select, func, literal_column, select, true
+from sqlalchemy.orm import InstrumentedAttribute, aliased
 
 from boltyard.core.database import db
 from boltyard.core.pagination import fetch_newest_page
@@ -18,15 +18,20 @@ LATEST_REPORT_COUNT = 5
 OPEN_STATUS = literal_column("'open'", Report.status.type)
 
 
+def select_open_report_ids(target_id: InstrumentedAttribute[uuid.UUID]) -> Select[uuid.UUID]:
+    """A correlated subquery, newest first. With a limit, it reads only the start of an index."""
+    report = aliased(Report)
+    return (
+        select(report.id)
+        .where(report.status == OPEN_STATUS, report.target_id == target_id)
+        .order_by(report.created_at.desc(), report.id.desc())
+    )
+
+
 def fetch_newest_reports(cursor: str | None) -> tuple[Sequence[Report], str | None]:
     """Return a page of the reports that are the newest open one of their target."""
-    other = aliased(Report)
-    newer_reports = select(other.id).where(
-        other.status == OPEN_STATUS,
-        other.target_id == Report.target_id,
-        tuple_(other.created_at, other.id) > tuple_(Report.created_at, Report.id),
-    )
-    statement = select(Report).where(Report.status == OPEN_STATUS, ~newer_reports.exists())
+    newest_id = select_open_report_ids(Report.target_id).limit(1).scalar_subquery()
+    statement = select(Report).where(Report.status == OPEN_STATUS, Report.id == newest_id)
     return fetch_newest_page(statement, Report.created_at, Report.id, cursor)
 
 
@@ -44,14 +49,8 @@ def count_reasons(target_ids: list[uuid.UUID]) -> dict[uuid.UUID, Counter[Report
 
 
 def list_latest_reports(newest_reports: Sequence[Report]) -> dict[uuid.UUID, list[Report]]:
-    newest, other = aliased(Report), aliased(Report)
-    latest = (
-        select(other.id)
-        .where(other.status == OPEN_STATUS, other.target_id == newest.target_id)
-        .order_by(other.created_at.desc(), other.id.desc())
-        .limit(LATEST_REPORT_COUNT)
-        .lateral()
-    )
+    newest = aliased(Report)
+    latest = select_open_report_ids(newest.target_id).limit(LATEST_REPORT_COUNT).lateral()
     latest_ids = (
         select(latest.c.id)
         .select_from(newest)
@@ -72,6 +71,7 @@ def list_queue(cursor: str | None) -> ModerationQueuePage:
     latest_reports = list_latest_reports(reports)
     items = [
         ModerationQueueItem(
+            id=report.target_id,
             target=targets[report.target_key],
             report_count=reason_counts[report.target_id].total(),
             reasons=[reason for reason, _ in reason_counts[report.target_id].most_common()],

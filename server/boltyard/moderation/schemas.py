@@ -107,6 +107,7 @@ class ReportDetail(ResponseModel):
 
 
 class ModerationQueueItem(ResponseModel):
+    id: uuid.UUID = Field(description="The id of the target")
     target: ModerationTarget
     report_count: int
     reasons: list[ReportReason] = Field(description="Most frequent first")
