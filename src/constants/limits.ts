@@ -16,3 +16,8 @@ export const LIMITS = {
 } as const;
 
 export const MAX_MESSAGE_LENGTH = 2000;
+
+export const TRUST_LIMITS = {
+  reviewText: { minLength: 10, maxLength: 1000 },
+  reportNote: { maxLength: 500 },
+} as const;

@@ -24,7 +24,15 @@ export const REPORT_REASON_LABELS: Record<ReportReason, string> = {
 
 /** The reasons that the Report sheet offers. */
 export const REPORT_REASONS: Record<TargetType, ReportReason[]> = {
-  listing: ['scam', 'stolen', 'counterfeit', 'prohibited', 'misleading', 'spam', 'other'],
+  listing: [
+    'scam',
+    'stolen',
+    'counterfeit',
+    'prohibited',
+    'misleading',
+    'spam',
+    'other',
+  ],
   review: ['abusive', 'misleading', 'spam', 'other'],
   user: ['scam', 'abusive', 'spam', 'other'],
   ad: ['scam', 'misleading', 'abusive', 'other'],

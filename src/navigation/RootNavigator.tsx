@@ -7,8 +7,12 @@ import { ChatScreen } from '../screens/chat/ChatScreen';
 import { LegalScreen } from '../screens/legal/LegalScreen';
 import { EditListingScreen } from '../screens/editListing/EditListingScreen';
 import { ListingDetailScreen } from '../screens/listingDetail/ListingDetailScreen';
+import { ModerationScreen } from '../screens/moderation/ModerationScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { ReviewsScreen } from '../screens/reviews/ReviewsScreen';
+import { SellerScreen } from '../screens/seller/SellerScreen';
+import { WriteReviewScreen } from '../screens/writeReview/WriteReviewScreen';
 import { usePushTaps } from './notificationTargets';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
@@ -24,6 +28,10 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="EditListing" component={EditListingScreen} />
       <Stack.Screen name="ListingDetail" component={ListingDetailScreen} />
+      <Stack.Screen name="Seller" component={SellerScreen} />
+      <Stack.Screen name="Reviews" component={ReviewsScreen} />
+      <Stack.Screen name="WriteReview" component={WriteReviewScreen} />
+      <Stack.Screen name="Moderation" component={ModerationScreen} />
       <Stack.Screen name="Chat" component={ChatScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="Auth" component={AuthScreen} />

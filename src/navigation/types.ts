@@ -27,6 +27,10 @@ export type RootStackParamList = {
     startsWithOffer?: boolean;
   };
   Notifications: undefined;
+  Seller: { sellerId: string };
+  Reviews: { listingId: string };
+  WriteReview: { listing: Schemas['ListingCard'] };
+  Moderation: undefined;
   EditListing: { listingId: string };
   ListingDetail: { listingId: string; card?: Schemas['ListingCard'] };
 };

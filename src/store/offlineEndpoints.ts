@@ -6,8 +6,11 @@ export const OFFLINE_ENDPOINT_NAMES: string[] = [
   'getListing',
   'getMe',
   'getMessageHistory',
+  'getSeller',
   'listConversations',
+  'listListingReviews',
   'listMyListings',
   'listNotifications',
+  'listSellerReviews',
   'searchListings',
 ];

@@ -13,6 +13,8 @@ export type AdCardProps = {
   actionLabel: string;
   imageUrl?: string | null;
   onAction: () => void;
+  /** Follows the “Ad” label. */
+  labelAccessory?: ReactElement;
 };
 
 /** Only the button responds, so that a touch meant for a listing never opens an ad. */
@@ -21,6 +23,7 @@ export function AdCard({
   actionLabel,
   imageUrl,
   onAction,
+  labelAccessory,
 }: AdCardProps): ReactElement {
   return (
     <Card testID="ad-card" style={tw`mt-3`}>
@@ -37,9 +40,12 @@ export function AdCard({
           <Photo uri={imageUrl} style={tw`size-12 rounded-[10px]`} />
         ) : null}
         <View style={tw`grow basis-[140px] gap-0.5`}>
-          <Text variant="label" color="secondary">
-            Ad
-          </Text>
+          <View style={tw`flex-row items-center gap-1`}>
+            <Text variant="label" color="secondary">
+              Ad
+            </Text>
+            {labelAccessory}
+          </View>
           <Text variant="cardTitle">{headline}</Text>
         </View>
         <Button

@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 
 import type { AdSlotProps } from '../../platform/ads';
 import { useListBannersQuery } from '../../services/api/bannersApi';
+import { ReportButton } from '../reports/ReportButton';
 import { useShowToast } from '../ui/Toast';
 import { AdCard } from './AdCard';
 
@@ -30,6 +31,12 @@ export function BannerAdSlot({ slotIndex }: AdSlotProps): ReactElement | null {
       actionLabel={banner.actionLabel}
       imageUrl={banner.imageUrl}
       onAction={openBanner}
+      labelAccessory={
+        <ReportButton
+          variant="compact"
+          target={{ targetType: 'ad', targetId: banner.id }}
+        />
+      }
     />
   );
 }

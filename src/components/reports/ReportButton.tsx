@@ -12,7 +12,10 @@ export type ReportButtonProps = {
 };
 
 /** A button with its own Report sheet. */
-export function ReportButton({ target, variant }: ReportButtonProps): ReactElement {
+export function ReportButton({
+  target,
+  variant,
+}: ReportButtonProps): ReactElement {
   const controller = useReportSheet();
   const props = {
     label: `Report this ${target.targetType}`,
@@ -21,9 +24,13 @@ export function ReportButton({ target, variant }: ReportButtonProps): ReactEleme
   };
   return (
     <>
-      {variant === 'labelled' && <Button {...props} variant="plain" size="small" />}
+      {variant === 'labelled' && (
+        <Button {...props} variant="plain" size="small" />
+      )}
       {variant === 'header' && <IconButton {...props} />}
-      {variant === 'compact' && <IconButton {...props} variant="plain" size={24} color="tertiary" />}
+      {variant === 'compact' && (
+        <IconButton {...props} variant="plain" size={24} color="tertiary" />
+      )}
       <ReportSheet controller={controller} />
     </>
   );

@@ -3,7 +3,10 @@ import { Controller, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { TRUST_LIMITS } from '../../constants/limits';
-import { REPORT_REASON_LABELS, REPORT_REASONS } from '../../constants/reportLabels';
+import {
+  REPORT_REASON_LABELS,
+  REPORT_REASONS,
+} from '../../constants/reportLabels';
 import { tw } from '../../constants/theme';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useCreateReportMutation } from '../../services/api/moderationApi';
@@ -50,7 +53,9 @@ function ReportForm({ sheet, target }: ReportFormProps): ReactElement {
     >
       <Text color="secondary">
         Only moderators see who reported it.
-        {target.conversationId ? ' They also see this user’s last five messages to you.' : ''}
+        {target.conversationId
+          ? ' They also see this user’s last five messages to you.'
+          : ''}
       </Text>
       <Controller
         control={form.control}
@@ -58,7 +63,11 @@ function ReportForm({ sheet, target }: ReportFormProps): ReactElement {
         rules={{ required: 'Choose a reason' }}
         render={({ field, fieldState }) => (
           <Field label="What’s wrong?" error={fieldState.error?.message}>
-            <View role="radiogroup" aria-label="Reason" style={tw`flex-row flex-wrap gap-x-2 gap-y-2.5`}>
+            <View
+              role="radiogroup"
+              aria-label="Reason"
+              style={tw`flex-row flex-wrap gap-x-2 gap-y-2.5`}
+            >
               {REPORT_REASONS[target.targetType].map(reason => (
                 <Chip
                   key={reason}
@@ -87,7 +96,9 @@ function ReportForm({ sheet, target }: ReportFormProps): ReactElement {
 export type ReportSheetProps = { controller: ItemSheet<ReportTarget> };
 
 /** What was typed stays when the sheet closes, until another target is reported. */
-export function ReportSheet({ controller }: ReportSheetProps): ReactElement | null {
+export function ReportSheet({
+  controller,
+}: ReportSheetProps): ReactElement | null {
   const { sheet, item } = controller;
   return item && <ReportForm key={item.targetId} sheet={sheet} target={item} />;
 }

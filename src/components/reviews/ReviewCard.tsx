@@ -25,9 +25,20 @@ type ReviewProps = { review: Review };
 
 function Stars({ review: { stars } }: ReviewProps): ReactElement {
   return (
-    <View accessible role="img" aria-label={formatCount(stars, 'star')} style={tw`flex-row gap-0.5`}>
+    <View
+      accessible
+      role="img"
+      aria-label={formatCount(stars, 'star')}
+      style={tw`flex-row gap-0.5`}
+    >
       {STAR_VALUES.map(value => (
-        <Icon key={value} glyph={Star} size={14} color={value <= stars ? 'featured' : 'tertiary'} isFilled={value <= stars} />
+        <Icon
+          key={value}
+          glyph={Star}
+          size={14}
+          color={value <= stars ? 'featured' : 'tertiary'}
+          isFilled={value <= stars}
+        />
       ))}
     </View>
   );
@@ -43,7 +54,11 @@ function ListingTitle({ review }: ReviewProps): ReactElement {
       hitSlop={13}
       onPress={() => navigation.navigate('ListingDetail', { listingId })}
     >
-      <Text variant="control" color={listingTitle ? 'accent' : 'tertiary'} numberOfLines={1}>
+      <Text
+        variant="control"
+        color={listingTitle ? 'accent' : 'tertiary'}
+        numberOfLines={1}
+      >
         {listingTitle ?? 'Listing no longer available'}
       </Text>
     </Touchable>
@@ -58,16 +73,33 @@ export type ReviewCardProps = ReviewProps & {
 function ActionButton({ review, actions }: ReviewCardProps): ReactElement {
   const props =
     review.authorId === actions.viewerId
-      ? { label: 'Delete your review', icon: Trash, onPress: () => actions.deletion.open(review) }
+      ? {
+          label: 'Delete your review',
+          icon: Trash,
+          onPress: () => actions.deletion.open(review),
+        }
       : {
           label: `Report the review by ${getPublicName(review.author)}`,
           icon: Flag,
-          onPress: () => actions.report.open({ targetType: 'review', targetId: review.id }),
+          onPress: () =>
+            actions.report.open({ targetType: 'review', targetId: review.id }),
         };
-  return <IconButton {...props} variant="plain" size={28} color="tertiary" style={tw`-mr-1.5`} />;
+  return (
+    <IconButton
+      {...props}
+      variant="plain"
+      size={28}
+      color="tertiary"
+      style={tw`-mr-1.5`}
+    />
+  );
 }
 
-export function ReviewCard({ review, actions, showsListing = false }: ReviewCardProps): ReactElement {
+export function ReviewCard({
+  review,
+  actions,
+  showsListing = false,
+}: ReviewCardProps): ReactElement {
   const name = getPublicName(review.author);
   const isOwn = review.authorId === actions.viewerId;
   return (
@@ -92,7 +124,9 @@ export function ReviewCard({ review, actions, showsListing = false }: ReviewCard
             </Text>
           </View>
         </View>
-        {review.status === 'visible' && <ActionButton review={review} actions={actions} />}
+        {review.status === 'visible' && (
+          <ActionButton review={review} actions={actions} />
+        )}
       </View>
       <Text selectable>{review.text}</Text>
       {showsListing && <ListingTitle review={review} />}

@@ -17,7 +17,11 @@ export type ReviewListProps = {
   showsListings?: boolean;
 };
 
-export function ReviewList({ query, header, showsListings }: ReviewListProps): ReactElement {
+export function ReviewList({
+  query,
+  header,
+  showsListings,
+}: ReviewListProps): ReactElement {
   const actions = useReviewActions();
   return (
     <>
@@ -26,9 +30,21 @@ export function ReviewList({ query, header, showsListings }: ReviewListProps): R
         itemsName="reviews"
         ListHeaderComponent={header}
         SkeletonComponent={CardSkeleton}
-        renderItem={({item}) => <View style={tw`px-margin pb-3`}><ReviewCard review={item} actions={actions} showsListing={showsListings} /></View>}
+        renderItem={({ item }) => (
+          <View style={tw`px-margin pb-3`}>
+            <ReviewCard
+              review={item}
+              actions={actions}
+              showsListing={showsListings}
+            />
+          </View>
+        )}
         emptyState={
-          <EmptyState icon={MessageSquare} title="No reviews yet" message="Reviews from buyers appear here." />
+          <EmptyState
+            icon={MessageSquare}
+            title="No reviews yet"
+            message="Reviews from buyers appear here."
+          />
         }
       />
       <ReviewSheets actions={actions} />

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { getErrorMessage } from '../../services/api/errors';
-import { type Review, useDeleteReviewMutation } from '../../services/api/reviewsApi';
+import {
+  type Review,
+  useDeleteReviewMutation,
+} from '../../services/api/reviewsApi';
 import { useAppSelector } from '../../store/hooks';
 import { selectUserId } from '../../store/sessionSlice';
 import { formatCount } from '../../utils/text';

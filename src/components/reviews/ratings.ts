@@ -1,6 +1,9 @@
 import type { Schemas } from '../../services/api/types';
 
-export type Rating = Pick<Schemas['ListingDetail'], 'ratingSum' | 'ratingCount'>;
+export type Rating = Pick<
+  Schemas['ListingDetail'],
+  'ratingSum' | 'ratingCount'
+>;
 
 export const STAR_VALUES = [1, 2, 3, 4, 5];
 

@@ -1,4 +1,7 @@
-import { type Review, useListListingReviewsInfiniteQuery } from '../../services/api/reviewsApi';
+import {
+  type Review,
+  useListListingReviewsInfiniteQuery,
+} from '../../services/api/reviewsApi';
 import type { Schemas } from '../../services/api/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectUserId } from '../../store/sessionSlice';

@@ -7,6 +7,16 @@ import { Badge } from '../ui/Badge';
 
 export type BusinessBadgeProps = { user: Schemas['PublicUser'] };
 
-export function BusinessBadge({ user: { businessType } }: BusinessBadgeProps): ReactElement | null {
-  return businessType && <Badge label={BUSINESS_TYPE_LABELS[businessType]} tone="accent" icon={Store} />;
+export function BusinessBadge({
+  user: { businessType },
+}: BusinessBadgeProps): ReactElement | null {
+  return (
+    businessType && (
+      <Badge
+        label={BUSINESS_TYPE_LABELS[businessType]}
+        tone="accent"
+        icon={Store}
+      />
+    )
+  );
 }

@@ -12,12 +12,21 @@ export type OnlineSubmitButtonProps = ButtonProps & {
   error?: string;
 };
 
-export function OnlineSubmitButton({ label, offlineLabel, error, ...props }: OnlineSubmitButtonProps): ReactElement {
+export function OnlineSubmitButton({
+  label,
+  offlineLabel,
+  error,
+  ...props
+}: OnlineSubmitButtonProps): ReactElement {
   const isOffline = useAppSelector(selectIsOffline);
   return (
     <>
       <ErrorText message={error} />
-      <Button {...props} label={isOffline ? offlineLabel : label} isDisabled={isOffline} />
+      <Button
+        {...props}
+        label={isOffline ? offlineLabel : label}
+        isDisabled={isOffline}
+      />
     </>
   );
 }

@@ -1,10 +1,13 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Flag from 'lucide-react-native/icons/flag';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getPublicName } from '../../components/account/publicName';
+import { ReportSheet } from '../../components/reports/ReportSheet';
+import { useReportSheet } from '../../components/reports/useReportSheet';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { IconButton } from '../../components/ui/IconButton';
 import { OptionRow } from '../../components/ui/OptionRow';
@@ -23,6 +26,7 @@ export function ChatMenu({
 }: ChatMenuProps): ReactElement {
   const menu = useSheet();
   const blockSheet = useSheet();
+  const report = useReportSheet();
   const block = useBlock(conversation);
   const isOffline = useAppSelector(selectIsOffline);
   const name = getPublicName(conversation.counterpart);
@@ -32,6 +36,12 @@ export function ChatMenu({
     description: isOffline ? 'Needs a connection' : undefined,
   };
   const unblock = (): void => block.setEnabled(false);
+  const openReport = (): void =>
+    report.open({
+      targetType: 'user',
+      targetId: conversation.counterpart.id,
+      conversationId: conversation.id,
+    });
   return (
     <>
       <IconButton label="More options" icon={Ellipsis} onPress={menu.open} />
@@ -53,8 +63,15 @@ export function ChatMenu({
             }
             {...onlineOnly}
           />
+          <OptionRow
+            label="Report"
+            icon={Flag}
+            onPress={() => menu.closeThen(openReport)}
+            {...onlineOnly}
+          />
         </View>
       </Sheet>
+      <ReportSheet controller={report} />
       <ConfirmSheet
         sheet={blockSheet}
         title={`Block ${name}?`}

@@ -6,6 +6,7 @@ import {
   convertToFormValues,
   type ListingContent,
 } from '../../components/listingForm/conversion';
+import { UnsavedChangesGuard } from '../../components/layout/UnsavedChangesGuard';
 import { ListingForm } from '../../components/listingForm/ListingForm';
 import { useListingForm } from '../../components/listingForm/useListingForm';
 import { useShowToast } from '../../components/ui/Toast';
@@ -15,7 +16,6 @@ import type { Schemas } from '../../services/api/types';
 import { releasePhotos } from '../../services/uploads/listingPhotos';
 import { useAppDispatch } from '../../store/hooks';
 import { listLocalPhotoNames } from '../../store/listingFormValues';
-import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 
 export type EditFormProps = { listing: Schemas['ListingDetail'] };
 
@@ -57,7 +57,10 @@ export function EditForm({ listing }: EditFormProps): ReactElement {
         offlineLabel="Connect to save"
         onSave={saveChanges}
       />
-      <UnsavedChangesGuard title={listing.title} isSaved={isSaved} />
+      <UnsavedChangesGuard
+        message={`“${listing.title}” stays as it was.`}
+        isSaved={isSaved}
+      />
     </FormProvider>
   );
 }

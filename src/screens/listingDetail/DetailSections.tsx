@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 
 import { AreaCard } from '../../components/map/AreaCard';
 import { Text } from '../../components/ui/Text';
+import { ReportListingButton } from './ReportListingButton';
+import { ReviewsSection } from './ReviewsSection';
 import { SellerCard } from './SellerCard';
 import { TagList } from './TagList';
 import type { ListingDetailProps } from './types';
@@ -18,6 +20,8 @@ export function DetailSections({ listing }: ListingDetailProps): ReactElement {
       {listing.youtubeVideoId && <VideoCard videoId={listing.youtubeVideoId} />}
       <AreaCard place={listing} />
       <SellerCard seller={listing.seller} />
+      <ReviewsSection listing={listing} />
+      <ReportListingButton listing={listing} />
     </>
   );
 }

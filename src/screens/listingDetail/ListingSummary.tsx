@@ -6,11 +6,13 @@ import { FeaturedBadge } from '../../components/listing/FeaturedBadge';
 import { ListingPrice } from '../../components/listing/ListingPrice';
 import type { ListingCardProps } from '../../components/listing/types';
 import { usePlaceLabel } from '../../components/listing/usePlaceLabel';
+import { RatingLabel } from '../../components/reviews/RatingLabel';
 import { Badge } from '../../components/ui/Badge';
 import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { PRICE_TYPE_LABELS } from '../../constants/listingLabels';
 import { tw } from '../../constants/theme';
+import type { Schemas } from '../../services/api/types';
 import { formatAge } from '../../utils/dates';
 import { joinParts } from '../../utils/text';
 
@@ -32,7 +34,11 @@ function PriceBadge({ listing }: ListingCardProps): ReactElement | null {
   );
 }
 
-export function ListingSummary({ listing }: ListingCardProps): ReactElement {
+export type ListingSummaryProps = {
+  listing: Schemas['ListingCard'] | Schemas['ListingDetail'];
+};
+
+export function ListingSummary({ listing }: ListingSummaryProps): ReactElement {
   const placeLabel = usePlaceLabel(listing);
   return (
     <View style={tw`gap-1`}>
@@ -49,6 +55,7 @@ export function ListingSummary({ listing }: ListingCardProps): ReactElement {
         <Text variant="secondary" color="secondary" style={tw`flex-1`}>
           {joinParts(placeLabel, formatAge(listing.createdAt))}
         </Text>
+        {'ratingCount' in listing && <RatingLabel rating={listing} />}
       </View>
     </View>
   );

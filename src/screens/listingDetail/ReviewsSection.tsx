@@ -6,7 +6,10 @@ import { View } from 'react-native';
 
 import { RatingLabel } from '../../components/reviews/RatingLabel';
 import { ReviewCard } from '../../components/reviews/ReviewCard';
-import { ReviewSheets, useReviewActions } from '../../components/reviews/ReviewSheets';
+import {
+  ReviewSheets,
+  useReviewActions,
+} from '../../components/reviews/ReviewSheets';
 import { useListingReviews } from '../../components/reviews/useListingReviews';
 import { Button } from '../../components/ui/Button';
 import { CardSkeleton } from '../../components/ui/CardSkeleton';
@@ -26,17 +29,25 @@ import type { ListingDetailProps } from './types';
 const PREVIEW_COUNT = 3;
 
 /** The viewer's own review comes first. */
-function listPreviewReviews({ items, ownReview }: Schemas['ListingReviewPage']): Review[] {
+function listPreviewReviews({
+  items,
+  ownReview,
+}: Schemas['ListingReviewPage']): Review[] {
   const others = items.filter(review => review.id !== ownReview?.id);
   return (ownReview ? [ownReview, ...others] : others).slice(0, PREVIEW_COUNT);
 }
 
 type WriteReviewButtonProps = ListingDetailProps & { hasReviewed: boolean };
 
-function WriteReviewButton({ listing, hasReviewed }: WriteReviewButtonProps): ReactElement {
+function WriteReviewButton({
+  listing,
+  hasReviewed,
+}: WriteReviewButtonProps): ReactElement {
   const navigation = useNavigation();
   const showToast = useShowToast();
-  const runVerified = useVerifiedAction('Reviews come from verified members, so that buyers can trust them.');
+  const runVerified = useVerifiedAction(
+    'Reviews come from verified members, so that buyers can trust them.',
+  );
   const openForm = (): void => {
     if (hasReviewed) {
       showToast({ message: ALREADY_REVIEWED_MESSAGE, isError: true });
@@ -53,10 +64,13 @@ export function ReviewsSection({ listing }: ListingDetailProps): ReactElement {
   const { query, firstPage } = useListingReviews(listing.id);
   const rating = firstPage ?? listing;
   const reviews = firstPage ? listPreviewReviews(firstPage) : [];
-  const visibleCount = reviews.filter(review => review.status === 'visible').length;
+  const visibleCount = reviews.filter(
+    review => review.status === 'visible',
+  ).length;
   const isAwaitingReviews = !firstPage && listing.ratingCount > 0;
   const hasFailed = query.isError && !query.isFetching;
-  const canReview = listing.sellerId !== actions.viewerId && listing.status !== 'hidden';
+  const canReview =
+    listing.sellerId !== actions.viewerId && listing.status !== 'hidden';
 
   return (
     <View style={tw`gap-3 pt-1`}>
@@ -67,7 +81,12 @@ export function ReviewsSection({ listing }: ListingDetailProps): ReactElement {
         <View style={tw`grow flex-row`}>
           <RatingLabel rating={rating} />
         </View>
-        {canReview && <WriteReviewButton listing={listing} hasReviewed={Boolean(firstPage?.ownReview)} />}
+        {canReview && (
+          <WriteReviewButton
+            listing={listing}
+            hasReviewed={Boolean(firstPage?.ownReview)}
+          />
+        )}
       </View>
       {reviews.map(review => (
         <ReviewCard key={review.id} review={review} actions={actions} />
@@ -75,12 +94,18 @@ export function ReviewsSection({ listing }: ListingDetailProps): ReactElement {
       {reviews.length === 0 && !isAwaitingReviews && (
         <Notice
           icon={MessageSquare}
-          message={canReview ? 'No reviews yet. Seen it or bought it? Tell other buyers.' : 'No reviews yet.'}
+          message={
+            canReview
+              ? 'No reviews yet. Seen it or bought it? Tell other buyers.'
+              : 'No reviews yet.'
+          }
         />
       )}
       {isAwaitingReviews && !hasFailed && (
         <View style={tw`-mx-margin`}>
-          <CardSkeleton rowCount={Math.min(listing.ratingCount, PREVIEW_COUNT)} />
+          <CardSkeleton
+            rowCount={Math.min(listing.ratingCount, PREVIEW_COUNT)}
+          />
         </View>
       )}
       {isAwaitingReviews && hasFailed && (
@@ -96,7 +121,9 @@ export function ReviewsSection({ listing }: ListingDetailProps): ReactElement {
           label={`See all ${formatCount(firstPage.ratingCount, 'review')}`}
           variant="secondary"
           size="small"
-          onPress={() => navigation.navigate('Reviews', { listingId: listing.id })}
+          onPress={() =>
+            navigation.navigate('Reviews', { listingId: listing.id })
+          }
         />
       )}
       <ReviewSheets actions={actions} />

@@ -17,17 +17,26 @@ import { ReportNotes } from './ReportNotes';
 import { TargetSummary } from './TargetSummary';
 import { isQueueItem } from './types';
 
-export type ContextSheetProps = DecisionButtonsProps & { sheet: SheetController };
+export type ContextSheetProps = DecisionButtonsProps & {
+  sheet: SheetController;
+};
 
 /** The whole content, what was said about it, and the ways to its listing and owner. */
-export function ContextSheet({ sheet, item, onRestrict }: ContextSheetProps): ReactElement {
+export function ContextSheet({
+  sheet,
+  item,
+  onRestrict,
+}: ContextSheetProps): ReactElement {
   const navigation = useNavigation();
   const { target } = item;
   const { owner, listingId } = target;
   const ownerName = owner ? getPublicName(owner) : '';
   return (
     <Sheet sheet={sheet} title={TARGET_TYPE_LABELS[target.type]}>
-      <TargetSummary target={target} caption={owner && target.type !== 'user' ? `By ${ownerName}` : ''} />
+      <TargetSummary
+        target={target}
+        caption={owner && target.type !== 'user' ? `By ${ownerName}` : ''}
+      />
       {target.text ? <Text selectable>{target.text}</Text> : null}
       {isQueueItem(item) ? (
         <ReportNotes item={item} />
@@ -43,21 +52,33 @@ export function ContextSheet({ sheet, item, onRestrict }: ContextSheetProps): Re
             <ListRow
               label="Open listing"
               icon={Tag}
-              onPress={() => sheet.closeThen(() => navigation.navigate('ListingDetail', { listingId }))}
+              onPress={() =>
+                sheet.closeThen(() =>
+                  navigation.navigate('ListingDetail', { listingId }),
+                )
+              }
             />
           )}
           <ListRow
             label="Open profile"
             icon={UserRound}
             value={target.isOwnerSuspended ? 'Suspended' : undefined}
-            onPress={() => sheet.closeThen(() => navigation.navigate('Seller', { sellerId: owner.id }))}
+            onPress={() =>
+              sheet.closeThen(() =>
+                navigation.navigate('Seller', { sellerId: owner.id }),
+              )
+            }
           />
           {!target.isOwnerSuspended && (
             <ListRow
               label={`Suspend ${ownerName}`}
               icon={Ban}
               variant="danger"
-              onPress={() => sheet.closeThen(() => onRestrict({ type: 'user', id: owner.id, title: ownerName }))}
+              onPress={() =>
+                sheet.closeThen(() =>
+                  onRestrict({ type: 'user', id: owner.id, title: ownerName }),
+                )
+              }
             />
           )}
         </ListGroup>

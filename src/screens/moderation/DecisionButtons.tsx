@@ -8,10 +8,18 @@ import { Button, type ButtonProps } from '../../components/ui/Button';
 import { tw } from '../../constants/theme';
 import { selectIsOffline } from '../../store/connectivitySlice';
 import { useAppSelector } from '../../store/hooks';
-import { type ActionType, isQueueItem, type ModerationItem, type Subject } from './types';
+import {
+  type ActionType,
+  isQueueItem,
+  type ModerationItem,
+  type Subject,
+} from './types';
 import { useDecision } from './useDecision';
 
-const BUTTONS: Record<ActionType, Pick<ButtonProps, 'label' | 'icon' | 'variant'>> = {
+const BUTTONS: Record<
+  ActionType,
+  Pick<ButtonProps, 'label' | 'icon' | 'variant'>
+> = {
   dismiss: { label: 'Dismiss', variant: 'secondary' },
   hide: { label: 'Hide', icon: EyeOff, variant: 'danger' },
   suspend: { label: 'Suspend', icon: Ban, variant: 'danger' },
@@ -35,7 +43,10 @@ export type DecisionButtonsProps = {
   onRestrict: (subject: Subject) => void;
 };
 
-export function DecisionButtons({ item, onRestrict }: DecisionButtonsProps): ReactElement | null {
+export function DecisionButtons({
+  item,
+  onRestrict,
+}: DecisionButtonsProps): ReactElement | null {
   const isOffline = useAppSelector(selectIsOffline);
   const decision = useDecision();
   const actionTypes = listActionTypes(item);
@@ -52,7 +63,9 @@ export function DecisionButtons({ item, onRestrict }: DecisionButtonsProps): Rea
           isDisabled={isOffline}
           isLoading={decision.isPending(type, item.target)}
           onPress={() =>
-            type === 'hide' || type === 'suspend' ? onRestrict(item.target) : decision.apply(type, item.target)
+            type === 'hide' || type === 'suspend'
+              ? onRestrict(item.target)
+              : decision.apply(type, item.target)
           }
           style={tw`flex-1`}
         />

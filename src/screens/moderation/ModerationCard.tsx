@@ -5,7 +5,10 @@ import { Badge, type BadgeProps } from '../../components/ui/Badge';
 import { Card } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
-import { REPORT_REASON_LABELS, TARGET_TYPE_LABELS } from '../../constants/reportLabels';
+import {
+  REPORT_REASON_LABELS,
+  TARGET_TYPE_LABELS,
+} from '../../constants/reportLabels';
 import { tw } from '../../constants/theme';
 import { formatAge } from '../../utils/dates';
 import { formatCount, joinParts } from '../../utils/text';
@@ -22,8 +25,14 @@ function describeReports(item: QueueItem): CardText {
   const note = latestReports.find(report => report.note)?.note;
   const quote = target.type === 'review' ? target.text : note;
   return {
-    badge: { label: REPORT_REASON_LABELS[reasons[0] ?? 'other'], tone: 'danger' },
-    status: joinParts(formatCount(item.reportCount, 'report'), formatAge(item.lastReportedAt)),
+    badge: {
+      label: REPORT_REASON_LABELS[reasons[0] ?? 'other'],
+      tone: 'danger',
+    },
+    status: joinParts(
+      formatCount(item.reportCount, 'report'),
+      formatAge(item.lastReportedAt),
+    ),
     caption: quote ? `“${quote}”` : target.text,
   };
 }
@@ -31,17 +40,28 @@ function describeReports(item: QueueItem): CardText {
 function describeAction(item: HistoryItem): CardText {
   const isRestriction = item.type === 'hide' || item.type === 'suspend';
   return {
-    badge: { label: OUTCOME_LABELS[item.type], tone: isRestriction ? 'danger' : 'success' },
+    badge: {
+      label: OUTCOME_LABELS[item.type],
+      tone: isRestriction ? 'danger' : 'success',
+    },
     status: formatAge(item.createdAt),
-    caption: item.reason ? `${item.moderatorName}: “${item.reason}”` : `By ${item.moderatorName}`,
+    caption: item.reason
+      ? `${item.moderatorName}: “${item.reason}”`
+      : `By ${item.moderatorName}`,
   };
 }
 
 export type ModerationCardProps = DecisionButtonsProps & { onOpen: () => void };
 
-export function ModerationCard({ item, onOpen, onRestrict }: ModerationCardProps): ReactElement {
+export function ModerationCard({
+  item,
+  onOpen,
+  onRestrict,
+}: ModerationCardProps): ReactElement {
   const { target } = item;
-  const { badge, status, caption } = isQueueItem(item) ? describeReports(item) : describeAction(item);
+  const { badge, status, caption } = isQueueItem(item)
+    ? describeReports(item)
+    : describeAction(item);
   return (
     <Card testID="moderation-card" style={tw`mx-margin mb-3 gap-3 p-3.5`}>
       <Touchable onPress={onOpen} style={tw`gap-3`}>

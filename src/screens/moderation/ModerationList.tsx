@@ -23,10 +23,28 @@ export function ModerationList(props: ModerationListProps): ReactElement {
       <PagedList
         {...props}
         SkeletonComponent={CardSkeleton}
-        renderItem={({item}) => <ModerationCard item={item} onOpen={() => context.open(item)} onRestrict={reason.open} />}
+        renderItem={({ item }) => (
+          <ModerationCard
+            item={item}
+            onOpen={() => context.open(item)}
+            onRestrict={reason.open}
+          />
+        )}
       />
-      {context.item && <ContextSheet sheet={context.sheet} item={context.item} onRestrict={reason.open} />}
-      {reason.item && <ReasonSheet key={reason.item.id} sheet={reason.sheet} subject={reason.item} />}
+      {context.item && (
+        <ContextSheet
+          sheet={context.sheet}
+          item={context.item}
+          onRestrict={reason.open}
+        />
+      )}
+      {reason.item && (
+        <ReasonSheet
+          key={reason.item.id}
+          sheet={reason.sheet}
+          subject={reason.item}
+        />
+      )}
     </>
   );
 }

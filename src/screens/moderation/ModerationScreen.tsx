@@ -38,7 +38,11 @@ function HistoryList(): ReactElement {
       query={useListModerationActionsInfiniteQuery({ isInEffect: false })}
       itemsName="history"
       emptyState={
-        <EmptyState icon={ScrollText} title="No decisions yet" message="Every moderator’s decisions are recorded here." />
+        <EmptyState
+          icon={ScrollText}
+          title="No decisions yet"
+          message="Every moderator’s decisions are recorded here."
+        />
       }
     />
   );
@@ -50,7 +54,12 @@ export function ModerationScreen(): ReactElement {
     <Screen offlineDetail="Connect to moderate">
       <StackHeader title="Moderation" />
       <View style={tw`px-margin pb-3`}>
-        <SegmentedControl label="Show" options={LIST_OPTIONS} value={listName} onChange={setListName} />
+        <SegmentedControl
+          label="Show"
+          options={LIST_OPTIONS}
+          value={listName}
+          onChange={setListName}
+        />
       </View>
       {listName === 'reports' ? <ReportList /> : <HistoryList />}
     </Screen>

@@ -17,7 +17,10 @@ import { useDecision } from './useDecision';
 export type ReasonSheetProps = { sheet: SheetController; subject: Subject };
 
 /** Confirms a Hide or a suspension, and takes its reason. */
-export function ReasonSheet({ sheet, subject }: ReasonSheetProps): ReactElement {
+export function ReasonSheet({
+  sheet,
+  subject,
+}: ReasonSheetProps): ReactElement {
   const isUser = subject.type === 'user';
   const verb = isUser ? 'Suspend' : 'Hide';
   const { consequence, suggestedReasons } = RESTRICTION_TEXTS[subject.type];
@@ -54,7 +57,9 @@ export function ReasonSheet({ sheet, subject }: ReasonSheetProps): ReactElement 
             key={reason}
             label={reason}
             isSelected={reason === currentReason}
-            onPress={() => form.setValue('reason', reason, { shouldValidate: true })}
+            onPress={() =>
+              form.setValue('reason', reason, { shouldValidate: true })
+            }
           />
         ))}
       </View>

@@ -12,8 +12,14 @@ import { formatAge } from '../../utils/dates';
 import { formatCount, joinParts } from '../../utils/text';
 import type { QueueItem } from './types';
 
-function ReportNote({ report }: { report: Schemas['ReportDetail'] }): ReactElement {
-  const reporterName = report.reporter ? getPublicName(report.reporter) : 'Automatic';
+function ReportNote({
+  report,
+}: {
+  report: Schemas['ReportDetail'];
+}): ReactElement {
+  const reporterName = report.reporter
+    ? getPublicName(report.reporter)
+    : 'Automatic';
   return (
     <View style={tw`gap-1.5 px-3.5 py-3`}>
       <View style={tw`flex-row items-center gap-2`}>
@@ -29,7 +35,10 @@ function ReportNote({ report }: { report: Schemas['ReportDetail'] }): ReactEleme
         </Text>
       )}
       {report.quotedMessages.map((message, index) => (
-        <View key={index} style={tw`self-start rounded-input bg-surface-elevated px-3 py-2`}>
+        <View
+          key={index}
+          style={tw`self-start rounded-input bg-surface-elevated px-3 py-2`}
+        >
           <Text variant="secondary">{message}</Text>
         </View>
       ))}
@@ -41,7 +50,10 @@ export type ReportNotesProps = { item: QueueItem };
 
 export function ReportNotes({ item }: ReportNotesProps): ReactElement {
   const { latestReports, reportCount } = item;
-  const prefix = reportCount > latestReports.length ? `Latest ${latestReports.length} of ` : '';
+  const prefix =
+    reportCount > latestReports.length
+      ? `Latest ${latestReports.length} of `
+      : '';
   return (
     <ListGroup title={prefix + formatCount(reportCount, 'report')}>
       {latestReports.map(report => (

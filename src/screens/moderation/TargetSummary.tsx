@@ -9,7 +9,10 @@ import type { Target } from './types';
 
 export type TargetSummaryProps = { target: Target; caption: string };
 
-export function TargetSummary({ target, caption }: TargetSummaryProps): ReactElement {
+export function TargetSummary({
+  target,
+  caption,
+}: TargetSummaryProps): ReactElement {
   return (
     <View style={tw`flex-row items-center gap-3`}>
       {target.type === 'user' ? (

@@ -6,13 +6,18 @@ import { OUTCOME_LABELS } from './labels';
 import type { ActionType, Subject } from './types';
 
 function describeOutcome(type: ActionType, subject: Subject): string {
-  const name = type === 'dismiss' ? 'Reports' : TARGET_TYPE_LABELS[subject.type];
+  const name =
+    type === 'dismiss' ? 'Reports' : TARGET_TYPE_LABELS[subject.type];
   return `${name} ${OUTCOME_LABELS[type].toLowerCase()}.`;
 }
 
 export type Decision = {
   /** Rejects on failure, for a form that shows the error itself. */
-  submit: (type: ActionType, subject: Subject, reason?: string) => Promise<void>;
+  submit: (
+    type: ActionType,
+    subject: Subject,
+    reason?: string,
+  ) => Promise<void>;
   /** Shows a failure in a toast. */
   apply: (type: ActionType, subject: Subject) => void;
   isPending: (type: ActionType, subject: Subject) => boolean;
@@ -20,11 +25,18 @@ export type Decision = {
 
 export function useDecision(): Decision {
   const showToast = useShowToast();
-  const [createAction, { isLoading, originalArgs }] = useCreateModerationActionMutation();
+  const [createAction, { isLoading, originalArgs }] =
+    useCreateModerationActionMutation();
 
   const submit: Decision['submit'] = async (type, subject, reason = '') => {
-    await createAction({ type, reason, targetType: subject.type, targetId: subject.id }).unwrap();
-    const undo = (): void => apply(type === 'hide' ? 'restore' : 'reinstate', subject);
+    await createAction({
+      type,
+      reason,
+      targetType: subject.type,
+      targetId: subject.id,
+    }).unwrap();
+    const undo = (): void =>
+      apply(type === 'hide' ? 'restore' : 'reinstate', subject);
     const canUndo = type === 'hide' || type === 'suspend';
     showToast({
       message: describeOutcome(type, subject),
@@ -33,12 +45,17 @@ export function useDecision(): Decision {
   };
 
   const apply: Decision['apply'] = (type, subject) => {
-    submit(type, subject).catch(error => showToast({ message: getErrorMessage(error), isError: true }));
+    submit(type, subject).catch(error =>
+      showToast({ message: getErrorMessage(error), isError: true }),
+    );
   };
 
   return {
     submit,
     apply,
-    isPending: (type, subject) => isLoading && originalArgs?.type === type && originalArgs.targetId === subject.id,
+    isPending: (type, subject) =>
+      isLoading &&
+      originalArgs?.type === type &&
+      originalArgs.targetId === subject.id,
   };
 }

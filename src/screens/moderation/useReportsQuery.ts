@@ -10,7 +10,9 @@ import type { ModerationItem } from './types';
 /** One list of the open reports, followed by the Hides and suspensions that are in effect. */
 export function useReportsQuery(): PagedQuery<ModerationItem> {
   const queue = useListModerationQueueInfiniteQuery();
-  const restrictions = useListModerationActionsInfiniteQuery({ isInEffect: true });
+  const restrictions = useListModerationActionsInfiniteQuery({
+    isInEffect: true,
+  });
   const isQueueComplete = queue.currentData !== undefined && !queue.hasNextPage;
 
   const currentData = useMemo(() => {

@@ -74,7 +74,11 @@ export function MyListingCard({ listing }: MyListingCardProps): ReactElement {
         <Caption
           icon={EyeOff}
           color="danger"
-          text="Hidden by a moderator. Buyers can’t see it."
+          text={
+            listing.hideReason
+              ? `Hidden by a moderator: ${listing.hideReason}`
+              : 'Hidden by a moderator. Buyers can’t see it.'
+          }
         />
       )}
       <OwnerActionRow listing={listing} />

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 
 /** The rows under the identity card: what the user has saved, and the moderator's tools. */
 export function ShortcutGroup(): ReactElement {
   const navigation = useNavigation();
+  const { user } = useCurrentUser();
 
   return (
     <ListGroup>
@@ -17,6 +20,13 @@ export function ShortcutGroup(): ReactElement {
           navigation.navigate('Tabs', { screen: 'MyListings' }, { pop: true })
         }
       />
+      {user?.role === 'moderator' && (
+        <ListRow
+          label="Moderation"
+          icon={ShieldCheck}
+          onPress={() => navigation.navigate('Moderation')}
+        />
+      )}
     </ListGroup>
   );
 }

@@ -7,11 +7,15 @@ import { ReviewList } from '../../components/reviews/ReviewList';
 import { useListingReviews } from '../../components/reviews/useListingReviews';
 import type { RootScreenProps } from '../../navigation/types';
 
-export function ReviewsScreen({ route }: RootScreenProps<'Reviews'>): ReactElement {
+export function ReviewsScreen({
+  route,
+}: RootScreenProps<'Reviews'>): ReactElement {
   const { query, firstPage } = useListingReviews(route.params.listingId);
   return (
     <Screen>
-      <StackHeader title="Reviews">{firstPage && <RatingLabel rating={firstPage} />}</StackHeader>
+      <StackHeader title="Reviews">
+        {firstPage && <RatingLabel rating={firstPage} />}
+      </StackHeader>
       <ReviewList query={query} />
     </Screen>
   );

@@ -11,19 +11,30 @@ import { tw } from '../../constants/theme';
 import { useSearchListingsInfiniteQuery } from '../../services/api/searchApi';
 import { useListSellerReviewsInfiniteQuery } from '../../services/api/sellersApi';
 
-const LIST_OPTIONS = createOptions({ listings: 'Listings', reviews: 'Reviews' });
+const LIST_OPTIONS = createOptions({
+  listings: 'Listings',
+  reviews: 'Reviews',
+});
 
 export type SellerListsProps = { sellerId: string; summary: ReactElement };
 
 /** Both lists load together with the summary, which scrolls with them. */
-export function SellerLists({ sellerId, summary }: SellerListsProps): ReactElement {
+export function SellerLists({
+  sellerId,
+  summary,
+}: SellerListsProps): ReactElement {
   const [listName, setListName] = useState<'listings' | 'reviews'>('listings');
   const listingsQuery = useSearchListingsInfiniteQuery({ sellerId });
   const reviewsQuery = useListSellerReviewsInfiniteQuery(sellerId);
   const header = (
     <View style={tw`gap-4 px-margin pb-3`}>
       {summary}
-      <SegmentedControl label="Show" options={LIST_OPTIONS} value={listName} onChange={setListName} />
+      <SegmentedControl
+        label="Show"
+        options={LIST_OPTIONS}
+        value={listName}
+        onChange={setListName}
+      />
     </View>
   );
 
@@ -35,7 +46,11 @@ export function SellerLists({ sellerId, summary }: SellerListsProps): ReactEleme
       query={listingsQuery}
       header={header}
       emptyState={
-        <EmptyState icon={Tag} title="Nothing for sale right now" message="New listings from this seller appear here." />
+        <EmptyState
+          icon={Tag}
+          title="Nothing for sale right now"
+          message="New listings from this seller appear here."
+        />
       }
     />
   );

@@ -15,31 +15,55 @@ import { SellerLists } from './SellerLists';
 import { SellerSummary, SellerSummarySkeleton } from './SellerSummary';
 
 function SellerContent({ sellerId }: { sellerId: string }): ReactElement {
-  const { currentData, error, isFetching, refetch } = useGetSellerQuery(sellerId);
+  const { currentData, error, isFetching, refetch } =
+    useGetSellerQuery(sellerId);
   if (hasErrorCode(error, 'not_found')) {
     return (
-      <EmptyState icon={UserRoundX} title="Account not available" message="This account has been closed or suspended." />
+      <EmptyState
+        icon={UserRoundX}
+        title="Account not available"
+        message="This account has been closed or suspended."
+      />
     );
   }
   if (!currentData && error && !isFetching) {
-    return <ErrorState title="Couldn’t load this seller" error={error} onRetry={() => void refetch()} />;
+    return (
+      <ErrorState
+        title="Couldn’t load this seller"
+        error={error}
+        onRetry={() => void refetch()}
+      />
+    );
   }
   return (
     <SellerLists
       sellerId={sellerId}
-      summary={currentData ? <SellerSummary seller={currentData} /> : <SellerSummarySkeleton />}
+      summary={
+        currentData ? (
+          <SellerSummary seller={currentData} />
+        ) : (
+          <SellerSummarySkeleton />
+        )
+      }
     />
   );
 }
 
-export function SellerScreen({ route }: RootScreenProps<'Seller'>): ReactElement {
+export function SellerScreen({
+  route,
+}: RootScreenProps<'Seller'>): ReactElement {
   const { sellerId } = route.params;
   const isOwnPage = useAppSelector(selectUserId) === sellerId;
   const { isSuccess } = useGetSellerQuery(sellerId);
   return (
     <Screen>
       <StackHeader title={isOwnPage ? 'Your seller page' : 'Seller'}>
-        {isSuccess && !isOwnPage && <ReportButton variant="header" target={{ targetType: 'user', targetId: sellerId }} />}
+        {isSuccess && !isOwnPage && (
+          <ReportButton
+            variant="header"
+            target={{ targetType: 'user', targetId: sellerId }}
+          />
+        )}
       </StackHeader>
       <SellerContent sellerId={sellerId} />
     </Screen>

@@ -17,7 +17,10 @@ import type { Schemas } from '../../services/api/types';
 import { formatCount, formatNumber } from '../../utils/text';
 
 function formatMonth(timestamp: string): string {
-  return new Date(timestamp).toLocaleDateString(undefined, { month: 'long', year: 'numeric' });
+  return new Date(timestamp).toLocaleDateString(undefined, {
+    month: 'long',
+    year: 'numeric',
+  });
 }
 
 type StatisticProps = { value: string; label: string; hasStar?: boolean };
@@ -65,7 +68,11 @@ export function SellerSummary({ seller }: SellerSummaryProps): ReactElement {
       <Card style={tw`flex-row`}>
         <Statistic
           value={isRated ? formatAverage(seller) : '–'}
-          label={isRated ? formatCount(seller.ratingCount, 'review') : 'Not rated yet'}
+          label={
+            isRated
+              ? formatCount(seller.ratingCount, 'review')
+              : 'Not rated yet'
+          }
           hasStar={isRated}
         />
         <View style={tw`w-px bg-border`} />

@@ -19,7 +19,11 @@ export type StarFieldProps = {
   onChange: (stars: number) => void;
 };
 
-export function StarField({ stars, error, onChange }: StarFieldProps): ReactElement {
+export function StarField({
+  stars,
+  error,
+  onChange,
+}: StarFieldProps): ReactElement {
   return (
     <Field
       label="Rating"
@@ -30,7 +34,11 @@ export function StarField({ stars, error, onChange }: StarFieldProps): ReactElem
         </Text>
       }
     >
-      <View role="radiogroup" aria-label="Rating" style={[getInputBoxStyle(Boolean(error)), tw`gap-0`]}>
+      <View
+        role="radiogroup"
+        aria-label="Rating"
+        style={[getInputBoxStyle(Boolean(error)), tw`gap-0`]}
+      >
         {STAR_VALUES.map(value => (
           <Touchable
             key={value}
@@ -40,7 +48,12 @@ export function StarField({ stars, error, onChange }: StarFieldProps): ReactElem
             onPress={() => onChange(value)}
             style={tw`h-18 flex-1 items-center justify-center`}
           >
-            <Icon glyph={Star} size={34} color={value <= stars ? 'featured' : 'tertiary'} isFilled={value <= stars} />
+            <Icon
+              glyph={Star}
+              size={34}
+              color={value <= stars ? 'featured' : 'tertiary'}
+              isFilled={value <= stars}
+            />
           </Touchable>
         ))}
       </View>

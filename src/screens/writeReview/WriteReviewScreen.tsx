@@ -36,7 +36,10 @@ function countCharacters(text: string): number {
 
 function validateText(text: string): true | string {
   const count = countCharacters(text);
-  return (count >= minLength && count <= maxLength) || `Write ${minLength} to ${formatNumber(maxLength)} characters`;
+  return (
+    (count >= minLength && count <= maxLength) ||
+    `Write ${minLength} to ${formatNumber(maxLength)} characters`
+  );
 }
 
 function TextCounter(): ReactElement {
@@ -58,7 +61,10 @@ function ReviewedListing({ listing }: ListingCardProps): ReactElement {
   );
 }
 
-export function WriteReviewScreen({ navigation, route }: RootScreenProps<'WriteReview'>): ReactElement {
+export function WriteReviewScreen({
+  navigation,
+  route,
+}: RootScreenProps<'WriteReview'>): ReactElement {
   const { listing } = route.params;
   const showToast = useShowToast();
   const [createReview, { isSuccess }] = useCreateReviewMutation();
@@ -87,7 +93,11 @@ export function WriteReviewScreen({ navigation, route }: RootScreenProps<'WriteR
             name="stars"
             rules={{ min: { value: 1, message: 'Choose 1 to 5 stars' } }}
             render={({ field, fieldState }) => (
-              <StarField stars={field.value} error={fieldState.error?.message} onChange={field.onChange} />
+              <StarField
+                stars={field.value}
+                error={fieldState.error?.message}
+                onChange={field.onChange}
+              />
             )}
           />
           <FormTextField
@@ -110,7 +120,10 @@ export function WriteReviewScreen({ navigation, route }: RootScreenProps<'WriteR
             onPress={submit}
           />
         </ActionBar>
-        <UnsavedChangesGuard message="Your review hasn’t been posted." isSaved={isSuccess} />
+        <UnsavedChangesGuard
+          message="Your review hasn’t been posted."
+          isSaved={isSuccess}
+        />
       </FormProvider>
     </Screen>
   );

@@ -1,6 +1,8 @@
 export const FALLBACK_ERROR_MESSAGE =
   'Something went wrong on our side. Please try again.';
 
+export const ALREADY_REVIEWED_MESSAGE = 'You’ve already reviewed this listing.';
+
 /** User text by the server's error code. */
 export const ERROR_MESSAGES: Record<string, string> = {
   authentication_required: 'Sign in to continue.',
@@ -25,6 +27,15 @@ export const ERROR_MESSAGES: Record<string, string> = {
   own_listing: 'This is your own listing.',
   recipient_blocked: 'You blocked this user.',
   recipient_unavailable: 'This user can’t receive your messages.',
+  account_suspended:
+    'This account has been suspended for breaking the terms of use.',
+  action_not_applicable: 'Another moderator has already dealt with this.',
+  already_reviewed: ALREADY_REVIEWED_MESSAGE,
+  listing_hidden: 'A moderator hid this listing, so it can’t be changed.',
+  moderator_protected: 'A moderator can’t be suspended.',
+  moderator_required: 'Only moderators can do this.',
+  own_content: 'You can’t report or moderate your own content.',
+  review_hidden: 'A moderator hid this review, so it can’t be changed.',
   too_many_requests: 'That was a lot at once. Wait a moment and try again.',
   verification_required: 'Verify your e-mail and phone first.',
 };

@@ -9,6 +9,7 @@ import {
   notificationsApi,
 } from '../api/notificationsApi';
 import { flattenPages } from '../api/pagination';
+import { reviewsApi } from '../api/reviewsApi';
 import type { Schemas } from '../api/types';
 
 const { endpoints, util } = notificationsApi;
@@ -45,13 +46,29 @@ export function refreshNotifications(): AppThunk {
 }
 
 /** A group that grew keeps its id, and moves to the top. */
-export function receiveNotification(notification: NotificationItem): AppThunk {
+function insertNotification(notification: NotificationItem): AppThunk {
   return updateList(({ pages }) => {
     for (const page of pages) {
       page.items = page.items.filter(item => item.id !== notification.id);
     }
     pages[0]?.items.unshift(notification);
   });
+}
+
+export function receiveNotification(notification: NotificationItem): AppThunk {
+  return dispatch => {
+    dispatch(insertNotification(notification));
+    const { type, target } = notification;
+    if (type === 'review' || type === 'moderation') {
+      dispatch(
+        reviewsApi.util.invalidateTags([
+          'Reviews',
+          'ListingList',
+          { type: 'Listing', id: target.id },
+        ]),
+      );
+    }
+  };
 }
 
 /** Call after the server has marked the matching notifications as read. */

@@ -6,14 +6,14 @@ import {
 import { type ReactElement, useRef } from 'react';
 import { useFormState } from 'react-hook-form';
 
-import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
-import { useSheet } from '../../components/ui/useSheet';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { useSheet } from '../ui/useSheet';
 
-export type UnsavedChangesGuardProps = { title: string; isSaved: boolean };
+export type UnsavedChangesGuardProps = { message: string; isSaved: boolean };
 
 /** Asks before Back or the swipe gesture leaves a changed form. */
 export function UnsavedChangesGuard({
-  title,
+  message,
   isSaved,
 }: UnsavedChangesGuardProps): ReactElement {
   const navigation = useNavigation();
@@ -36,7 +36,7 @@ export function UnsavedChangesGuard({
     <ConfirmSheet
       sheet={sheet}
       title="Discard your changes?"
-      message={`“${title}” stays as it was.`}
+      message={message}
       confirmLabel="Discard changes"
       onConfirm={() => sheet.closeThen(leaveScreen)}
     />
