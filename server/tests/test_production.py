@@ -4,16 +4,18 @@ import sys
 
 import pytest
 from flask import Flask, request
+from socketio import Server, WSGIApp
 
 from boltyard.accounts.jasmin import JasminSmsSender
 from boltyard.accounts.smtp import SmtpEmailSender
 from boltyard.billing.app_store import AppStoreVerifier
 from boltyard.billing.google_play import GooglePlayVerifier
+from boltyard.core.receipts import Receipt, Store, UnconfirmedReceiptError
 from boltyard.notifications.gorush import GorushPushSender
 from dev.settings import SERVER_DIRECTORY
 from tests.billing.keys import APP_STORE_KEY, GOOGLE_PLAY_KEY, encode_pem
 
-# Every required variable. Starting the entry opens no connection.
+# The required variables and both stores. Starting the entry opens no connection.
 ENVIRONMENT = {
     "DATABASE_URL": "postgresql:///boltyard",
     "REDIS_URL": "redis://redis.invalid",
@@ -21,7 +23,7 @@ ENVIRONMENT = {
     "PUBLIC_URL": "https://boltyard.example",
     "OPERATOR_NAME": "Example Operator",
     "CONTACT_EMAIL": "contact@example.com",
-    "MEDIA_URL": "memory://media",
+    "MEDIA_URL": "/var/lib/boltyard/media",
     "TRUSTED_PROXY_COUNT": "1",
     "SMTP_HOST": "smtp.invalid",
     "SMTP_USERNAME": "boltyard",
@@ -43,12 +45,15 @@ ENVIRONMENT = {
 def environment(monkeypatch):
     """A second real application would rebind the extensions that the other tests share."""
     monkeypatch.setattr("boltyard.app.create_app", create_bare_app)
+    monkeypatch.setattr("boltyard.core.log_format.configure_logging", lambda _level: None)
     for name, value in ENVIRONMENT.items():
         monkeypatch.setenv(name, value)
 
 
 def create_bare_app(settings, integrations):
     app = Flask(__name__)
+    app.extensions["socketio"] = Server(async_mode="threading", monitor_clients=False)
+    app.wsgi_app = WSGIApp(app.extensions["socketio"], app.wsgi_app)
     app.extensions.update(settings=settings, integrations=integrations, celery=None)
     return app
 
@@ -120,6 +125,39 @@ def test_the_client_address_is_the_one_that_the_trusted_proxy_appended():
     headers = {"X-Forwarded-For": "198.51.100.1, 203.0.113.9"}
 
     assert app.test_client().get("/address", headers=headers).text == "203.0.113.9"
+
+
+def test_a_socket_has_the_address_that_the_trusted_proxy_appended():
+    app = load_entry()
+    app.extensions["socketio"].eio.start_background_task = lambda *_arguments: None
+
+    headers = {"X-Forwarded-For": "198.51.100.1, 203.0.113.9"}
+    app.test_client().get("/socket.io/?EIO=4&transport=polling", headers=headers)
+
+    [environ] = app.extensions["socketio"].environ.values()
+    assert environ["REMOTE_ADDR"] == "203.0.113.9"
+
+
+def test_a_trailing_slash_of_the_public_url_is_removed(monkeypatch):
+    monkeypatch.setenv("PUBLIC_URL", "https://boltyard.example/")
+
+    assert load_entry().extensions["settings"].public_url == "https://boltyard.example"
+
+
+def test_an_unsupported_media_url_is_named(monkeypatch):
+    monkeypatch.setenv("MEDIA_URL", "gs://bucket")
+
+    with pytest.raises(SystemExit, match="MEDIA_URL"):
+        load_entry()
+
+
+def test_an_unconfigured_store_confirms_no_receipt(monkeypatch):
+    monkeypatch.delenv("GOOGLE_PLAY_CLIENT_EMAIL")
+    monkeypatch.delenv("GOOGLE_PLAY_PRIVATE_KEY")
+    verifier = load_entry().extensions["integrations"].receipt_verifiers[Store.GOOGLE_PLAY]
+
+    with pytest.raises(UnconfirmedReceiptError, match="not configured"):
+        verifier.verify(Receipt(Store.GOOGLE_PLAY, "token", "featured_7_days"))
 
 
 def test_only_configured_social_networks_get_a_publisher(monkeypatch):

@@ -3,9 +3,9 @@
 from http import HTTPStatus
 
 from sqlalchemy import ColumnElement
-from werkzeug.security import check_password_hash, generate_password_hash
 
 from boltyard.accounts.codes import ExpiredCodeError, consume_code, discard_codes, issue_code
+from boltyard.accounts.hashing import hash_password, verify_password
 from boltyard.accounts.limits import list_password_reset_limits, list_sign_in_limits
 from boltyard.accounts.models import CodePurpose, User, UserSession
 from boltyard.accounts.schemas import CurrentUser, SessionResponse, SignUpResponse
@@ -18,6 +18,7 @@ from boltyard.accounts.users import (
     require_available_email,
 )
 from boltyard.accounts.verification import issue_verification_code
+from boltyard.core.connections import release_connection
 from boltyard.core.database import db
 from boltyard.core.errors import ApiError
 
@@ -45,7 +46,8 @@ def start_session(user: User) -> SessionResponse:
 
 def sign_up(email: str, password: str) -> SignUpResponse:
     require_available_email(email)
-    user = User(email=email, password_hash=generate_password_hash(password))
+    release_connection()
+    user = User(email=email, password_hash=hash_password(password))
     db.session.add(user)
     session = start_session(user)
     wait_seconds = issue_verification_code(user, CodePurpose.EMAIL_VERIFICATION, email)
@@ -55,9 +57,11 @@ def sign_up(email: str, password: str) -> SignUpResponse:
 
 def authenticate_user(email: str, password: str) -> User:
     """Return the user, locked, so that a concurrent password reset also ends the new session."""
-    for user in list_users_by_email(email, MAX_SIGN_IN_CANDIDATE_COUNT):
+    candidates = list_users_by_email(email, MAX_SIGN_IN_CANDIDATE_COUNT)
+    release_connection()
+    for user in candidates:
         is_unchanged = (User.id == user.id) & (User.password_hash == user.password_hash)
-        if check_password_hash(user.password_hash, password) and lock_users(is_unchanged):
+        if verify_password(user.password_hash, password) and lock_users(is_unchanged):
             return user
     raise InvalidCredentialsError
 
@@ -105,7 +109,7 @@ def send_password_reset_code(email: str) -> int:
 
 def replace_password(user: User, password: str, *session_conditions: ColumnElement[bool]) -> None:
     """Set the password, and revoke the user's codes and matching sessions."""
-    user.password_hash = generate_password_hash(password)
+    user.password_hash = hash_password(password)
     end_sessions(UserSession.user_id == user.id, *session_conditions)
     discard_codes(user)
 

@@ -1,13 +1,19 @@
 """The API's error format: {error: {code, message, fields?, retryAfterSeconds?}}."""
 
+import logging
 from http import HTTPStatus
 
 from flask import Flask, Response
 from pydantic import Field, ValidationError
 from pydantic.alias_generators import to_camel, to_snake
+from redis import RedisError
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
 from boltyard.core.schemas import ResponseModel
+
+logger = logging.getLogger(__name__)
 
 
 class ErrorDetail(ResponseModel):
@@ -54,6 +60,24 @@ class RateLimitError(ApiError):
         self.detail.retry_after_seconds = retry_after_seconds
 
 
+class ServiceUnavailableError(ApiError):
+    def __init__(self, message: str) -> None:
+        super().__init__(HTTPStatus.SERVICE_UNAVAILABLE, "service_unavailable", message)
+
+
+class StorageUnavailableError(Exception):
+    """The media directory or bucket does not respond."""
+
+
+# OperationalError covers lost connections, statement and lock timeouts, and deadlocks.
+OUTAGE_ERRORS = (OperationalError, PoolTimeoutError, RedisError, StorageUnavailableError)
+
+
+def convert_outage_error(error: BaseException) -> ServiceUnavailableError:
+    logger.error("A backing service is unavailable", exc_info=error)
+    return ServiceUnavailableError("A backing service is unavailable or overloaded; retry later")
+
+
 def convert_validation_error(error: ValidationError) -> InvalidFieldsError:
     fields: dict[str, str] = {}
     for item in error.errors():
@@ -77,6 +101,12 @@ def render_http_exception(exception: HTTPException) -> Response:
     return render_api_error(ApiError(status, code, exception.description or status.phrase))
 
 
+def render_outage_error(error: Exception) -> Response:
+    return render_api_error(convert_outage_error(error))
+
+
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, render_api_error)
     app.register_error_handler(HTTPException, render_http_exception)
+    for error_type in OUTAGE_ERRORS:
+        app.register_error_handler(error_type, render_outage_error)

@@ -7,13 +7,18 @@ from datetime import timedelta
 from typing import Any
 
 from celery import Celery, Task
+from celery.signals import worker_init
 from flask import Flask
 from kombu.exceptions import OperationalError
 
+from boltyard.core.connections import set_timeouts
 from boltyard.core.settings import Settings
 from boltyard.core.transactions import call_after_commit
 
 logger = logging.getLogger(__name__)
+
+# Periodic tasks delete many rows in one statement, and shares wait for each other's posts.
+WORKER_DATABASE_TIMEOUT_SECONDS = 600
 
 # Maps each periodic task to its interval.
 Schedule = Mapping["Task[[], None]", timedelta]
@@ -25,11 +30,15 @@ def init_celery(app: Flask, settings: Settings, schedule: Schedule) -> None:
             with app.app_context():
                 return self.run(*args, **kwargs)
 
+    def extend_timeouts(**_arguments: object) -> None:
+        set_timeouts(app, WORKER_DATABASE_TIMEOUT_SECONDS, WORKER_DATABASE_TIMEOUT_SECONDS)
+
     celery = Celery(app.name, broker=settings.redis_url, task_cls=AppContextTask)
     celery.conf.update(
         broker_transport_options={
             "global_keyprefix": settings.redis_key_prefix,
             "socket_connect_timeout": 1,
+            "socket_timeout": 5,
             "max_retries": 0,
         },
         broker_connection_max_retries=None,
@@ -41,6 +50,7 @@ def init_celery(app: Flask, settings: Settings, schedule: Schedule) -> None:
         },
     )
     celery.set_default()
+    worker_init.connect(extend_timeouts, weak=False)
     app.extensions["celery"] = celery
 
 

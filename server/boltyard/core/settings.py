@@ -1,19 +1,25 @@
 """Configuration, read from environment variables with the upper-cased field names."""
 
+import os
+
 from flask import current_app
-from pydantic import Field, SecretStr
+from pydantic import Field, NonNegativeInt, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings
 from sqlalchemy import URL, make_url
 
 
 class Settings(BaseSettings):
     database_url: str
+    # Connections of one process.
+    database_pool_size: PositiveInt = 15
+    # 0 disables it. Migrations and the worker are exempt.
+    statement_timeout_seconds: NonNegativeInt = 10
     redis_url: str
     secret_key: SecretStr = Field(min_length=32)
     # Origin of this server as phones and browsers address it.
-    public_url: str
-    # A directory or an fsspec URL such as s3://bucket/prefix.
-    media_url: str
+    public_url: str = Field(pattern=r"^https?://[^/]+/?$")
+    # A directory, or s3://bucket/prefix.
+    media_url: str = Field(pattern=r"^(s3://.+|[^:]+)$")
     # Named in the terms of use and the privacy policy.
     operator_name: str = Field(min_length=1)
     contact_email: str = Field(min_length=1)
@@ -29,6 +35,11 @@ class Settings(BaseSettings):
     # Words and phrases, separated by commas. A listing or review that contains one is reported.
     moderation_terms: str = ""
 
+    @field_validator("public_url")
+    @classmethod
+    def remove_trailing_slash(cls, url: str) -> str:
+        return url.removesuffix("/")
+
     @property
     def sqlalchemy_url(self) -> URL:
         return make_url(self.database_url).set(drivername="postgresql+psycopg")
@@ -37,6 +48,13 @@ class Settings(BaseSettings):
     def redis_key_prefix(self) -> str:
         """Separates the keys and queues of environments that share one Redis server."""
         return f"{self.sqlalchemy_url.database}:"
+
+
+def is_configured(settings_type: type[BaseSettings]) -> bool:
+    """For an optional service. One required variable is enough; loading names the missing ones."""
+    prefix = settings_type.model_config["env_prefix"]
+    names = (name for name, field in settings_type.model_fields.items() if field.is_required())
+    return any(os.environ.get(f"{prefix}{name.upper()}") for name in names)
 
 
 def get_settings() -> Settings:

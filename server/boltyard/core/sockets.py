@@ -9,31 +9,33 @@ from http import HTTPStatus
 from typing import Any, TypeVar
 from urllib.parse import urlsplit
 
-from flask import Flask
+from flask import Flask, request
 from flask_socketio import SocketIO
 from pydantic import BaseModel, ValidationError
-from socketio import RedisManager
 
 from boltyard.core.access import Access, require_access
-from boltyard.core.errors import ApiError, ErrorResponse, convert_validation_error
+from boltyard.core.errors import (
+    OUTAGE_ERRORS,
+    ApiError,
+    ErrorResponse,
+    convert_outage_error,
+    convert_validation_error,
+)
+from boltyard.core.log_context import start_event_log
 from boltyard.core.openapi import MAX_JSON_BYTE_COUNT
 from boltyard.core.settings import Settings
+from boltyard.core.socket_manager import DisconnectingRedisManager
 from boltyard.core.transactions import call_after_commit
 
 logger = logging.getLogger(__name__)
+# Below WARNING, Socket.IO logs each packet, the handshake's token included.
+library_logger = logging.getLogger("socketio")
+library_logger.setLevel(logging.WARNING)
 
 Payload = TypeVar("Payload", bound=BaseModel)
 EventHandlers = Mapping[str, Callable[..., object]]
 
 socketio = SocketIO()
-
-
-class DisconnectingRedisManager(RedisManager):  # type: ignore[misc]
-    """Closing a room disconnects its sockets. Every process does so for its own."""
-
-    def basic_close_room(self, room: str, namespace: str) -> None:
-        for socket_id, _ in list(self.get_participants(namespace, room)):
-            self.server.disconnect(socket_id, namespace, ignore_queue=True)
 
 
 def is_origin_allowed(app: Flask, origin: str | None, environ: Mapping[str, Any]) -> bool:
@@ -50,13 +52,15 @@ def init_sockets(app: Flask, settings: Settings, handlers: EventHandlers) -> Non
         "async_mode": "gevent",
         # The events of one socket are handled in the order in which they were sent.
         "async_handlers": False,
+        "logger": library_logger,
+        "engineio_logger": library_logger,
         "transports": ["websocket"],
         "max_http_buffer_size": MAX_JSON_BYTE_COUNT,
         "cors_allowed_origins": partial(is_origin_allowed, app),
         "client_manager": DisconnectingRedisManager(
             settings.redis_url,
             channel=f"{settings.redis_key_prefix}socketio",
-            redis_options={"socket_connect_timeout": 1},
+            redis_options={"socket_connect_timeout": 1, "socket_timeout": 1},
         ),
     }
     socketio.init_app(app, **options)
@@ -67,6 +71,8 @@ def init_sockets(app: Flask, settings: Settings, handlers: EventHandlers) -> Non
 
 def render_event_error(error: BaseException) -> dict[str, Any]:
     """Return the acknowledgement of a failed event, in the error format of the HTTP API."""
+    if isinstance(error, OUTAGE_ERRORS):
+        error = convert_outage_error(error)
     if not isinstance(error, ApiError):
         logger.error("A socket event handler failed", exc_info=error)
         status = HTTPStatus.INTERNAL_SERVER_ERROR
@@ -87,6 +93,7 @@ def create_event_handler(
     """Check access and validate as a route does. The result of `handle` is the acknowledgement."""
 
     def handle_event(data: object = None) -> dict[str, Any]:
+        start_event_log(request.event["message"])  # type: ignore[attr-defined]
         require_access(access)
         result = handle(parse_payload(data, model))
         return result.model_dump(mode="json") if result else {}

@@ -1,6 +1,7 @@
 from functools import lru_cache
 
 from boltyard.core.errors import InvalidFieldsError
+from boltyard.core.thread_pools import cpu_pool
 from boltyard.maps.basemap import Tile
 from boltyard.maps.rendering import render_tile
 
@@ -13,7 +14,7 @@ def get_tile_png(zoom: int, x: int, y: int) -> bytes:
     require_range("zoom", zoom, MAX_ZOOM)
     require_range("x", x, 2**zoom - 1)
     require_range("y", y, 2**zoom - 1)
-    return render_tile(Tile(zoom, x, y))
+    return cpu_pool.run(render_tile, Tile(zoom, x, y))
 
 
 def require_range(parameter_name: str, value: int, max_value: int) -> None:

@@ -10,8 +10,10 @@ from flask import Response
 from sqlalchemy import ColumnElement, or_, select
 
 from boltyard.core.clock import get_current_time
+from boltyard.core.connections import release_connection
 from boltyard.core.database import db
 from boltyard.core.errors import ApiError, NotFoundError
+from boltyard.core.thread_pools import cpu_pool
 from boltyard.media import storage
 from boltyard.media.models import Image, ImageVariant, ImageVisibility
 from boltyard.media.processing import process_photo
@@ -40,7 +42,8 @@ def build_unexpired_condition() -> ColumnElement[bool]:
 
 def create_image(stream: IO[bytes], uploader_id: uuid.UUID | None) -> Image:
     """Commits the row before writing the files, so that beat also removes a partial write."""
-    photo = process_photo(stream)
+    release_connection()
+    photo = cpu_pool.run(process_photo, stream)
     image_id = uuid.uuid4()
     image = Image(
         id=image_id,
@@ -112,6 +115,7 @@ def build_image_response(image: Image, variant: ImageVariant) -> Response:
         "Cache-Control": f"{image.visibility}, max-age={CACHE_MAX_AGE_SECONDS}, immutable",
         "X-Content-Type-Options": "nosniff",
     }
+    release_connection()
     content = storage.read_file(build_file_path(image, variant))
     return Response(content, mimetype="image/jpeg", headers=headers)
 

@@ -1,0 +1,32 @@
+from functools import cache
+
+from alembic.runtime.migration import MigrationContext
+from alembic.script import ScriptDirectory
+from flask import current_app
+from redis import Redis, RedisError
+
+from boltyard.core.database import db
+from boltyard.core.settings import get_settings
+
+REDIS_TIMEOUT_SECONDS = 1
+
+
+@cache
+def list_outdated_revisions() -> set[str | None]:
+    """Every revision that this release migrates from. None is an empty database."""
+    scripts = ScriptDirectory(current_app.extensions["migrate"].directory)
+    return {None, *(script.revision for script in scripts.walk_revisions() if not script.is_head)}
+
+
+def has_pending_migrations() -> bool:
+    """A revision of a later release counts as migrated, so that a rolling update keeps serving."""
+    revision = MigrationContext.configure(db.session.connection()).get_current_revision()
+    return revision in list_outdated_revisions()
+
+
+def is_redis_available() -> bool:
+    try:
+        with Redis.from_url(url, socket_timeout=REDIS_TIMEOUT_SECONDS) as redis:
+            return bool(redis.ping())
+    except RedisError:
+        return False
