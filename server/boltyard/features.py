@@ -18,6 +18,8 @@ from boltyard.chat import events as chat_events
 from boltyard.chat import routes as chat_routes
 from boltyard.core.jobs import Schedule
 from boltyard.core.sockets import EventHandlers
+from boltyard.favorites import routes as favorite_routes
+from boltyard.favorites import tasks as favorite_tasks
 from boltyard.geo import routes as geo_routes
 from boltyard.health import routes as health_routes
 from boltyard.legal import routes as legal_routes
@@ -34,6 +36,8 @@ from boltyard.notifications import push as push_delivery
 from boltyard.notifications import routes as notification_routes
 from boltyard.notifications import service as notification_service
 from boltyard.reviews import routes as review_routes
+from boltyard.saved_searches import routes as saved_search_routes
+from boltyard.saved_searches import tasks as saved_search_tasks
 from boltyard.search import routes as search_routes
 from boltyard.sellers import my_listings_routes
 from boltyard.sellers import page_routes as seller_page_routes
@@ -60,6 +64,8 @@ BLUEPRINTS = [
     review_routes.blueprint,
     seller_page_routes.blueprint,
     search_routes.blueprint,
+    favorite_routes.blueprint,
+    saved_search_routes.blueprint,
     ad_routes.blueprint,
     vehicle_routes.blueprint,
     web_routes.blueprint,
@@ -79,5 +85,7 @@ SCHEDULE: Schedule = {
     billing_tasks.requeue_unfinished_purchases: timedelta(minutes=5),
     view_counting.delete_expired_views: timedelta(hours=1),
     social_tasks.requeue_due_shares: timedelta(minutes=1),
+    favorite_tasks.requeue_pending_price_changes: timedelta(minutes=1),
+    saved_search_tasks.requeue_matches_and_alerts: timedelta(minutes=1),
     media_tasks.delete_expired_images: timedelta(hours=1),
 }

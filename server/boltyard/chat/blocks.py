@@ -45,3 +45,10 @@ def list_blocked_users(blocker_id: uuid.UUID, cursor: str | None) -> tuple[list[
 def get_blocker_ids(first_id: uuid.UUID, second_id: uuid.UUID) -> set[uuid.UUID]:
     """Return those of the two users who have blocked the other."""
     return set(db.session.scalars(BLOCKER_IDS_STATEMENT, {"first": first_id, "second": second_id}))
+
+
+def list_blocked_party_ids(user_id: uuid.UUID) -> list[uuid.UUID]:
+    """Return the users whom `user_id` has blocked, and those who have blocked `user_id`."""
+    blocked_ids = select(Block.blocked_id).filter_by(blocker_id=user_id)
+    blocker_ids = select(Block.blocker_id).filter_by(blocked_id=user_id)
+    return list(db.session.scalars(blocked_ids.union(blocker_ids)))
