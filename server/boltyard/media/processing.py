@@ -7,13 +7,16 @@ from http import HTTPStatus
 from typing import IO
 
 from PIL import Image, ImageCms, ImageOps
+from PIL.JpegImagePlugin import JpegImageFile
 from pillow_heif import register_heif_opener
 
 from boltyard.core.errors import ApiError
 from boltyard.media.models import ImageVariant
 
 MAX_FILE_BYTE_COUNT = 20 * 1024 * 1024
-MAX_PIXEL_COUNT = 100_000_000
+# Only a JPEG decodes at a reduced size; the other formats take up to 12 bytes a pixel.
+MAX_JPEG_PIXEL_COUNT = 100_000_000
+MAX_OTHER_PIXEL_COUNT = 25_000_000
 MAX_THUMBNAIL_BYTE_COUNT = 25_000
 # Lengths of the longer side, in pixels.
 LARGE_SIZE = 1600
@@ -49,8 +52,9 @@ def check_byte_count(stream: IO[bytes]) -> None:
 
 def check_pixel_count(photo: Image.Image) -> None:
     pixel_count = photo.width * photo.height
-    if pixel_count > MAX_PIXEL_COUNT:
-        raise ImageTooLargeError(f"file has {pixel_count} pixels; the limit is {MAX_PIXEL_COUNT}")
+    max_count = MAX_JPEG_PIXEL_COUNT if isinstance(photo, JpegImageFile) else MAX_OTHER_PIXEL_COUNT
+    if pixel_count > max_count:
+        raise ImageTooLargeError(f"file has {pixel_count} pixels; the limit is {max_count}")
 
 
 def apply_color_profile(photo: Image.Image) -> None:

@@ -122,8 +122,11 @@ def test_file_over_20_mb_is_refused(client, byte_count):
     assert post_photo(client, encode_photo().ljust(byte_count, b"\0")).status_code == 413
 
 
-def test_photo_over_100_megapixels_is_refused_from_its_header(client):
-    header = encode_photo(Image.new("1", (10_001, 10_000)), "PNG")[:100]
+@pytest.mark.parametrize(
+    ("image_format", "size"), [("JPEG", (10_001, 10_000)), ("PNG", (5001, 5000))]
+)
+def test_photo_over_the_pixel_limit_is_refused_from_its_header(client, image_format, size):
+    header = encode_photo(Image.new("L", size), image_format)[:1000]
 
     response = post_photo(client, header)
 
@@ -139,3 +142,7 @@ def test_unverified_user_cannot_upload(create_client):
     client = create_client(UserFactory(phone_verified=False))
 
     assert get_error_code(post_photo(client, encode_photo())) == "verification_required"
+
+
+def test_jpeg_of_48_megapixels_is_accepted(client):
+    assert post_photo(client, encode_photo(Image.new("L", (8000, 6000)))).status_code == 201
