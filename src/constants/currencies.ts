@@ -25,3 +25,48 @@ export const CURRENCIES: Record<string, Currency | undefined> = {
   THB: { name: 'Thai baht', symbols: ['฿'] },
   ZAR: { name: 'South African rand', symbols: ['R'] },
 };
+
+/**
+ * The decimal places of a currency's minor unit, where they are not 2. They equal the server's.
+ * Intl cannot supply them: its values for HUF, IDR and others differ between systems and versions.
+ */
+export const CURRENCY_EXPONENTS: Record<string, number | undefined> = {
+  AFN: 0,
+  ALL: 0,
+  BHD: 3,
+  BIF: 0,
+  CLP: 0,
+  COP: 0,
+  DJF: 0,
+  GNF: 0,
+  HUF: 0,
+  IDR: 0,
+  IQD: 0,
+  IRR: 0,
+  ISK: 0,
+  JOD: 3,
+  JPY: 0,
+  KMF: 0,
+  KPW: 0,
+  KRW: 0,
+  KWD: 3,
+  LAK: 0,
+  LBP: 0,
+  LYD: 3,
+  MGA: 0,
+  MMK: 0,
+  OMR: 3,
+  PYG: 0,
+  RWF: 0,
+  SLL: 0,
+  SOS: 0,
+  SYP: 0,
+  TND: 3,
+  UGX: 0,
+  VND: 0,
+  VUV: 0,
+  XAF: 0,
+  XOF: 0,
+  XPF: 0,
+  YER: 0,
+};
