@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { Animated, Pressable, ScrollView, View } from 'react-native';
+import { Animated, Platform, Pressable, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -12,6 +12,8 @@ import { useSwipeDown } from './useSwipeDown';
 
 const ANIMATION_DURATION_MS = 220;
 const TOP_GAP = 24;
+/** On iOS, onModalHide precedes the native dismissal, during which nothing can be presented. */
+const CLOSED_EVENT_NAME = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
 
 export type SheetProps = PropsWithChildren<{
   sheet: SheetController;
@@ -45,7 +47,7 @@ export function Sheet({
       isVisible={sheet.isOpen}
       onBackButtonPress={sheet.close}
       onModalWillShow={() => swipe.offset.setValue(0)}
-      onModalHide={sheet.handleClosed}
+      {...{ [CLOSED_EVENT_NAME]: sheet.handleClosed }}
       animationInTiming={duration}
       animationOutTiming={duration}
       backdropTransitionOutTiming={duration}

@@ -7,7 +7,7 @@ export type SheetController = {
   close: () => void;
   /** iOS cannot present a sheet, picker or screen while a sheet is closing, so `action` waits. */
   closeThen: (action: () => void) => void;
-  /** Called by Sheet when its closing animation ends. */
+  /** Called by Sheet once it has left the screen. */
   handleClosed: () => void;
 };
 
