@@ -1,11 +1,14 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useEffect, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 
+import { SignUpPrompt } from '../../components/account/SignUpPrompt';
 import {
   convertToFormValues,
   type ListingContent,
 } from '../../components/listingForm/conversion';
+import { selectUserId } from '../../store/sessionSlice';
 import { UnsavedChangesGuard } from '../../components/layout/UnsavedChangesGuard';
 import { ListingForm } from '../../components/listingForm/ListingForm';
 import { useListingForm } from '../../components/listingForm/useListingForm';
@@ -14,11 +17,12 @@ import { usePlatform } from '../../platform/PlatformContext';
 import { useUpdateListingMutation } from '../../services/api/listingsApi';
 import type { Schemas } from '../../services/api/types';
 import { releasePhotos } from '../../services/uploads/listingPhotos';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { listLocalPhotoNames } from '../../store/listingFormValues';
 
 export type EditFormProps = { listing: Schemas['ListingDetail'] };
 
+/** The changes stay in the form while an expired session is renewed. */
 export function EditForm({ listing }: EditFormProps): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -27,6 +31,7 @@ export function EditForm({ listing }: EditFormProps): ReactElement {
   const [updateListing] = useUpdateListingMutation();
   const [isSaved, setIsSaved] = useState(false);
   const form = useListingForm(convertToFormValues(listing, locale));
+  const isSeller = useAppSelector(selectUserId) === listing.sellerId;
   const listingId = listing.id;
 
   useEffect(
@@ -52,11 +57,19 @@ export function EditForm({ listing }: EditFormProps): ReactElement {
 
   return (
     <FormProvider {...form}>
-      <ListingForm
-        submitLabel="Save changes"
-        offlineLabel="Connect to save"
-        onSave={saveChanges}
-      />
+      {isSeller ? (
+        <ListingForm
+          submitLabel="Save changes"
+          offlineLabel="Connect to save"
+          onSave={saveChanges}
+        />
+      ) : (
+        <SignUpPrompt
+          icon={Pencil}
+          title="Sign in to edit"
+          message="Only the seller can change a listing."
+        />
+      )}
       <UnsavedChangesGuard
         message={`“${listing.title}” stays as it was.`}
         isSaved={isSaved}

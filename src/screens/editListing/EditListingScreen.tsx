@@ -1,15 +1,13 @@
-import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { SignUpPrompt } from '../../components/account/SignUpPrompt';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { ErrorState } from '../../components/ui/ErrorState';
 import { Skeleton, SkeletonBlock } from '../../components/ui/Skeleton';
 import { tw } from '../../constants/theme';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
 import type { RootScreenProps } from '../../navigation/types';
 import { useGetListingQuery } from '../../services/api/listingsApi';
+import type { Schemas } from '../../services/api/types';
 import { EditForm } from './EditForm';
 
 const SKELETON_FIELD_HEIGHTS = [104, 52, 52, 44, 52];
@@ -30,10 +28,15 @@ function FormSkeleton(): ReactElement {
 
 type ListingLoaderProps = { listingId: string };
 
+/** Holds the loaded listing, so that the form outlasts a reset of the cache. */
 function ListingLoader({ listingId }: ListingLoaderProps): ReactElement {
   const { data, error, isFetching, refetch } = useGetListingQuery(listingId);
-  if (data) {
-    return <EditForm listing={data} />;
+  const [listing, setListing] = useState<Schemas['ListingDetail']>();
+  if (!listing && data) {
+    setListing(data);
+  }
+  if (listing) {
+    return <EditForm listing={listing} />;
   }
   return error && !isFetching ? (
     <ErrorState
@@ -49,19 +52,10 @@ function ListingLoader({ listingId }: ListingLoaderProps): ReactElement {
 export function EditListingScreen({
   route,
 }: RootScreenProps<'EditListing'>): ReactElement {
-  const { isVerified } = useCurrentUser();
   return (
     <Screen>
       <StackHeader title="Edit listing" />
-      {isVerified ? (
-        <ListingLoader listingId={route.params.listingId} />
-      ) : (
-        <SignUpPrompt
-          icon={Pencil}
-          title="Sign in to edit"
-          message="Only the seller can change a listing."
-        />
-      )}
+      <ListingLoader listingId={route.params.listingId} />
     </Screen>
   );
 }

@@ -72,7 +72,7 @@ function isUntracked(state: RootState, name: string): boolean {
   return !selectUpload(state, name) && !selectUploadedImageId(state, name);
 }
 
-/** Queues the draft's photos that are not uploaded yet, and deletes the files that nothing uses. */
+/** Queues the draft's photos that are not uploaded yet, and deletes every other listing photo. */
 export function reconcilePhotos(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { platform }) => {
     const fileNames = await platform.photoFiles.listNames();

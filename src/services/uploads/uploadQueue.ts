@@ -103,9 +103,17 @@ export function listenForListingUploads(
         !previousState.connectivity.isNetworkConnected),
     effect: (_action, { dispatch }) => dispatch(retryFailedUploads()),
   });
+  // Only for the first session: at a later sign-in, an open Edit form can hold photos.
   startListening({
-    predicate: action =>
-      sessionStarted.match(action) || privateDataCleared.match(action),
+    actionCreator: sessionStarted,
+    effect: (_action, { dispatch, unsubscribe }) => {
+      unsubscribe();
+      return dispatch(reconcilePhotos());
+    },
+  });
+
+  startListening({
+    actionCreator: privateDataCleared,
     effect: (_action, { dispatch }) => dispatch(reconcilePhotos()),
   });
 }

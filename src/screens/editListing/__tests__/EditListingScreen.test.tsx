@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildCurrentUser } from '../../../../test/factories/accounts';
-import { buildListing } from '../../../../test/factories/listings';
+import { buildImage, buildListing } from '../../../../test/factories/listings';
 import { createFakePlatform } from '../../../../test/fakePlatform';
 import { listRequestBodies, server } from '../../../../test/fakeServer';
 import {
@@ -11,6 +11,8 @@ import {
 } from '../../../../test/interactions';
 import { renderWithProviders } from '../../../../test/render';
 import { RootNavigator } from '../../../navigation/RootNavigator';
+import { sessionExpired } from '../../../store/sessionSlice';
+import { startSession } from '../../../store/sessionThunks';
 
 const user = buildCurrentUser();
 const listing = buildListing({
@@ -27,7 +29,7 @@ async function renderEdit() {
     locale: { countryCode: 'DE', currencyCode: 'EUR', decimalSeparator: ',' },
   });
   const params = { listingId: listing.id };
-  const { navigation } = await renderWithProviders(
+  const result = await renderWithProviders(
     <RootNavigator />,
     { platform, user },
     [
@@ -36,7 +38,7 @@ async function renderEdit() {
     ],
   );
   await advanceTimers();
-  return navigation;
+  return result;
 }
 
 it('saves an unchanged listing with the same price and photos', async () => {
@@ -50,7 +52,7 @@ it('saves an unchanged listing with the same price and photos', async () => {
 });
 
 it('returns to the listing after saving', async () => {
-  const navigation = await renderEdit();
+  const { navigation } = await renderEdit();
   await enterText('Title', 'Coilovers, rebuilt');
 
   await pressControl('Save changes');
@@ -61,7 +63,7 @@ it('returns to the listing after saving', async () => {
 });
 
 it('leaves an unchanged form without asking', async () => {
-  const navigation = await renderEdit();
+  const { navigation } = await renderEdit();
 
   await pressControl('Back');
 
@@ -69,7 +71,7 @@ it('leaves an unchanged form without asking', async () => {
 });
 
 it('leaves a changed form only after confirmation', async () => {
-  const navigation = await renderEdit();
+  const { navigation } = await renderEdit();
   await enterText('Title', 'Coilovers, rebuilt');
 
   await pressControl('Back');
@@ -77,4 +79,22 @@ it('leaves a changed form only after confirmation', async () => {
   await pressControl('Discard changes');
 
   expect(navigation.getCurrentRoute()?.name).toBe('ListingDetail');
+});
+
+it('keeps the changes until the seller has renewed an expired session', async () => {
+  server.onPost('/images').reply(201, buildImage('image-2'));
+  const { store } = await renderEdit();
+  await enterText('Title', 'Coilovers, rebuilt');
+  await pressControl('Add photos');
+  await pressControl('Choose from gallery');
+
+  act(() => void store.dispatch(sessionExpired()));
+  await advanceTimers();
+  await act(() => store.dispatch(startSession(user.id, 'renewed-token')));
+  await advanceTimers();
+  await pressControl('Save changes');
+
+  expect(listRequestBodies('patch', LISTING_URL)).toMatchObject([
+    { title: 'Coilovers, rebuilt', imageIds: ['image-1', 'image-2'] },
+  ]);
 });
