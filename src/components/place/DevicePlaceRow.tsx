@@ -1,5 +1,5 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { tw } from '../../constants/theme';
@@ -16,9 +16,18 @@ export function DevicePlaceRow({
   const { locate, isLocating, isDenied, error, openSettings } =
     useDevicePlace();
 
+  // A position can arrive after the sheet has closed, and must not replace a typed place.
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
   const selectDevicePlace = async (): Promise<void> => {
     const place = await locate();
-    if (place) {
+    if (place && isMounted.current) {
       onSelect(place);
     }
   };

@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { tw } from '../../constants/theme';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { type Place, useSuggestPlacesQuery } from '../../services/api/geoApi';
+import { selectAreaPlace } from '../../store/areaSlice';
+import { useAppSelector } from '../../store/hooks';
 import { ErrorState } from '../ui/ErrorState';
 import { OptionRow } from '../ui/OptionRow';
 import { Spinner } from '../ui/Spinner';
@@ -21,8 +23,11 @@ export function PlaceSuggestions({
   onSelect,
 }: PlaceSuggestionsProps): ReactElement {
   const debouncedQuery = useDebouncedValue(query);
+  const origin = useAppSelector(selectAreaPlace);
   const { data, error, isFetching, refetch } = useSuggestPlacesQuery({
     q: debouncedQuery,
+    lat: origin?.lat,
+    lng: origin?.lng,
   });
   if (error && !isFetching) {
     return (

@@ -70,3 +70,20 @@ it('greys out the position and links to Settings when denied', async () => {
   ).toBeDisabled();
   expect(platform.permissions.openSettings).toHaveBeenCalled();
 });
+
+it('ignores a position that arrives after the sheet has closed', async () => {
+  server.onGet('/geocode/reverse').reply(200, MUNICH);
+  const getPosition = () =>
+    new Promise<typeof MUNICH>(resolve =>
+      setTimeout(() => resolve(MUNICH), 10_000),
+    );
+  const onSelect = await renderSheet(
+    createFakePlatform({ location: { getPosition } }),
+  );
+  await pressControl(/Use my location/);
+
+  screen.unmount();
+  await jest.advanceTimersByTimeAsync(20_000);
+
+  expect(onSelect).not.toHaveBeenCalled();
+});
