@@ -31,7 +31,7 @@ export function formatDistance(distanceKm: number): string {
   return `${formatNumber(Math.max(1, Math.round(distanceKm)))} km`;
 }
 
-/** "Torrance" of "Torrance, CA". */
+/** "Torrance" of "Torrance, California". */
 export function getTownName(placeName: string): string {
   return placeName.replace(/,.*/, '');
 }

@@ -10,8 +10,8 @@ import { ListingBadge } from './ListingBadge';
 import { ListingLink } from './ListingLink';
 import { ListingPrice } from './ListingPrice';
 import { formatSpecificationLine } from './listingText';
+import { PlaceLine } from './PlaceLine';
 import type { ListingCardProps } from './types';
-import { usePlaceLabel } from './usePlaceLabel';
 
 /** Dark enough for the title to be legible over a white photo. */
 const TEXT_SCRIM: GradientStop = { color: 'background', opacity: 0.55 };
@@ -19,7 +19,6 @@ const TEXT_SCRIM: GradientStop = { color: 'background', opacity: 0.55 };
 export const FeaturedListingCard = memo(function FeaturedListingCard({
   listing,
 }: ListingCardProps): ReactElement {
-  const placeLabel = usePlaceLabel(listing);
   return (
     <ListingLink
       listing={listing}
@@ -56,13 +55,7 @@ export const FeaturedListingCard = memo(function FeaturedListingCard({
         <View style={tw`flex-row flex-wrap items-center gap-x-2`}>
           <ListingPrice listing={listing} variant="priceMedium" />
           <ListingBadge listing={listing} />
-          <Text
-            variant="caption"
-            numberOfLines={1}
-            style={tw`flex-1 text-right`}
-          >
-            {placeLabel}
-          </Text>
+          <PlaceLine listing={listing} style={tw`flex-1 justify-end`} />
         </View>
       </View>
     </ListingLink>

@@ -10,8 +10,8 @@ import { ListingBadge } from './ListingBadge';
 import { ListingLink } from './ListingLink';
 import { ListingPrice } from './ListingPrice';
 import { formatSpecificationLine } from './listingText';
+import { PlaceLine } from './PlaceLine';
 import type { ListingCardProps } from './types';
-import { usePlaceLabel } from './usePlaceLabel';
 
 /** Shared with the skeleton, so that nothing shifts when the rows arrive. */
 export const ROW_STYLES = {
@@ -23,7 +23,6 @@ export const ROW_STYLES = {
 export const ListingRow = memo(function ListingRow({
   listing,
 }: ListingCardProps): ReactElement {
-  const placeLabel = usePlaceLabel(listing);
   return (
     <ListingLink listing={listing} style={ROW_STYLES.card}>
       <Photo uri={listing.thumbnailUrl} style={ROW_STYLES.photo} />
@@ -43,19 +42,11 @@ export const ListingRow = memo(function ListingRow({
             <ListingPrice listing={listing} />
             <ListingBadge listing={listing} />
           </View>
-          <View style={tw`flex-row gap-0.5`}>
-            <Text
-              variant="caption"
-              color="tertiary"
-              numberOfLines={1}
-              style={tw`shrink`}
-            >
-              {placeLabel}
-            </Text>
-            <Text variant="caption" color="tertiary" style={tw`shrink-0`}>
-              · {formatAge(listing.createdAt)}
-            </Text>
-          </View>
+          <PlaceLine
+            listing={listing}
+            suffix={formatAge(listing.createdAt)}
+            color="tertiary"
+          />
         </View>
       </View>
     </ListingLink>

@@ -6,15 +6,19 @@ import {
   formatDistance,
   getTownName,
 } from '../../utils/geo';
-import { joinParts } from '../../utils/text';
 
 const MAX_RADIUS_KM = Math.max(...RADIUS_OPTIONS_KM);
 
-/** "Carson · 9 km". Beyond the largest radius the region says more: "Osaka, Japan". */
-export function usePlaceLabel(listing: Schemas['ListingCard']): string {
+export type PlaceLabel = { name: string; distance?: string };
+
+/** "Carson" and "9 km". Beyond the largest radius the region says more: "Osaka, Japan". */
+export function usePlaceLabel(listing: Schemas['ListingCard']): PlaceLabel {
   const origin = useAppSelector(selectAreaPlace);
   const distanceKm = origin ? computeDistanceKm(origin, listing) : Infinity;
   return distanceKm > MAX_RADIUS_KM
-    ? listing.placeName
-    : joinParts(getTownName(listing.placeName), formatDistance(distanceKm));
+    ? { name: listing.placeName }
+    : {
+        name: getTownName(listing.placeName),
+        distance: formatDistance(distanceKm),
+      };
 }

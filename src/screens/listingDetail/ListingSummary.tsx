@@ -39,7 +39,7 @@ export type ListingSummaryProps = {
 };
 
 export function ListingSummary({ listing }: ListingSummaryProps): ReactElement {
-  const placeLabel = usePlaceLabel(listing);
+  const { name, distance } = usePlaceLabel(listing);
   return (
     <View style={tw`gap-1`}>
       <View style={tw`flex-row flex-wrap items-center gap-x-2 gap-y-1`}>
@@ -53,7 +53,7 @@ export function ListingSummary({ listing }: ListingSummaryProps): ReactElement {
       <View style={tw`flex-row items-center gap-1`}>
         <Icon glyph={MapPin} size={14} color="secondary" />
         <Text variant="secondary" color="secondary" style={tw`flex-1`}>
-          {joinParts(placeLabel, formatAge(listing.createdAt))}
+          {joinParts(name, distance, formatAge(listing.createdAt))}
         </Text>
         {'ratingCount' in listing && <RatingLabel rating={listing} />}
       </View>

@@ -24,8 +24,8 @@ it.each<[string, Partial<Schemas['ListingDetail']>]>([
       mileageUnit: 'mi',
     },
   ],
-  ['Gardena · 6 km', {}],
-  ['· 2 h ago', {}],
+  ['Gardena', {}],
+  ['· 6 km · 2 h ago', {}],
   ['Osaka, Japan', { placeName: 'Osaka, Japan', lat: 34.69, lng: 135.5 }],
 ])('a row shows "%s"', async (expectedText, fields) => {
   const { store } = await renderWithProviders(
