@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { useFormContext } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 
 import { LIMITS } from '../../constants/limits';
@@ -6,6 +7,7 @@ import { tw } from '../../constants/theme';
 import { addPhotos, releasePhotos } from '../../services/uploads/listingPhotos';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
+  type ListingFormValues,
   type ListingPhoto,
   listLocalPhotoNames,
 } from '../../store/listingFormValues';
@@ -41,11 +43,18 @@ function PhotosInput({
   error,
 }: FieldState<'photos'>): ReactElement {
   const dispatch = useAppDispatch();
+  const form = useFormContext<ListingFormValues>();
   const sourceSheet = useSheet();
   const orderSheet = useSheet();
   const [selectedIndex, setSelectedIndex] = useState(0);
   const failure = useAppSelector(state => selectFailureMessage(state, photos));
 
+  // The gallery can take seconds to deliver its files, during which the photos can change.
+  const appendPhotos = (uris: string[]): void => {
+    const currentPhotos = form.getValues('photos');
+    const fittingUris = uris.slice(0, maxItems - currentPhotos.length);
+    onChange([...currentPhotos, ...dispatch(addPhotos(fittingUris))]);
+  };
   const removePhoto = (photo: ListingPhoto): void => {
     onChange(photos.filter(({ id }) => id !== photo.id));
     void dispatch(releasePhotos(listLocalPhotoNames([photo])));
@@ -100,7 +109,7 @@ function PhotosInput({
         sheet={sourceSheet}
         title="Add photos"
         maxCount={maxItems - photos.length}
-        onPick={uris => onChange([...photos, ...dispatch(addPhotos(uris))])}
+        onPick={appendPhotos}
       />
       <PhotoOrderSheet
         sheet={orderSheet}

@@ -182,3 +182,23 @@ it('re-renders one field for a keystroke', async () => {
   const labels = renderField.mock.calls.map(([props]) => props.label);
   expect(new Set(labels)).toEqual(new Set(['Title']));
 });
+
+it('keeps a photo that was added while the gallery delivered another', async () => {
+  server.onPost('/images').reply(201, buildImage('image-1'));
+  const platform = createFakePlatform();
+  jest
+    .mocked(platform.photoPicker.pickPhotos)
+    .mockImplementationOnce(
+      () =>
+        new Promise(resolve =>
+          setTimeout(() => resolve(['file:///tmp/slow.jpg']), 20_000),
+        ),
+    );
+  await renderSell(platform);
+  await addPhoto();
+  await addPhoto();
+
+  await act(() => jest.advanceTimersByTimeAsync(20_000));
+
+  expect(screen.getByText('2 / 10')).toBeOnTheScreen();
+});
