@@ -40,7 +40,7 @@ export type Locale = {
   decimalSeparator: string;
 };
 
-export type PermissionName = 'location' | 'camera' | 'photos' | 'notifications';
+export type PermissionName = 'location' | 'camera' | 'notifications';
 export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
 
 export type Permissions = {

@@ -62,7 +62,7 @@ it.each(['boltyard://', 'https://boltyard.example/public/'])(
       `${prefix}conversations/${CONVERSATION_ID}`,
     );
 
-    expect(navigation.getRootState().routes).toMatchObject([
+    expect(navigation.getRootState()?.routes).toMatchObject([
       { name: 'Tabs' },
       { name: 'Chat', params: { conversationId: CONVERSATION_ID } },
     ]);

@@ -34,11 +34,6 @@ const SYSTEM_PERMISSIONS: Record<PermissionName, SystemPermission> = {
     PERMISSIONS.IOS.CAMERA,
     PERMISSIONS.ANDROID.CAMERA,
   ),
-  // The system photo picker needs no permission on either platform.
-  photos: {
-    check: () => Promise.resolve('granted'),
-    request: () => Promise.resolve('granted'),
-  },
   notifications: {
     check: async () => (await checkNotifications()).status,
     request: async () =>

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { PREVIEW_URL } from './settings';
 
-type Permission = 'location' | 'camera' | 'photos' | 'notifications';
+type Permission = 'location' | 'camera' | 'notifications';
 
 export type AppOptions = {
   /** Omitted for a guest. */

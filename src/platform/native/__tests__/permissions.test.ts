@@ -3,7 +3,7 @@ import { check, request } from 'react-native-permissions';
 import { createPermissions } from '../permissions';
 
 jest.mock('react-native-permissions', () =>
-  jest.requireActual<unknown>('react-native-permissions/mock'),
+  jest.requireActual<object>('react-native-permissions/mock'),
 );
 
 it.each([
