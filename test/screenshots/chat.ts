@@ -1,0 +1,145 @@
+import type { Page } from '@playwright/test';
+
+import {
+  captureScreen,
+  expect,
+  openApp,
+  PHOTO_PATHS,
+  signInDemoUser,
+  test,
+  uploadPhoto,
+} from '../e2e/support';
+import {
+  clickButton,
+  createNegotiation,
+  getComposer,
+  postMessage,
+  sendText,
+  submitOffer,
+} from '../e2e/support/chat';
+
+async function captureWithText(
+  page: Page,
+  text: string | RegExp,
+  name: string,
+) {
+  await expect(page.getByText(text).last()).toBeVisible();
+  await captureScreen(page, name);
+}
+
+function openInbox(page: Page) {
+  return page.getByRole('tab', { name: /^Inbox/ }).click();
+}
+
+test.use({ withDemoData: false });
+
+test('empty inbox and notifications', async ({ page }) => {
+  const { buyer } = await createNegotiation();
+  await openApp(page);
+  await openInbox(page);
+  await captureWithText(page, 'Talk to buyers', 'inbox-guest');
+  await openApp(page, { user: buyer });
+  await clickButton(page, 'Notifications');
+  await captureWithText(page, 'Nothing new', 'notifications-empty');
+  await clickButton(page, 'Back');
+  await openInbox(page);
+  await captureWithText(page, 'No messages yet', 'inbox-empty');
+});
+
+test('loading and errors', async ({ page, consoleMonitor }) => {
+  consoleMonitor.allowFailedRequests(/conversations/);
+  const { buyer, path } = await createNegotiation();
+  let startRefusing = () => {};
+  const refusal = new Promise<void>(resolve => {
+    startRefusing = resolve;
+  });
+  await page.route(/\/conversations/, async route => {
+    if (route.request().isNavigationRequest()) {
+      return route.continue();
+    }
+    await refusal;
+    const headers = { 'Access-Control-Allow-Origin': '*' };
+    return route.fulfill({ status: 500, headers });
+  });
+  await openApp(page, { user: buyer, path });
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'chat-loading');
+  await clickButton(page, 'Back');
+  await openInbox(page);
+  await captureScreen(page, 'inbox-loading');
+  startRefusing();
+  await captureWithText(page, 'Couldn’t load conversations', 'inbox-error');
+  await page.goto(path);
+  await captureWithText(page, 'Couldn’t load this', 'chat-error');
+});
+
+test('buyer', async ({ page, consoleMonitor }) => {
+  consoleMonitor.allowFailedRequests();
+  const { seller, buyer, listing } = await createNegotiation();
+  await openApp(page, { user: buyer, path: `/listings/${listing.id}` });
+  await captureWithText(page, 'Message Seller', 'listing-buyer-actions');
+  await clickButton(page, 'Message Seller');
+  await captureWithText(page, 'Is this still available?', 'chat-new');
+  await clickButton(page, 'Make an offer');
+  await clickButton(page, '$162');
+  await captureScreen(page, 'chat-offer-sheet');
+  await submitOffer(page, '160');
+  await getComposer(page).fill('Far too long. '.repeat(150));
+  await captureWithText(page, /characters too long/, 'chat-too-long');
+
+  await page.context().setOffline(true);
+  await sendText(page, 'Can you hold it until Saturday?');
+  await captureWithText(page, 'Waiting for a connection', 'chat-offline');
+  await seller.api.PUT('/me/blocks/{user_id}', {
+    params: { path: { user_id: buyer.id } },
+  });
+  await page.context().setOffline(false);
+  await captureWithText(page, /^Not sent/, 'chat-failed');
+});
+
+test('seller', async ({ page }) => {
+  const { seller, buyer, conversationId, path } = await createNegotiation();
+  const { id: imageId } = await uploadPhoto(seller, PHOTO_PATHS[1]);
+  await postMessage(buyer, conversationId, {
+    text: 'Could you show the mark on the top tank?',
+  });
+  await postMessage(seller, conversationId, { imageId });
+  await postMessage(seller, conversationId, {
+    text: 'Here it is. It would polish out.',
+  });
+  await buyer.api.POST('/conversations/{conversation_id}/offers', {
+    params: { path: { conversation_id: conversationId } },
+    body: { clientId: 'offer-1', amountCents: 15_000 },
+  });
+  await openApp(page, { user: seller, path });
+  await captureWithText(page, 'Counter', 'chat');
+  await clickButton(page, 'View photo');
+  await captureScreen(page, 'chat-photo');
+  await clickButton(page, 'Close photos');
+  await clickButton(page, 'Accept');
+  await captureWithText(page, 'You agreed on a price', 'chat-accepted');
+  await clickButton(page, 'Reserve');
+  await captureWithText(page, 'Reserved for this buyer', 'chat-reserved');
+  await clickButton(page, 'More options');
+  await clickButton(page, 'Block User');
+  await page.getByRole('button', { name: 'Cancel' }).click({ trial: true });
+  await captureScreen(page, 'chat-block');
+  await clickButton(page, 'Block');
+  await captureWithText(page, 'You blocked this user', 'chat-blocked');
+});
+
+test.describe('with demo data', () => {
+  test.use({ withDemoData: true });
+
+  test('inbox and notifications', async ({ page }) => {
+    await openApp(page, { user: await signInDemoUser('seller') });
+    await page.getByRole('button', { name: /^Notifications, / }).click();
+    await captureWithText(page, 'Mark all read', 'notifications');
+    await clickButton(page, 'Back');
+    await openInbox(page);
+    await expect(
+      page.getByRole('link', { name: /unread/ }).first(),
+    ).toBeVisible();
+    await captureScreen(page, 'inbox');
+  });
+});
