@@ -8,6 +8,7 @@ import { openConnection } from './connection';
 import { upsertInboxRow } from './inboxCache';
 import { listenForDequeuedPhotos } from './messageQueue';
 import { sendQueuedMessages } from './messageSender';
+import { listenForCacheEviction } from './offlineCache';
 import type { ChatSocket } from './socket';
 
 const TYPING_INTERVAL_MS = 3000;
@@ -73,5 +74,6 @@ export function listenForChat(
       }
     },
   });
+  listenForCacheEviction(startListening);
   listenForDequeuedPhotos(startListening);
 }

@@ -30,6 +30,7 @@ import {
 import { renderScreen } from '../../../../test/render';
 import { createTestStore } from '../../../../test/testStore';
 import { selectMessageHistory } from '../../../services/api/chatApi';
+import { networkChanged } from '../../../store/connectivitySlice';
 
 const user = buildCurrentUser();
 
@@ -111,6 +112,21 @@ describe('receiving', () => {
     await act(() => jest.advanceTimersByTimeAsync(5000));
 
     expect(screen.queryByText('typing…')).toBeNull();
+  });
+
+  it('keeps a closed conversation when the network returns', async () => {
+    serveConversation();
+    const { store, navigation } = await openChat();
+    act(() => navigation.reset({ routes: [{ name: 'Profile' }] }));
+    await advanceTimers();
+
+    act(() => void store.dispatch(networkChanged(false)));
+    act(() => void store.dispatch(networkChanged(true)));
+    await advanceTimers();
+
+    expect(
+      selectMessageHistory(store.getState(), CONVERSATION_ID)?.messages,
+    ).toMatchObject([{ text: 'Message 1' }]);
   });
 
   it('keeps an opened conversation for an offline restart', async () => {

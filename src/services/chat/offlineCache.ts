@@ -1,0 +1,38 @@
+import type { AppStartListening } from '../../store/types';
+import { chatApi } from '../api/chatApi';
+
+/** Each is fetched again when it is next shown, or by the catch-up. */
+const RETAINED_ENDPOINT_NAMES = [
+  'getConversation',
+  'getMessageHistory',
+  'listConversations',
+];
+
+type CacheEntries = Parameters<typeof chatApi.util.upsertQueryEntries>[0];
+
+/**
+ * On reconnect, RTK Query deletes every entry that is not on screen. This restores the
+ * conversations, so that they stay readable on a connection that comes and goes.
+ */
+export function listenForCacheEviction(
+  startListening: AppStartListening,
+): void {
+  startListening({
+    type: chatApi.internalActions.onOnline.type,
+    effect: (_action, { dispatch, getOriginalState, getState }) => {
+      const { queries } = getState().api;
+      const entries = Object.entries(getOriginalState().api.queries)
+        .filter(([key]) => !(key in queries))
+        .map(([, entry]) => ({
+          endpointName: entry?.endpointName ?? '',
+          arg: entry?.originalArgs,
+          value: entry?.data,
+        }))
+        .filter(
+          ({ endpointName, value }) =>
+            value && RETAINED_ENDPOINT_NAMES.includes(endpointName),
+        );
+      dispatch(chatApi.util.upsertQueryEntries(entries as CacheEntries));
+    },
+  });
+}
