@@ -21,7 +21,7 @@ export function createLinking(
       initialRouteName: 'Tabs',
       screens: {
         ListingDetail: `listings/:listingId(${ID_PATTERN})`,
-        Chat: `conversations/:conversationId(${ID_PATTERN})`,
+        Chat: `conversations/:conversationId(${ID_PATTERN}_${ID_PATTERN})`,
       },
     },
     // A query, such as a network's tracking code, would otherwise become the screen's params.

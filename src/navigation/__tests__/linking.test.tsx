@@ -14,7 +14,7 @@ import { createLinking } from '../linking';
 import { RootNavigator } from '../RootNavigator';
 
 const LISTING_ID = '3f2a6c1e-8b7d-4e5f-9a0b-1c2d3e4f5a6b';
-const CONVERSATION_ID = '7c9e6679-7425-40de-944b-e07fc1f90ae7';
+const CONVERSATION_ID = `${LISTING_ID}_7c9e6679-7425-40de-944b-e07fc1f90ae7`;
 const APP_LINK = `boltyard://listings/${LISTING_ID}`;
 const PUBLIC_LINK = `https://boltyard.example/public/listings/${LISTING_ID}`;
 
