@@ -3,9 +3,8 @@
 A new address or number is only the destination of a code, until `verification` confirms it.
 """
 
-from werkzeug.security import check_password_hash
-
 from boltyard.accounts.authentication import replace_password
+from boltyard.accounts.hashing import verify_password
 from boltyard.accounts.limits import list_password_confirmation_limits
 from boltyard.accounts.models import CodePurpose, User, UserSession
 from boltyard.accounts.throttling import delete_events, record_event
@@ -25,7 +24,7 @@ def confirm_password(user: User, password: str) -> None:
     events = record_event(list_password_confirmation_limits(user))
     db.session.commit()
     lock_user(user)
-    if not check_password_hash(user.password_hash, password):
+    if not verify_password(user.password_hash, password):
         raise InvalidFieldsError({"password": "That password isn't right"})
     delete_events(events)
     # A later refusal, such as a taken address, must not count as a wrong password.
