@@ -22,3 +22,15 @@ export const WHEEL_PIECES_LABELS: Record<Schemas['WheelPieces'], string> = {
   two: '2-piece',
   three: '3-piece',
 };
+
+export const CONDITION_LABELS: Record<Schemas['PartCondition'], string> = {
+  new: 'New',
+  used: 'Used',
+  rebuilt: 'Rebuilt',
+  damaged: 'Damaged',
+};
+
+export const TRANSMISSION_LABELS: Record<Schemas['Transmission'], string> = {
+  manual: 'Manual',
+  automatic: 'Automatic',
+};

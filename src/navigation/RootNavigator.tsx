@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useSessionExpiryToast } from '../hooks/useSessionExpiryToast';
 import { AuthScreen } from '../screens/auth/AuthScreen';
 import { ChatScreen } from '../screens/chat/ChatScreen';
+import { GarageScreen } from '../screens/garage/GarageScreen';
 import { LegalScreen } from '../screens/legal/LegalScreen';
 import { EditListingScreen } from '../screens/editListing/EditListingScreen';
 import { ListingDetailScreen } from '../screens/listingDetail/ListingDetailScreen';
@@ -36,6 +37,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="Auth" component={AuthScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
+      <Stack.Screen name="Garage" component={GarageScreen} />
       <Stack.Screen name="Legal" component={LegalScreen} />
     </Stack.Navigator>
   );

@@ -21,6 +21,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Auth: { reason?: string; initialForm?: 'signUp' | 'signIn' } | undefined;
   Profile: undefined;
+  Garage: { closesAfterAdding?: boolean } | undefined;
   Legal: { documentName: 'terms' | 'privacy' };
   /** By `listingId`, it opens the user's conversation as that listing's buyer, which may be new. */
   Chat: ({ conversationId: string } | { listingId: string }) & {

@@ -2,7 +2,9 @@ import * as v from 'valibot';
 
 import {
   CATEGORY_LABELS,
+  CONDITION_LABELS,
   PRICE_TYPE_LABELS,
+  TRANSMISSION_LABELS,
   WHEEL_PIECES_LABELS,
 } from '../constants/listingLabels';
 import type { Locale } from '../platform/types';
@@ -15,6 +17,15 @@ function createKeySchema<Key extends string>(
 }
 
 const textSchema = v.optional(v.string(), '');
+const flagSchema = v.optional(v.boolean(), false);
+const inchesSchema = v.nullish(v.number(), null);
+
+const fitmentSchema = v.object({
+  make: v.string(),
+  model: v.string(),
+  firstYear: v.nullable(v.number()),
+  lastYear: v.nullable(v.number()),
+});
 
 const photoSchema = v.object({
   /** The name of a local file, or the id of an image that the listing already has. */
@@ -29,11 +40,26 @@ export const listingFormSchema = v.object({
   title: textSchema,
   category: v.nullish(createKeySchema(CATEGORY_LABELS), null),
   wheelPieces: v.nullish(createKeySchema(WHEEL_PIECES_LABELS), null),
+  wheelDiameter: inchesSchema,
+  wheelWidth: inchesSchema,
+  wheelOffset: textSchema,
+  wheelQuantity: textSchema,
+  boltPatterns: v.optional(v.array(v.string()), () => []),
+  condition: v.nullish(createKeySchema(CONDITION_LABELS), null),
+  brand: textSchema,
+  partNumber: textSchema,
+  willShip: flagSchema,
+  isUniversal: flagSchema,
+  fitments: v.optional(v.array(fitmentSchema), () => []),
+  /** The vehicle listing from which this part comes. */
+  donor: v.nullish(v.object({ id: v.string(), title: v.string() }), null),
   vehicleYear: textSchema,
   vehicleMake: textSchema,
   vehicleModel: textSchema,
   vehicleMileage: textSchema,
   mileageUnit: v.picklist(['km', 'mi']),
+  transmission: v.nullish(createKeySchema(TRANSMISSION_LABELS), null),
+  isPartOut: flagSchema,
   priceType: v.optional(createKeySchema(PRICE_TYPE_LABELS), 'fixed'),
   price: textSchema,
   currency: v.string(),

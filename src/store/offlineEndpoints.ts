@@ -12,5 +12,6 @@ export const OFFLINE_ENDPOINT_NAMES: string[] = [
   'listMyListings',
   'listNotifications',
   'listSellerReviews',
+  'listSavedVehicles',
   'searchListings',
 ];

@@ -5,9 +5,11 @@ import { CATEGORY_LABELS } from '../../constants/listingLabels';
 import type { ListingFormValues } from '../../store/listingFormValues';
 import { createOptions } from '../ui/option';
 import { SelectField } from '../ui/SelectField';
+import { DonorSection } from './DonorSection';
 import { ListingField } from './ListingField';
 import { VehicleSection } from './VehicleSection';
 import { WheelSection } from './WheelSection';
+import { WheelSizeSection } from './WheelSizeSection';
 
 const CATEGORY_OPTIONS = createOptions(CATEGORY_LABELS);
 
@@ -26,7 +28,8 @@ export function CategorySection(): ReactElement {
         )}
       </ListingField>
       {category === 'wheels' && <WheelSection />}
-      {category === 'vehicles' && <VehicleSection />}
+      {category === 'wheels' && <WheelSizeSection />}
+      {category === 'vehicles' ? <VehicleSection /> : <DonorSection />}
     </>
   );
 }

@@ -9,6 +9,7 @@ import type { ListingContent } from './conversion';
 import { FieldAnchorContext, useFieldAnchors } from './fieldAnchors';
 import { ListingTextField } from './ListingTextField';
 import { LocationSection } from './LocationSection';
+import { PartSection } from './PartSection';
 import { PhotosSection } from './PhotosSection';
 import { PriceSection } from './PriceSection';
 import { SubmitBar } from './SubmitBar';
@@ -67,6 +68,7 @@ export function ListingForm({
             countedLength={LIMITS.description.maxLength}
             validate={validateDescription}
           />
+          <PartSection />
           <TagsSection />
           <VideoSection />
           <LocationSection />

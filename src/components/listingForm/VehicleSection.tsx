@@ -1,49 +1,24 @@
+import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { LIMITS } from '../../constants/limits';
-import { tw } from '../../constants/theme';
+import { TRANSMISSION_LABELS } from '../../constants/listingLabels';
+import { Card } from '../ui/Card';
+import { ChipField } from '../ui/ChipField';
 import { createOptions } from '../ui/option';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import { SwitchRow } from '../ui/SwitchRow';
 import { ListingField } from './ListingField';
 import { ListingTextField } from './ListingTextField';
-import { validateMileage, validateYear } from './validation';
+import { validateMileage } from './validation';
+import { VehicleIdentitySection } from './VehicleIdentitySection';
 
 const MILEAGE_UNIT_OPTIONS = createOptions({ mi: 'mi', km: 'km' });
+const TRANSMISSION_OPTIONS = createOptions(TRANSMISSION_LABELS);
 
 export function VehicleSection(): ReactElement {
   return (
     <>
-      <View style={tw`flex-row gap-2`}>
-        <ListingTextField
-          name="vehicleYear"
-          label="Year"
-          placeholder="e.g. 1995"
-          inputMode="numeric"
-          isMonospaced
-          validate={validateYear}
-          style={tw`flex-2`}
-        />
-        <ListingTextField
-          name="vehicleMake"
-          label="Make"
-          placeholder="e.g. Nissan"
-          autoCapitalize="words"
-          autoCorrect={false}
-          maxLength={LIMITS.vehicleMake.maxLength}
-          validate={make => (make.trim() ? undefined : 'Enter the make')}
-          style={tw`flex-3`}
-        />
-      </View>
-      <ListingTextField
-        name="vehicleModel"
-        label="Model"
-        placeholder="e.g. Skyline GT-R"
-        autoCapitalize="words"
-        autoCorrect={false}
-        maxLength={LIMITS.vehicleModel.maxLength}
-        validate={model => (model.trim() ? undefined : 'Enter the model')}
-      />
+      <VehicleIdentitySection />
       <ListingTextField
         name="vehicleMileage"
         label="Mileage"
@@ -65,6 +40,28 @@ export function VehicleSection(): ReactElement {
           </ListingField>
         }
       />
+      <ListingField name="transmission">
+        {field => (
+          <ChipField
+            label="Transmission"
+            options={TRANSMISSION_OPTIONS}
+            {...field}
+          />
+        )}
+      </ListingField>
+      <ListingField name="isPartOut">
+        {({ value, onChange }) => (
+          <Card>
+            <SwitchRow
+              label="Parting out"
+              description="After publishing, list its parts one by one"
+              icon={Wrench}
+              value={value}
+              onChange={onChange}
+            />
+          </Card>
+        )}
+      </ListingField>
     </>
   );
 }

@@ -4,9 +4,12 @@ import {
   createEmptyFormValues,
   type ListingFormValues,
 } from '../../store/listingFormValues';
-import { parseWholeNumber } from '../../utils/numberInput';
 import { formatPriceInput, parsePrice } from '../../utils/priceInput';
 import { buildVideoLink } from '../../utils/youtubeLink';
+import {
+  convertAttributesToContent,
+  convertAttributesToValues,
+} from './attributeConversion';
 import { mergeTags } from './tags';
 
 export type ListingContent = Omit<Schemas['ListingCreation'], 'idempotencyKey'>;
@@ -26,11 +29,7 @@ export function convertToFormValues(
     })),
     title: listing.title,
     category: listing.category,
-    wheelPieces: listing.wheelPieces ?? null,
-    vehicleYear: String(listing.vehicleYear ?? ''),
-    vehicleMake: listing.vehicleMake ?? '',
-    vehicleModel: listing.vehicleModel ?? '',
-    vehicleMileage: String(listing.vehicleMileage ?? ''),
+    ...convertAttributesToValues(listing),
     mileageUnit: listing.mileageUnit ?? emptyValues.mileageUnit,
     priceType: listing.priceType,
     price: priceCents > 0 ? formatPriceInput(priceCents, priceFormat) : '',
@@ -40,26 +39,6 @@ export function convertToFormValues(
     youtubeUrl: youtubeVideoId ? buildVideoLink(youtubeVideoId) : '',
     place: { placeName, lat, lng },
   };
-}
-
-/** The form keeps what was typed for another category, but that is not validated, and so not sent. */
-function convertCategoryFields(
-  values: ListingFormValues,
-): Partial<ListingContent> {
-  switch (values.category) {
-    case 'wheels':
-      return { wheelPieces: values.wheelPieces };
-    case 'vehicles':
-      return {
-        vehicleYear: parseWholeNumber(values.vehicleYear),
-        vehicleMake: values.vehicleMake,
-        vehicleModel: values.vehicleModel,
-        vehicleMileage: parseWholeNumber(values.vehicleMileage),
-        mileageUnit: values.mileageUnit,
-      };
-    default:
-      return {};
-  }
 }
 
 /** `values` must have passed the form's validation. */
@@ -77,7 +56,7 @@ export function convertToContent(
     imageIds,
     title: values.title,
     category,
-    ...convertCategoryFields(values),
+    ...convertAttributesToContent(values),
     priceType,
     priceCents: priceType === 'free' ? 0 : price.minorUnits,
     currency,

@@ -20,6 +20,7 @@ const FORM_FIELD_NAMES: Record<string, ListingFieldName | undefined> = {
   priceCents: 'price',
   currency: 'price',
   mileageUnit: 'vehicleMileage',
+  donorListingId: 'donor',
   tags: 'tagInput',
   placeName: 'place',
   lat: 'place',

@@ -2,6 +2,7 @@ import { LIMITS } from '../../constants/limits';
 import { parseWholeNumber } from '../../utils/numberInput';
 import { parsePrice, type PriceFormat } from '../../utils/priceInput';
 import { formatNumber } from '../../utils/text';
+import { OFFSET_ERROR, parseOffset } from '../../utils/wheels';
 import { parseVideoId } from '../../utils/youtubeLink';
 
 // Each validator returns the message to show at its field, or undefined for a valid value.
@@ -26,12 +27,17 @@ export function validateDescription(description: string): string | undefined {
     : undefined;
 }
 
-export function validateYear(text: string): string | undefined {
-  const { minimum } = LIMITS.vehicleYear;
-  const maximum = new Date().getUTCFullYear() + 1;
-  const year = parseWholeNumber(text);
-  return year === null || year < minimum || year > maximum
-    ? `Enter a year from ${minimum} to ${maximum}`
+export function validateOffset(text: string): string | undefined {
+  return text.trim() !== '' && parseOffset(text) === null
+    ? OFFSET_ERROR
+    : undefined;
+}
+
+export function validateQuantity(text: string): string | undefined {
+  const { minimum, maximum } = LIMITS.wheelQuantity;
+  const quantity = text.trim() === '' ? minimum : parseWholeNumber(text);
+  return quantity === null || quantity < minimum || quantity > maximum
+    ? `Enter ${minimum} to ${maximum}`
     : undefined;
 }
 

@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AreaControl } from '../../components/area/AreaControl';
@@ -9,14 +9,14 @@ import { ListingList } from '../../components/listing/ListingList';
 import { SearchShortcut } from '../../components/search/SearchShortcut';
 import { tw } from '../../constants/theme';
 import { useSearchListingsInfiniteQuery } from '../../services/api/searchApi';
-import type { Schemas } from '../../services/api/types';
 import { selectAreaQuery } from '../../store/areaSlice';
 import { useAppSelector } from '../../store/hooks';
 import { formatDate, formatTime, type Timestamp } from '../../utils/dates';
 import { BrowseHeader } from './BrowseHeader';
-import { CategoryChips } from './CategoryChips';
 import { EmptyFeed } from './EmptyFeed';
 import { FeedAd } from './FeedAd';
+import { FeedChips } from './FeedChips';
+import { useFeedFilters } from './useFeedFilters';
 
 function describeCachedFeed(fetchedAt: Timestamp): string {
   const date = formatDate(fetchedAt);
@@ -27,8 +27,8 @@ function describeCachedFeed(fetchedAt: Timestamp): string {
 export function BrowseScreen(): ReactElement {
   useAreaSynchronization();
   const area = useAppSelector(selectAreaQuery);
-  const [category, setCategory] = useState<Schemas['Category']>();
-  const search = { ...area, category };
+  const filters = useFeedFilters();
+  const search = { ...area, ...filters.parameters };
   const feed = useSearchListingsInfiniteQuery(area ? search : skipToken);
   const fetchedAt = feed.currentData && feed.fulfilledTimeStamp;
 
@@ -42,7 +42,7 @@ export function BrowseScreen(): ReactElement {
         query={feed}
         header={
           <>
-            <CategoryChips value={category} onChange={setCategory} />
+            <FeedChips filters={filters} />
             <View style={tw`px-margin pb-3.5 pt-1.5`}>
               <AreaControl />
             </View>
@@ -50,10 +50,7 @@ export function BrowseScreen(): ReactElement {
         }
         renderAfterCard={cardIndex => <FeedAd cardIndex={cardIndex} />}
         emptyState={
-          <EmptyFeed
-            search={search}
-            onClearCategory={() => setCategory(undefined)}
-          />
+          <EmptyFeed search={search} onClearFilters={filters.clear} />
         }
       />
     </Screen>

@@ -33,15 +33,16 @@ function EmptyMarketplace(): ReactElement {
 
 export type EmptyFeedProps = {
   search: ListingSearch;
-  onClearCategory: () => void;
+  onClearFilters: () => void;
 };
 
-/** Offers the smallest change of area that has listings, and all categories. */
+/** Offers the smallest change of area that has listings, and the unfiltered feed. */
 export function EmptyFeed({
   search,
-  onClearCategory,
+  onClearFilters,
 }: EmptyFeedProps): ReactElement {
-  const { category, radiusKm } = search;
+  const { category, radiusKm, fitsModel } = search;
+  const isFiltered = Boolean(category ?? fitsModel);
   const { currentData: count, isError } = useCountListingsQuery(
     radiusKm ? search : skipToken,
   );
@@ -49,7 +50,7 @@ export function EmptyFeed({
     return <ListingSkeleton rowCount={5} />;
   }
   const canWiden = Boolean(radiusKm) && count?.widerArea !== null;
-  if (!canWiden && !category) {
+  if (!canWiden && !isFiltered) {
     return <EmptyMarketplace />;
   }
   const subject = category
@@ -60,19 +61,19 @@ export function EmptyFeed({
   return (
     <EmptyState
       icon={canWiden ? MapPin : PackageOpen}
-      title={`${subject} ${extent}`}
+      title={`${subject}${fitsModel ? ` for your ${fitsModel}` : ''} ${extent}`}
       message={
         canWiden
           ? 'The right part may be worth a longer drive.'
-          : 'Have a look at the other categories.'
+          : 'Have a look at everything else.'
       }
     >
       {canWiden && <WiderAreaButton radiusKm={count?.widerArea?.radiusKm} />}
-      {category && (
+      {isFiltered && (
         <Button
-          label="Show all categories"
+          label={fitsModel ? 'Show everything' : 'Show all categories'}
           variant={canWiden ? 'secondary' : 'primary'}
-          onPress={onClearCategory}
+          onPress={onClearFilters}
         />
       )}
     </EmptyState>

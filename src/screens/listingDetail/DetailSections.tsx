@@ -4,6 +4,9 @@ import { AreaCard } from '../../components/map/AreaCard';
 import { Text } from '../../components/ui/Text';
 import { ReportListingButton } from './ReportListingButton';
 import { ReviewsSection } from './ReviewsSection';
+import { DonorCard } from './DonorCard';
+import { FitmentList } from './FitmentList';
+import { PartOutSection } from './PartOutSection';
 import { SellerCard } from './SellerCard';
 import { TagList } from './TagList';
 import type { ListingDetailProps } from './types';
@@ -13,9 +16,12 @@ import { VideoCard } from './VideoCard';
 export function DetailSections({ listing }: ListingDetailProps): ReactElement {
   return (
     <>
+      {listing.isPartOut && <PartOutSection listing={listing} />}
       {listing.description !== '' && (
         <Text selectable>{listing.description}</Text>
       )}
+      <FitmentList listing={listing} />
+      {listing.publicDonor && <DonorCard listing={listing.publicDonor} />}
       {listing.tags.length > 0 && <TagList tags={listing.tags} />}
       {listing.youtubeVideoId && <VideoCard videoId={listing.youtubeVideoId} />}
       <AreaCard place={listing} />

@@ -11,6 +11,7 @@ import { DetailFooter } from './DetailFooter';
 import { DetailScrollView } from './DetailScrollView';
 import { DetailSections } from './DetailSections';
 import { SectionsSkeleton, SummarySkeleton } from './DetailSkeletons';
+import { FitNotice } from './FitNotice';
 import { ListingSummary } from './ListingSummary';
 import { PhotoCarousel } from './PhotoCarousel';
 import { SpecificationGrid } from './SpecificationGrid';
@@ -40,6 +41,7 @@ export function ListingDetailScreen({
           <>
             <ListingSummary listing={summary} />
             <StatusNotice listing={summary} />
+            {summary.fitsVehicle && <FitNotice />}
             <SpecificationGrid listing={summary} />
           </>
         )}

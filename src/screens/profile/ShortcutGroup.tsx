@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { GarageRow } from './GarageRow';
 
 /** The rows under the identity card: what the user has saved, and the moderator's tools. */
 export function ShortcutGroup(): ReactElement {
@@ -13,6 +14,7 @@ export function ShortcutGroup(): ReactElement {
 
   return (
     <ListGroup>
+      <GarageRow />
       <ListRow
         label="My Listings"
         icon={Tag}

@@ -84,14 +84,19 @@ export function FilterSheet({
       {/* The key discards the text that the number fields hold. */}
       <View key={resetCount} style={tw`flex-row flex-wrap gap-x-3 gap-y-4`}>
         {listOfferedFilters(draft).map(
-          ({ parameters, isHalfWidth, Section }) => (
-            <View
-              key={parameters[0]}
-              style={isHalfWidth ? tw`w-2/5 grow` : tw`w-full`}
-            >
-              <Section criteria={draft} onChange={changeDraft} />
-            </View>
-          ),
+          ({ parameters, isHalfWidth, Section }) =>
+            Section && (
+              <View
+                key={parameters[0]}
+                style={isHalfWidth ? tw`w-2/5 grow` : tw`w-full`}
+              >
+                <Section
+                  criteria={draft}
+                  onChange={changeDraft}
+                  onLeave={sheet.closeThen}
+                />
+              </View>
+            ),
         )}
       </View>
       <Field label="Area">

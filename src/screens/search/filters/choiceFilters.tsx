@@ -3,6 +3,7 @@ import { createOptions } from '../../../components/ui/option';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import {
   PRICE_TYPE_LABELS,
+  TRANSMISSION_LABELS,
   WHEEL_PIECES_LABELS,
 } from '../../../constants/listingLabels';
 import type { SearchCriteria } from '../../../store/searchSlice';
@@ -38,6 +39,11 @@ function createChoiceFilter<Parameter extends keyof SearchCriteria>(
 export const wheelPiecesFilter: Filter = {
   ...createChoiceFilter('wheelPieces', 'Construction', WHEEL_PIECES_LABELS),
   category: 'wheels',
+};
+
+export const transmissionFilter: Filter = {
+  ...createChoiceFilter('transmission', 'Transmission', TRANSMISSION_LABELS),
+  category: 'vehicles',
 };
 
 export const priceTypeFilter = createChoiceFilter(

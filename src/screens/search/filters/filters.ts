@@ -1,29 +1,62 @@
 import type { SearchCriteria } from '../../../store/searchSlice';
 import { categoryFilter } from './categoryFilter';
-import { priceTypeFilter, wheelPiecesFilter } from './choiceFilters';
+import {
+  priceTypeFilter,
+  transmissionFilter,
+  wheelPiecesFilter,
+} from './choiceFilters';
+import { fitFilter } from './fitFilter';
 import { mileageFilter } from './mileageFilter';
+import {
+  brandFilter,
+  conditionFilter,
+  partNumberFilter,
+  partOutFilter,
+  quantityFilter,
+  shippingFilter,
+} from './partFilters';
 import { priceFilter } from './priceFilter';
 import type { Filter } from './types';
 import { makeFilter, modelFilter } from './vehicleNameFilters';
+import {
+  boltPatternFilter,
+  diameterFilter,
+  offsetFilter,
+  widthFilter,
+} from './wheelFilters';
 import { yearFilter } from './yearFilter';
 
 /** In the order of the sheet and the chips. A new filter is one more entry. */
 const FILTERS: Filter[] = [
+  fitFilter,
   categoryFilter,
   wheelPiecesFilter,
+  boltPatternFilter,
+  diameterFilter,
+  widthFilter,
+  offsetFilter,
+  quantityFilter,
   makeFilter,
   modelFilter,
   yearFilter,
   mileageFilter,
+  transmissionFilter,
+  partOutFilter,
   priceTypeFilter,
   priceFilter,
+  conditionFilter,
+  brandFilter,
+  partNumberFilter,
+  shippingFilter,
 ];
 
 export type AppliedFilter = { filter: Filter; label: string };
 
 export function listOfferedFilters({ category }: SearchCriteria): Filter[] {
-  return FILTERS.filter(
-    filter => !filter.category || filter.category === category,
+  return FILTERS.filter(filter =>
+    filter.category
+      ? filter.category === category
+      : !category || filter.excludedCategory !== category,
   );
 }
 

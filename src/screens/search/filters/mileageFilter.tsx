@@ -21,7 +21,7 @@ function MileageSection({
   const mileageUnit =
     criteria.mileageUnit ?? getDefaultMileageUnit(countryCode);
   const input = useNumberInput({
-    initialValue: criteria.maxMileage,
+    value: criteria.maxMileage,
     parseText: text => parseBoundedNumber(text, LIMITS.vehicleMileage),
     onChange: maxMileage => onChange({ maxMileage, mileageUnit }),
   });

@@ -14,7 +14,7 @@ import { useNumberInput } from './useNumberInput';
 type PriceBoundFieldProps = {
   label: string;
   currency: string;
-  initialValue: Bound;
+  value: Bound;
   rangeError?: string;
   onChange: (minorUnits: number | undefined) => void;
 };
@@ -64,13 +64,13 @@ function PriceSection({
       <PriceBoundField
         label="Min price"
         currency={currency}
-        initialValue={minPriceCents}
+        value={minPriceCents}
         onChange={amount => onChange({ minPriceCents: amount, currency })}
       />
       <PriceBoundField
         label="Max price"
         currency={currency}
-        initialValue={maxPriceCents}
+        value={maxPriceCents}
         rangeError={
           isRangeReversed(minPriceCents, maxPriceCents)
             ? 'Can’t be below the min price'

@@ -7,6 +7,8 @@ import type { SearchCriteria } from '../../../store/searchSlice';
 export type FilterSectionProps = {
   criteria: SearchCriteria;
   onChange: (changes: SearchCriteria) => void;
+  /** Closes the sheet, then runs `action`. */
+  onLeave: (action: () => void) => void;
 };
 
 /** Everything that the Search tab knows about one filter. */
@@ -15,11 +17,14 @@ export type Filter = {
   parameters: (keyof SearchCriteria)[];
   /** The filter exists only while this category is chosen. */
   category?: Schemas['Category'];
+  /** The filter does not exist while this category is chosen. */
+  excludedCategory?: Schemas['Category'];
   /** The text of the chip. Absent while the filter is not applied. */
   formatLabel: (criteria: SearchCriteria) => string | null | undefined;
   /** False while the section shows an error other than unreadable text. */
   isValid?: (criteria: SearchCriteria) => boolean;
-  Section: ComponentType<FilterSectionProps>;
+  /** Absent when another filter's section edits this one. */
+  Section?: ComponentType<FilterSectionProps>;
   /** The section shares a row of the sheet with its neighbour. */
   isHalfWidth?: boolean;
 };

@@ -8,7 +8,7 @@ import type { Bound } from './ranges';
 export type ParsedNumber = { value?: number; error?: string };
 
 export type NumberInputOptions = {
-  initialValue: Bound;
+  value: Bound;
   formatValue?: (value: number) => string;
   parseText: (text: string) => ParsedNumber;
   /** Receives undefined for an empty field, and NaN for unreadable text. */
@@ -23,23 +23,32 @@ export type NumberInputProps = {
 
 /** Keeps a number field's text as typed, and returns the props of its TextField. */
 export function useNumberInput({
-  initialValue,
+  value,
   formatValue = String,
   parseText,
   onChange,
 }: NumberInputOptions): NumberInputProps {
-  const [text, setText] = useState(() =>
-    initialValue == null ? '' : formatValue(initialValue),
-  );
+  const formatBound = (bound: Bound): string =>
+    bound == null ? '' : formatValue(bound);
+  const [text, setText] = useState(() => formatBound(value));
   const parseOptionalText = (input: string): ParsedNumber =>
     input.trim() === '' ? {} : parseText(input);
+  const parsed = parseOptionalText(text);
+  // Another control can set the value, as a chassis code sets the years.
+  if (
+    !Number.isNaN(value) &&
+    parsed.value !== (value ?? undefined) &&
+    text !== formatBound(value)
+  ) {
+    setText(formatBound(value));
+  }
   return {
     value: text,
-    error: parseOptionalText(text).error,
+    error: parsed.error,
     onChangeText: nextText => {
-      const { value, error } = parseOptionalText(nextText);
+      const next = parseOptionalText(nextText);
       setText(nextText);
-      onChange(error ? NaN : value);
+      onChange(next.error ? NaN : next.value);
     },
   };
 }

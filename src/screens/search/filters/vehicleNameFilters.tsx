@@ -1,40 +1,30 @@
-import { TextField } from '../../../components/ui/TextField';
-import { LIMITS } from '../../../constants/limits';
+import { VehiclePicker } from '../../../components/vehicle/VehiclePicker';
 import type { Filter } from './types';
 
-function createVehicleNameFilter(
-  parameter: 'make' | 'model',
-  title: string,
-  maxLength: number,
-): Filter {
-  return {
-    parameters: [parameter],
-    category: 'vehicles',
-    isHalfWidth: true,
-    formatLabel: criteria => criteria[parameter]?.trim(),
-    Section: ({ criteria, onChange }) => (
-      <TextField
-        label={title}
-        placeholder="Any"
-        autoCapitalize="words"
-        autoCorrect={false}
-        maxLength={maxLength}
-        returnKeyType="done"
-        value={criteria[parameter] ?? ''}
-        onChangeText={text => onChange({ [parameter]: text || undefined })}
-      />
-    ),
-  };
-}
+export const makeFilter: Filter = {
+  parameters: ['make'],
+  category: 'vehicles',
+  formatLabel: ({ make }) => make?.trim(),
+  Section: ({ criteria, onChange }) => (
+    <VehiclePicker
+      placeholder="Any"
+      value={{ make: criteria.make ?? '', model: criteria.model ?? '' }}
+      onChange={({ make, model }, years) =>
+        onChange({
+          make: make || undefined,
+          model: model || undefined,
+          ...(years && {
+            minYear: years.firstYear ?? undefined,
+            maxYear: years.lastYear ?? undefined,
+          }),
+        })
+      }
+    />
+  ),
+};
 
-export const makeFilter = createVehicleNameFilter(
-  'make',
-  'Make',
-  LIMITS.vehicleMake.maxLength,
-);
-
-export const modelFilter = createVehicleNameFilter(
-  'model',
-  'Model',
-  LIMITS.vehicleModel.maxLength,
-);
+export const modelFilter: Filter = {
+  parameters: ['model'],
+  category: 'vehicles',
+  formatLabel: ({ model }) => model?.trim(),
+};

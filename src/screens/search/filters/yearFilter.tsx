@@ -12,7 +12,7 @@ const YEAR_LENGTH = 4;
 
 type YearFieldProps = {
   label: string;
-  initialValue: Bound;
+  value: Bound;
   rangeError?: string;
   onChange: (year: number | undefined) => void;
 };
@@ -49,12 +49,12 @@ function YearSection({
     <View style={tw`flex-row gap-3`}>
       <YearField
         label="From year"
-        initialValue={minYear}
+        value={minYear}
         onChange={year => onChange({ minYear: year })}
       />
       <YearField
         label="To year"
-        initialValue={maxYear}
+        value={maxYear}
         rangeError={
           isRangeReversed(minYear, maxYear)
             ? `Can’t be before ${minYear}`
