@@ -19,7 +19,7 @@ def test_seed_publishes_the_demo_listings():
 
     listings = db.session.scalars(select(Listing)).all()
     featured_ends = [listing.featured_until for listing in listings if listing.is_featured]
-    assert len(listings) == 32
+    assert len(listings) == 36
     assert {listing.category for listing in listings} == set(Category)
     assert len(featured_ends) == 2
     assert max(featured_ends) < get_current_time() + timedelta(days=6)

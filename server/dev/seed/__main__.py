@@ -11,6 +11,7 @@ from dev.seed.reviews import seed_reviews
 from dev.seed.social import suspend_sharing
 from dev.seed.transaction import open_outer_transaction
 from dev.seed.users import seed_users
+from dev.seed.vehicles import seed_vehicles
 
 
 def seed_database() -> None:
@@ -19,6 +20,7 @@ def seed_database() -> None:
     users = seed_users()
     with suspend_sharing():
         listings = seed_listings(users)
+    seed_vehicles(users, listings)
     seed_conversations(users, listings)
     reviews = seed_reviews(users, listings)
     seed_moderation(users, listings, reviews)

@@ -31,6 +31,8 @@ class DemoListing(BaseModel):
     age_hours: float
     view_count: int
     featured_days: int | None = None
+    photos: str | None = None
+    donor: str | None = None
 
 
 def upload_photos(subject: str, seller: User) -> list[uuid.UUID]:
@@ -50,10 +52,11 @@ def set_history(listing: Listing, demo_listing: DemoListing) -> None:
 
 
 def seed_listing(
-    subject: str, demo_listing: DemoListing, seller: User, place: dict[str, Any]
+    subject: str, demo_listing: DemoListing, seller: User, shared_fields: dict[str, Any]
 ) -> Listing:
-    fields = place | (demo_listing.model_extra or {})
-    creation = ListingCreation(image_ids=upload_photos(subject, seller), **fields)
+    fields = shared_fields | (demo_listing.model_extra or {})
+    image_ids = upload_photos(demo_listing.photos or subject, seller)
+    creation = ListingCreation(image_ids=image_ids, **fields)
     listing = create_listing(seller, creation)
     set_history(listing, demo_listing)
     db.session.commit()
@@ -63,9 +66,11 @@ def seed_listing(
 def seed_listings(users: dict[str, User]) -> dict[str, Listing]:
     """Publish the demo listings and return them by subject, their key in listings.toml."""
     data = tomllib.loads(DATA_PATH.read_text(encoding="utf-8"))
-    listings = {}
+    listings: dict[str, Listing] = {}
     for subject, values in data["listings"].items():
         demo_listing = DemoListing.model_validate(values)
         seller, place = users[demo_listing.seller], data["places"][demo_listing.place]
-        listings[subject] = seed_listing(subject, demo_listing, seller, place)
+        donor_id = listings[demo_listing.donor].id if demo_listing.donor else None
+        fields = place | {"donor_listing_id": donor_id}
+        listings[subject] = seed_listing(subject, demo_listing, seller, fields)
     return listings
