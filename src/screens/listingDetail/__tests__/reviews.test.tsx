@@ -91,7 +91,7 @@ it('refuses a second review before the form opens', async () => {
 });
 
 it('deletes the user’s own review after a confirmation', async () => {
-  server.onDelete('/reviews/own').reply(204);
+  server.onDelete('/reviews/own').reply(204, '');
   await renderDetail();
 
   await pressControl('Delete your review');
@@ -143,7 +143,7 @@ it.each([
   ['Report this listing', 'listing', LISTING.id],
   ['Report the review by Dani R.', 'review', 'review-1'],
 ])('sends a report from %s', async (label, targetType, targetId) => {
-  server.onPost('/reports').reply(204);
+  server.onPost('/reports').reply(204, '');
   await renderDetail();
 
   await pressControl(label);

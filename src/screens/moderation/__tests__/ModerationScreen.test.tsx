@@ -35,7 +35,7 @@ function listDecisions() {
 }
 
 beforeEach(() => {
-  server.onPost(ACTIONS_URL).reply(204);
+  server.onPost(ACTIONS_URL).reply(204, '');
 });
 
 it.each([

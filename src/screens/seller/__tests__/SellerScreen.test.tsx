@@ -29,7 +29,7 @@ beforeEach(() => {
 
 it.each([
   'South Bay Wheels',
-  'Shop',
+  'Parts shop',
   'Member since March 2025',
   '4.5',
   '23',
