@@ -5,6 +5,7 @@ from http import HTTPStatus
 from sqlalchemy import func, select, update
 
 from boltyard.accounts.models import User
+from boltyard.accounts.signals import account_deleted
 from boltyard.core.database import db
 from boltyard.core.errors import ApiError
 from boltyard.listings.models import Listing, ListingStatus
@@ -102,3 +103,8 @@ def apply_action(moderator: User, request: ModerationRequest) -> None:
 def end_hide_of_deleted_listing(listing: Listing, previous_status: ListingStatus) -> None:
     if previous_status is ListingStatus.HIDDEN and listing.status is ListingStatus.DELETED:
         end_action_in_effect(TargetKey(ReportTargetType.LISTING, listing.id))
+
+
+@account_deleted.connect
+def end_suspension_of_deleted_account(_sender: object, user: User) -> None:
+    end_action_in_effect(TargetKey(ReportTargetType.USER, user.id))

@@ -70,7 +70,7 @@ def describe_users(ids: list[uuid.UUID]) -> Iterator[ModerationTarget]:
         yield ModerationTarget(
             type=ReportTargetType.USER,
             id=user.id,
-            state=get_state(user.is_suspended, is_deleted=not user.is_verified),
+            state=get_state(user.is_suspended, is_deleted=user.deleted_at is not None),
             title=user.business_name or user.display_name,
             thumbnail_url=user.avatar_url,
             owner=user,

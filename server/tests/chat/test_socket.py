@@ -9,8 +9,11 @@ import socketio
 from sqlalchemy import text
 
 from benchmarks.common.server import HOST, run_server
+from boltyard.accounts.models import Role
 from boltyard.core.database import db
 from boltyard.core.sockets import is_origin_allowed
+from tests.factories.accounts import UserFactory
+from tests.moderation.steps import moderate
 
 TIMEOUT_SECONDS = 60
 EVENT_NAMES = ["message:new", "conversation:read", "typing", "notification:new"]
@@ -208,6 +211,14 @@ def test_sign_out_disconnects_the_session_on_every_process(connect_socket, clien
     client.post("/auth/sign-out")
 
     assert [socket.receive("disconnect") for socket in sockets] == ["server disconnect"] * 2
+
+
+def test_suspension_disconnects_the_user(connect_socket, create_client, buyer):
+    socket = connect_socket(buyer.client)
+
+    moderate(create_client(UserFactory(role=Role.MODERATOR)), "suspend", "user", buyer.id)
+
+    assert socket.receive("disconnect") == "server disconnect"
 
 
 def test_sign_out_keeps_the_sockets_of_other_sessions(connect_socket, create_client, buyer):

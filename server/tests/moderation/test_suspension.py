@@ -2,6 +2,7 @@ from functools import partial
 
 import pytest
 
+from boltyard.accounts.deletion import erase_account
 from boltyard.accounts.models import Role
 from boltyard.listings.models import ListingStatus
 from tests.accounts.steps import confirm_reset, get_last_code, post_sign_in, request_reset_code
@@ -10,7 +11,7 @@ from tests.client import get_error_code
 from tests.factories.accounts import PASSWORD, UserFactory
 from tests.factories.listings import ListingFactory
 from tests.listings.payloads import build_listing_body
-from tests.moderation.steps import moderate, post_action
+from tests.moderation.steps import list_history, moderate, post_action
 
 
 @pytest.fixture
@@ -127,3 +128,11 @@ def test_a_moderator_cannot_be_suspended(moderator_client):
     response = post_action(moderator_client, "suspend", "user", other_moderator.id)
 
     assert get_error_code(response) == "moderator_protected"
+
+
+def test_a_deleted_account_has_no_suspension_in_effect(moderator_client, user, suspend):
+    suspend()
+
+    erase_account(user)
+
+    assert list_history(moderator_client, isInEffect="true") == []

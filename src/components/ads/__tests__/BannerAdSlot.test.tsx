@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { server } from '../../../../test/fakeServer';
+import { buildCurrentUser } from '../../../../test/factories/accounts';
+import { listRequestBodies, server } from '../../../../test/fakeServer';
+import { advanceTimers, pressControl } from '../../../../test/interactions';
 import { renderWithProviders } from '../../../../test/render';
 import type { Schemas } from '../../../services/api/types';
 import { BannerAdSlot } from '../BannerAdSlot';
@@ -77,3 +79,20 @@ it.each([200, 500])(
     expect(screen.queryByTestId('ad-card')).toBeNull();
   },
 );
+
+it('reports the banner', async () => {
+  server.onGet('/banners').reply(200, { items: [buildBanner('tires')] });
+  server.onPost('/reports').reply(204, '');
+  await renderWithProviders(<BannerAdSlot slotIndex={0} />, {
+    user: buildCurrentUser(),
+  });
+  await advanceTimers();
+
+  await pressControl('Report this ad');
+  await pressControl('Misleading', 'radio');
+  await pressControl('Send report');
+
+  expect(listRequestBodies('post', '/reports')).toMatchObject([
+    { targetType: 'ad', targetId: 'tires' },
+  ]);
+});
