@@ -12,6 +12,7 @@ import { Screen } from '../../components/layout/Screen';
 import type { TextInputHandle } from '../../components/ui/TextInput';
 import { useSheet } from '../../components/ui/useSheet';
 import { tw } from '../../constants/theme';
+import { useBackButton } from '../../hooks/useBackButton';
 import type { TabScreenProps } from '../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
@@ -62,6 +63,7 @@ export function SearchScreen({
     setEditedText(null);
     inputRef.current?.blur();
   };
+  useBackButton(editedText !== null, stopEditing);
   const submitSearch = (nextCriteria: SearchCriteria): void => {
     dispatch(searchSubmitted(nextCriteria));
     stopEditing();

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { buildListing } from '../../../../test/factories/listings';
 import { server } from '../../../../test/fakeServer';
@@ -81,6 +82,17 @@ test('cancelling an edit restores the keyword', async () => {
   await typeText('Search listings', 'whe');
 
   await pressControl('Cancel');
+
+  expect(screen.getByRole('searchbox')).toHaveDisplayValue('turbo');
+});
+
+test('the back button of Android cancels an edit', async () => {
+  await renderSearch({ q: 'turbo' });
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await typeText('Search listings', 'whe');
+
+  await act(() => addListener.mock.lastCall?.[1]({} as never));
 
   expect(screen.getByRole('searchbox')).toHaveDisplayValue('turbo');
 });
