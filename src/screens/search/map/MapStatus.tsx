@@ -26,7 +26,7 @@ function getNotice({ isError, total, refetch }: MapPins): NoticeProps | null {
   if (total?.isCapped) {
     return {
       icon: Layers,
-      message: `Showing the newest ${total.count}. Zoom in for more.`,
+      message: `Showing the newest ${total.count}. Zoom in or filter for more.`,
     };
   }
   return null;
