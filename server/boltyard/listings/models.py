@@ -21,6 +21,18 @@ class Category(StrEnum):
     VEHICLES = "vehicles"
 
 
+# Every listing of a category is found by these words. "Car" would mostly find audio parts.
+CATEGORY_KEYWORDS = {
+    Category.OEM: "OEM",
+    Category.OEM_JDM: "OEM JDM",
+    Category.AFTERMARKET: "aftermarket",
+    Category.WHEELS: "wheels",
+    Category.CUSTOM: "custom",
+    Category.CAR_AUDIO: "audio",
+    Category.VEHICLES: "vehicles",
+}
+
+
 class WheelPieces(StrEnum):
     ONE = "one"
     TWO = "two"
@@ -298,6 +310,7 @@ class Listing(Entity):
         return [
             self.title,
             *self.tags,
+            CATEGORY_KEYWORDS[self.category],
             self.vehicle_make,
             self.vehicle_model,
             self.brand,

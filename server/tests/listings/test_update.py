@@ -62,7 +62,7 @@ def test_title_change_replaces_the_keywords(client, user):
 
     patch_listing(client, listing.id, title="Intercooler")
 
-    assert listing.keywords == ["intercooler"]
+    assert listing.keywords == ["aftermarket", "intercooler"]
 
 
 def test_images_can_be_added_removed_and_reordered_at_once(client, user):

@@ -5,6 +5,7 @@ import pytest
 from boltyard.core.clock import get_current_time
 from boltyard.search import scans, statements
 from tests.factories.listings import ListingFactory
+from tests.listings.payloads import publish_listing
 from tests.search.helpers import LOS_ANGELES, get_page, list_ids, list_item_ids, search_ids
 
 
@@ -45,6 +46,15 @@ def test_listing_is_a_full_match_however_the_query_is_typed(guest_client, title,
 
     assert list_item_ids(page) == list_ids(listing)
     assert (page["firstPartialIndex"], page["correctedQuery"]) == (None, None)
+
+
+def test_category_name_counts_toward_a_full_match(client):
+    listing = publish_listing(client, title="Forged set", category="wheels", wheelPieces="one")
+
+    page = get_page(client, q="forged wheels")
+
+    assert list_item_ids(page) == [listing["id"]]
+    assert page["firstPartialIndex"] is None
 
 
 def test_listing_is_found_by_its_tag(guest_client):
