@@ -25,7 +25,9 @@ requireVirtualEnvironment();
 
 const previewDirectory = path.join(ROOT_DIRECTORY, 'build', 'e2e-preview');
 const viteOptions = `${VITE_CONFIG_OPTION} --outDir "${previewDirectory}" --logLevel error`;
-const apiCommand = `${GUNICORN} --bind 127.0.0.1:${E2E_API_PORT} --log-level warning "dev.e2e.app:create_e2e_app()"`;
+// With gunicorn's 2 seconds, a test can send a request on a connection that the server is closing.
+const keepAliveOption = '--keep-alive 3600';
+const apiCommand = `${GUNICORN} ${keepAliveOption} --bind 127.0.0.1:${E2E_API_PORT} --log-level warning "dev.e2e.app:create_e2e_app()"`;
 // The reset route relies on the solo pool, which runs tasks in order.
 const workerCommand = `${CELERY} --app dev.e2e.app:celery worker --pool solo --loglevel error ${SINGLE_WORKER_OPTIONS}`;
 const previewCommand = `npx vite build ${viteOptions} && npx vite preview ${viteOptions} --port ${E2E_PREVIEW_PORT}`;

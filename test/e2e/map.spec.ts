@@ -11,6 +11,7 @@ import {
 type Point = { x: number; y: number };
 
 const TOUCH_STEP_COUNT = 12;
+const REST_BEFORE_LIFT_SECONDS = 0.2;
 const WEST_PIN = { title: 'West turbo', priceCents: 20_000, lng: -118.45 };
 const EAST_PIN = { title: 'East turbo', priceCents: 90_000, lng: -118.15 };
 
@@ -54,6 +55,8 @@ async function moveFingers(page: Page, fingers: (Point & { endX: number })[]) {
   await session.send('Input.dispatchTouchEvent', {
     type: 'touchEnd',
     touchPoints: [],
+    // Lifted in motion, the fingers start a fling, and Chromium drops the tap that stops one.
+    timestamp: Date.now() / 1000 + REST_BEFORE_LIFT_SECONDS,
   });
 }
 
