@@ -2,6 +2,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { useSessionExpiryToast } from '../hooks/useSessionExpiryToast';
+import { ChangeEmailScreen } from '../screens/accountSettings/ChangeEmailScreen';
+import { ChangePasswordScreen } from '../screens/accountSettings/ChangePasswordScreen';
+import { ChangePhoneScreen } from '../screens/accountSettings/ChangePhoneScreen';
+import { DeleteAccountScreen } from '../screens/accountSettings/DeleteAccountScreen';
+import { BlockedUsersScreen } from '../screens/blockedUsers/BlockedUsersScreen';
+import { EditProfileScreen } from '../screens/editProfile/EditProfileScreen';
 import { AuthScreen } from '../screens/auth/AuthScreen';
 import { ChatScreen } from '../screens/chat/ChatScreen';
 import { GarageScreen } from '../screens/garage/GarageScreen';
@@ -38,6 +44,12 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Auth" component={AuthScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Garage" component={GarageScreen} />
+      <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+      <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+      <Stack.Screen name="ChangePhone" component={ChangePhoneScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="Legal" component={LegalScreen} />
     </Stack.Navigator>
   );

@@ -22,7 +22,15 @@ export type RootStackParamList = {
   Auth: { reason?: string; initialForm?: 'signUp' | 'signIn' } | undefined;
   Profile: undefined;
   Garage: { closesAfterAdding?: boolean } | undefined;
-  Legal: { documentName: 'terms' | 'privacy' };
+  EditProfile: undefined;
+  ChangeEmail: undefined;
+  ChangePhone: undefined;
+  ChangePassword: undefined;
+  BlockedUsers: undefined;
+  DeleteAccount: undefined;
+  Legal: {
+    documentName: Exclude<keyof Schemas['LegalDocuments'], 'contactEmail'>;
+  };
   /** By `listingId`, it opens the user's conversation as that listing's buyer, which may be new. */
   Chat: ({ conversationId: string } | { listingId: string }) & {
     startsWithOffer?: boolean;

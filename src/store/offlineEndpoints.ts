@@ -5,6 +5,7 @@ export const OFFLINE_ENDPOINT_NAMES: string[] = [
   'getLegalDocuments',
   'getListing',
   'getMe',
+  'getNotificationPreferences',
   'getMessageHistory',
   'getSeller',
   'listConversations',

@@ -3,7 +3,9 @@ import type { FieldValues } from 'react-hook-form';
 import { FormTextField, type FormTextFieldProps } from '../ui/FormTextField';
 
 export function EmailField<Values extends FieldValues>(
-  props: Omit<FormTextFieldProps<Values>, 'label' | 'rules'>,
+  props: Omit<FormTextFieldProps<Values>, 'label' | 'rules'> & {
+    label?: string;
+  },
 ): ReactElement {
   return (
     <FormTextField

@@ -24,7 +24,8 @@ const LABEL = 'Mobile number';
 export type PhoneValues = { phone: PhoneInput };
 
 export type PhoneFieldProps = {
-  control: Control<PhoneValues>;
+  /** Omitted inside a FormProvider, whose form may have further fields. */
+  control?: Control<PhoneValues>;
   onSubmit: () => void;
 };
 

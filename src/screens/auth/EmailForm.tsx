@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { EmailField } from '../../components/account/EmailField';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { StepLayout, type StepLayoutProps } from './StepLayout';
+import {
+  StepLayout,
+  type StepLayoutProps,
+} from '../../components/account/StepLayout';
 
 export type EmailFormProps = Pick<
   StepLayoutProps,

@@ -7,7 +7,7 @@ import {
   useConfirmEmailVerificationMutation,
   useRequestEmailVerificationMutation,
 } from '../../services/api/accountsApi';
-import { CodeForm } from './CodeForm';
+import { CodeForm } from '../../components/account/CodeForm';
 import { EmailForm } from './EmailForm';
 
 export type EmailStepProps = {

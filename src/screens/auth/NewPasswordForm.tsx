@@ -9,8 +9,8 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useConfirmPasswordResetMutation } from '../../services/api/accountsApi';
 import { openSession } from '../../store/accountThunks';
 import { useAppDispatch } from '../../store/hooks';
-import { CodeDescription } from './CodeDescription';
-import { StepLayout } from './StepLayout';
+import { CodeDescription } from '../../components/account/CodeDescription';
+import { StepLayout } from '../../components/account/StepLayout';
 
 export type NewPasswordFormProps = {
   sentCode: SentCode;

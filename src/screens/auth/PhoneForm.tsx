@@ -7,7 +7,7 @@ import {
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { usePlatform } from '../../platform/PlatformContext';
 import { convertToE164, createPhoneInput } from '../../utils/phoneNumbers';
-import { StepLayout } from './StepLayout';
+import { StepLayout } from '../../components/account/StepLayout';
 
 export type PhoneFormProps = {
   initialPhone: string | null;

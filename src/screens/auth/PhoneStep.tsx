@@ -8,7 +8,7 @@ import {
   useRequestPhoneVerificationMutation,
 } from '../../services/api/accountsApi';
 import { formatPhoneNumber } from '../../utils/phoneNumbers';
-import { CodeForm } from './CodeForm';
+import { CodeForm } from '../../components/account/CodeForm';
 import { PhoneForm } from './PhoneForm';
 
 export type PhoneStepProps = {

@@ -11,7 +11,7 @@ import {
   type CurrentUser,
   useUpdateMeMutation,
 } from '../../services/api/accountsApi';
-import { StepLayout } from './StepLayout';
+import { StepLayout } from '../../components/account/StepLayout';
 
 export type ProfileStepProps = { user: CurrentUser };
 

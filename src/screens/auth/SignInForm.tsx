@@ -10,7 +10,7 @@ import type { Schemas } from '../../services/api/types';
 import { openSession } from '../../store/accountThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { FormSwitch } from './FormSwitch';
-import { StepLayout } from './StepLayout';
+import { StepLayout } from '../../components/account/StepLayout';
 
 export type SignInFormProps = {
   initialEmail: string;

@@ -12,7 +12,7 @@ import type { Schemas } from '../../services/api/types';
 import { openSession } from '../../store/accountThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { FormSwitch } from './FormSwitch';
-import { StepLayout } from './StepLayout';
+import { StepLayout } from '../../components/account/StepLayout';
 import { TermsField } from './TermsField';
 
 export type SignUpFormProps = {

@@ -9,7 +9,7 @@ import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { tw } from '../../constants/theme';
 import type { Schemas } from '../../services/api/types';
-import { InlineLink } from './InlineLink';
+import { InlineLink } from '../../components/account/InlineLink';
 
 export type TermsFieldProps = { control: Control<Schemas['SignUpRequest']> };
 

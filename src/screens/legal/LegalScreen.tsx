@@ -10,6 +10,7 @@ import { tw } from '../../constants/theme';
 import type { RootScreenProps } from '../../navigation/types';
 import { useGetLegalDocumentsQuery } from '../../services/api/legalApi';
 import type { Schemas } from '../../services/api/types';
+import { ContactBar } from './ContactBar';
 
 const SKELETON_SECTION_COUNT = 4;
 
@@ -68,6 +69,9 @@ export function LegalScreen({ route }: RootScreenProps<'Legal'>): ReactElement {
     <Screen>
       <StackHeader />
       {data && <DocumentText document={data[route.params.documentName]} />}
+      {data && route.params.documentName === 'contact' && (
+        <ContactBar email={data.contactEmail} />
+      )}
       {!data && isFetching && <DocumentSkeleton />}
       {!data && !isFetching && (
         <ErrorState

@@ -17,6 +17,8 @@ import type { CurrentUser } from '../../services/api/accountsApi';
 export type IdentityCardProps = { user: CurrentUser };
 
 export function IdentityCard({ user }: IdentityCardProps): ReactElement {
+  const navigation = useNavigation();
+
   return (
     <Card style={tw`flex-row items-center gap-3.5 p-4`}>
       <Avatar name={user.displayName} uri={user.avatarUrl} size={60} />
@@ -36,6 +38,12 @@ export function IdentityCard({ user }: IdentityCardProps): ReactElement {
           </Text>
         </View>
       </View>
+      <Button
+        label="Edit"
+        variant="secondary"
+        size="small"
+        onPress={() => navigation.navigate('EditProfile')}
+      />
     </Card>
   );
 }

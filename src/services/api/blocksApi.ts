@@ -1,9 +1,23 @@
 import { api } from './api';
+import { type Cursor, CURSOR_PAGINATION } from './pagination';
+import type { Schemas } from './types';
 
 export const blocksApi = api
   .enhanceEndpoints({ addTagTypes: ['Block'] })
   .injectEndpoints({
     endpoints: build => ({
+      listBlockedUsers: build.infiniteQuery<
+        Schemas['BlockedUserPage'],
+        void,
+        Cursor
+      >({
+        infiniteQueryOptions: CURSOR_PAGINATION,
+        query: ({ pageParam }) => ({
+          url: '/me/blocks',
+          params: { cursor: pageParam },
+        }),
+        providesTags: ['Block'],
+      }),
       setBlock: build.mutation<void, { userId: string; isBlocked: boolean }>({
         query: ({ userId, isBlocked }) => ({
           url: `/me/blocks/${userId}`,
@@ -14,4 +28,5 @@ export const blocksApi = api
     }),
   });
 
-export const { useSetBlockMutation } = blocksApi;
+export const { useListBlockedUsersInfiniteQuery, useSetBlockMutation } =
+  blocksApi;

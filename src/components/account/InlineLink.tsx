@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text } from '../../components/ui/Text';
+import { Text } from '../ui/Text';
 import { tw } from '../../constants/theme';
 
 export type InlineLinkProps = { label: string; onPress: () => void };

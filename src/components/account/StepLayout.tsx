@@ -9,14 +9,14 @@ import {
 import type { FieldValues, FormState } from 'react-hook-form';
 import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import { ActionBar } from '../../components/layout/ActionBar';
-import { FormScrollView } from '../../components/layout/FormScrollView';
-import { Screen } from '../../components/layout/Screen';
-import { StackHeader } from '../../components/layout/StackHeader';
-import { Button } from '../../components/ui/Button';
-import { ErrorText } from '../../components/ui/ErrorText';
-import { Text } from '../../components/ui/Text';
-import { useAnnouncement } from '../../components/ui/useAnnouncement';
+import { ActionBar } from '../layout/ActionBar';
+import { FormScrollView } from '../layout/FormScrollView';
+import { Screen } from '../layout/Screen';
+import { StackHeader } from '../layout/StackHeader';
+import { Button, type ButtonVariant } from '../ui/Button';
+import { ErrorText } from '../ui/ErrorText';
+import { Text } from '../ui/Text';
+import { useAnnouncement } from '../ui/useAnnouncement';
 import { tw } from '../../constants/theme';
 import { selectIsOffline } from '../../store/connectivitySlice';
 import { useAppSelector } from '../../store/hooks';
@@ -34,6 +34,7 @@ export type StepLayoutProps = PropsWithChildren<{
   /** A last field that cannot take focus, so that its error has to be scrolled into view. */
   lastFieldName?: string;
   submitLabel: string;
+  submitVariant?: ButtonVariant;
   isSubmitDisabled?: boolean;
   onSubmit: () => void;
   /** Replaces closing the screen, for the Back button and for the system's back gesture. */
@@ -47,6 +48,7 @@ export function StepLayout({
   formState,
   lastFieldName,
   submitLabel,
+  submitVariant,
   isSubmitDisabled = false,
   onSubmit,
   onBack,
@@ -94,6 +96,7 @@ export function StepLayout({
         <ErrorText message={formState.errors.root?.message} />
         <Button
           label={submitLabel}
+          variant={submitVariant}
           isLoading={formState.isSubmitting}
           isDisabled={isSubmitDisabled || isOffline}
           onPress={onSubmit}

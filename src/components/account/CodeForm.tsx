@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { CODE_LENGTH, CodeField } from '../../components/account/CodeField';
-import {
-  ResendCode,
-  type ResendCodeProps,
-} from '../../components/account/ResendCode';
+import { CODE_LENGTH, CodeField } from './CodeField';
+import { ResendCode, type ResendCodeProps } from './ResendCode';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { isApiError } from '../../services/api/errors';
 import { CodeDescription, type CodeDescriptionProps } from './CodeDescription';

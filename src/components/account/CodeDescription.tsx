@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { CODE_LENGTH } from '../../components/account/CodeField';
-import { Text } from '../../components/ui/Text';
+import { CODE_LENGTH } from './CodeField';
+import { Text } from '../ui/Text';
 import { tw } from '../../constants/theme';
 import { InlineLink } from './InlineLink';
 

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '../../components/ui/Avatar';
+import { Button } from '../../components/ui/Button';
+import { Text } from '../../components/ui/Text';
+import { useShowToast } from '../../components/ui/Toast';
+import { tw } from '../../constants/theme';
+import { useSetBlockMutation } from '../../services/api/blocksApi';
+import { getErrorMessage } from '../../services/api/errors';
+import type { Schemas } from '../../services/api/types';
+import { selectIsOffline } from '../../store/connectivitySlice';
+import { useAppSelector } from '../../store/hooks';
+
+export type BlockedUserRowProps = { user: Schemas['PublicUser'] };
+
+export function BlockedUserRow({ user }: BlockedUserRowProps): ReactElement {
+  const showToast = useShowToast();
+  const isOffline = useAppSelector(selectIsOffline);
+  const [setBlock, { isLoading }] = useSetBlockMutation();
+  const name = user.businessName ?? user.displayName;
+
+  const unblockUser = async (): Promise<void> => {
+    const { error } = await setBlock({ userId: user.id, isBlocked: false });
+    showToast(
+      error
+        ? { message: getErrorMessage(error), isError: true }
+        : { message: `${name} is unblocked` },
+    );
+  };
+
+  return (
+    <View style={tw`flex-row items-center gap-3.5 px-margin py-2.5`}>
+      <Avatar name={name} uri={user.avatarUrl} size={48} />
+      <Text variant="cardTitle" numberOfLines={2} style={tw`flex-1`}>
+        {name}
+      </Text>
+      <Button
+        label="Unblock"
+        variant="secondary"
+        size="small"
+        isLoading={isLoading}
+        isDisabled={isOffline}
+        onPress={() => void unblockUser()}
+      />
+    </View>
+  );
+}
