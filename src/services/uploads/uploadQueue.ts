@@ -106,9 +106,9 @@ export function listenForListingUploads(
   // Only for the first session: at a later sign-in, an open Edit form can hold photos.
   startListening({
     actionCreator: sessionStarted,
-    effect: (_action, { dispatch, unsubscribe }) => {
-      unsubscribe();
-      return dispatch(reconcilePhotos());
+    effect: (_action, listener) => {
+      listener.unsubscribe();
+      return listener.dispatch(reconcilePhotos());
     },
   });
 

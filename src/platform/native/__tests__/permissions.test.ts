@@ -30,3 +30,22 @@ it('reports a refused permission as denied although the system could ask again',
 
   expect(await permissions.getStatus('location')).toBe('denied');
 });
+
+it('asks Android for the approximate location only', async () => {
+  await jest.isolateModulesAsync(async () => {
+    const { Platform } =
+      jest.requireActual<typeof import('react-native')>('react-native');
+    Platform.OS = 'android';
+    const adapter =
+      jest.requireActual<typeof import('../permissions')>('../permissions');
+    const library = jest.requireMock<typeof import('react-native-permissions')>(
+      'react-native-permissions',
+    );
+
+    await adapter.createPermissions().request('location');
+
+    expect(library.request).toHaveBeenLastCalledWith(
+      'android.permission.ACCESS_COARSE_LOCATION',
+    );
+  });
+});
