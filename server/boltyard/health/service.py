@@ -25,6 +25,7 @@ def has_pending_migrations() -> bool:
 
 
 def is_redis_available() -> bool:
+    url = get_settings().redis_url
     try:
         with Redis.from_url(url, socket_timeout=REDIS_TIMEOUT_SECONDS) as redis:
             return bool(redis.ping())
