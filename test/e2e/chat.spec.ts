@@ -11,6 +11,7 @@ import {
   createNegotiation,
   getComposer,
   getMessageList,
+  listShownTexts,
   postMessage,
   sendText,
   submitOffer,
@@ -123,9 +124,9 @@ test('messages from both sides of a disconnect arrive once each, in order', asyn
 
   const expectedLines = [1, 2, 3, 4, 5, 6].map(number => `Line ${number}`);
   for (const memberPage of [page, sellerPage]) {
-    await expect(getMessageList(memberPage).getByText(/^Line/)).toHaveText(
-      expectedLines,
-    );
+    await expect
+      .poll(() => listShownTexts(memberPage, /^Line/))
+      .toEqual(expectedLines);
   }
 });
 

@@ -8,10 +8,7 @@ export type ConversationSummary = Schemas['ConversationSummary'];
 type InboxPages = Schemas['ConversationPage'][];
 
 export function selectCachedInboxFilters(state: RootState): InboxFilter[] {
-  return chatApi.util.selectCachedArgsForQuery(
-    state,
-    'listConversations',
-  ) as InboxFilter[];
+  return chatApi.util.selectCachedArgsForQuery(state, 'listConversations');
 }
 
 export function selectInboxRow(

@@ -19,9 +19,9 @@ export function listenForCacheEviction(
 ): void {
   startListening({
     type: chatApi.internalActions.onOnline.type,
-    effect: (_action, { dispatch, getOriginalState, getState }) => {
-      const { queries } = getState().api;
-      const entries = Object.entries(getOriginalState().api.queries)
+    effect: (_action, listener) => {
+      const { queries } = listener.getState().api;
+      const entries = Object.entries(listener.getOriginalState().api.queries)
         .filter(([key]) => !(key in queries))
         .map(([, entry]) => ({
           endpointName: entry?.endpointName ?? '',
@@ -32,7 +32,9 @@ export function listenForCacheEviction(
           ({ endpointName, value }) =>
             value && RETAINED_ENDPOINT_NAMES.includes(endpointName),
         );
-      dispatch(chatApi.util.upsertQueryEntries(entries as CacheEntries));
+      listener.dispatch(
+        chatApi.util.upsertQueryEntries(entries as CacheEntries),
+      );
     },
   });
 }

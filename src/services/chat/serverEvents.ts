@@ -72,10 +72,12 @@ function addToSummary(message: ChatMessage): AppThunk<Promise<void>> {
     if (!row || !isWritten || sequence > row.lastSequence + 1) {
       void dispatch(refreshConversation(conversationId));
     }
-    if (row && (kind === 'listing_reserved' || kind === 'listing_released')) {
+    if (kind === 'listing_reserved' || kind === 'listing_released') {
+      const [listingId] = conversationId.split('_');
       dispatch(
         listingsApi.util.invalidateTags([
-          { type: 'Listing', id: row.listingId },
+          { type: 'Listing', id: listingId },
+          'ListingList',
         ]),
       );
     }

@@ -46,9 +46,11 @@ function listenForPushRegistration(startListening: AppStartListening): void {
     predicate: (action, state) =>
       (socketConnected.match(action) || isPermissionOccasion(action)) &&
       selectToken(state) !== registeredSessionToken,
-    effect: async (action, { dispatch, getState }) => {
-      const sessionToken = selectToken(getState());
-      if (await dispatch(registerPushToken(isPermissionOccasion(action)))) {
+    effect: async (action, listener) => {
+      const sessionToken = selectToken(listener.getState());
+      if (
+        await listener.dispatch(registerPushToken(isPermissionOccasion(action)))
+      ) {
         registeredSessionToken = sessionToken;
       }
     },

@@ -29,6 +29,19 @@ export function getMessageList(page: Page) {
   return page.getByTestId('message-list');
 }
 
+/** Top to bottom. FlashList recycles its cells, so the document's order can differ. */
+export function listShownTexts(page: Page, pattern: RegExp) {
+  return getMessageList(page)
+    .getByText(pattern)
+    .evaluateAll(elements =>
+      elements
+        .sort(
+          (a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y,
+        )
+        .map(element => element.textContent),
+    );
+}
+
 export function getComposer(page: Page) {
   return page.getByRole('textbox', { name: 'Message' });
 }

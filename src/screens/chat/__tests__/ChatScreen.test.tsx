@@ -58,7 +58,7 @@ function listShownTexts() {
   return screen
     .getAllByText(/^Message [0-9]/)
     .sort((a, b) => getRowIndex(a) - getRowIndex(b))
-    .map(node => node.children.join(''));
+    .map(node => node.props.children as string);
 }
 
 function buildMessages(count: number) {
