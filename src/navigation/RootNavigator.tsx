@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { useFavoriteSynchronization } from '../components/favorite/useFavoriteSynchronization';
 import { useSessionExpiryToast } from '../hooks/useSessionExpiryToast';
 import { ChangeEmailScreen } from '../screens/accountSettings/ChangeEmailScreen';
 import { ChangePasswordScreen } from '../screens/accountSettings/ChangePasswordScreen';
@@ -11,6 +12,7 @@ import { EditProfileScreen } from '../screens/editProfile/EditProfileScreen';
 import { AuthScreen } from '../screens/auth/AuthScreen';
 import { ChatScreen } from '../screens/chat/ChatScreen';
 import { GarageScreen } from '../screens/garage/GarageScreen';
+import { FavoritesScreen } from '../screens/favorites/FavoritesScreen';
 import { LegalScreen } from '../screens/legal/LegalScreen';
 import { EditListingScreen } from '../screens/editListing/EditListingScreen';
 import { ListingDetailScreen } from '../screens/listingDetail/ListingDetailScreen';
@@ -18,6 +20,7 @@ import { ModerationScreen } from '../screens/moderation/ModerationScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { ReviewsScreen } from '../screens/reviews/ReviewsScreen';
+import { SavedSearchesScreen } from '../screens/savedSearches/SavedSearchesScreen';
 import { SellerScreen } from '../screens/seller/SellerScreen';
 import { WriteReviewScreen } from '../screens/writeReview/WriteReviewScreen';
 import { usePushTaps } from './notificationTargets';
@@ -29,6 +32,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 export function RootNavigator(): ReactElement {
   useSessionExpiryToast();
   usePushTaps();
+  useFavoriteSynchronization();
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -41,6 +45,8 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Moderation" component={ModerationScreen} />
       <Stack.Screen name="Chat" component={ChatScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen name="Favorites" component={FavoritesScreen} />
+      <Stack.Screen name="SavedSearches" component={SavedSearchesScreen} />
       <Stack.Screen name="Auth" component={AuthScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="Garage" component={GarageScreen} />

@@ -19,8 +19,8 @@ const TARGET_OPENERS: Record<
     navigation.navigate('Chat', { conversationId }),
   listing: (navigation, listingId) =>
     navigation.navigate('ListingDetail', { listingId }),
-  saved_search: navigation =>
-    navigation.navigate('Tabs', { screen: 'Search' }, { pop: true }),
+  saved_search: (navigation, savedSearchId) =>
+    navigation.navigate('SavedSearches', { savedSearchId }),
 };
 
 /** An id becomes part of an API path. */

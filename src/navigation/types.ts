@@ -36,6 +36,9 @@ export type RootStackParamList = {
     startsWithOffer?: boolean;
   };
   Notifications: undefined;
+  Favorites: undefined;
+  /** With `savedSearchId`, it goes on to that search's results. */
+  SavedSearches: { savedSearchId?: string } | undefined;
   Seller: { sellerId: string };
   Reviews: { listingId: string };
   WriteReview: { listing: Schemas['ListingCard'] };

@@ -7,6 +7,7 @@ import { areaSlice, storedAreaSchema } from './areaSlice';
 import { chatSlice } from './chatSlice';
 import { connectivitySlice } from './connectivitySlice';
 import { draftSlice, storedDraftSchema } from './draftSlice';
+import { favoritesSlice } from './favoritesSlice';
 import {
   listingUploadsSlice,
   storedListingUploadsSchema,
@@ -25,6 +26,7 @@ export type RootState = {
   chat: ReturnType<typeof chatSlice.reducer>;
   connectivity: ReturnType<typeof connectivitySlice.reducer>;
   draft: ReturnType<typeof draftSlice.reducer>;
+  favorites: ReturnType<typeof favoritesSlice.reducer>;
   listingUploads: ReturnType<typeof listingUploadsSlice.reducer>;
   messageQueue: ReturnType<typeof messageQueueSlice.reducer>;
   search: ReturnType<typeof searchSlice.reducer>;
@@ -46,6 +48,7 @@ export function createRootReducer(
       schema: storedDraftSchema,
       version: 1,
     }),
+    favorites: favoritesSlice.reducer,
     listingUploads: persistSlice(listingUploadsSlice, storage, {
       schema: storedListingUploadsSchema,
       version: 1,

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { tw } from '../../constants/theme';
+import { FavoriteButton } from '../favorite/FavoriteButton';
 import { Gradient, type GradientStop } from '../ui/Gradient';
 import { Photo } from '../ui/Photo';
 import { Text } from '../ui/Text';
@@ -20,44 +21,52 @@ export const FeaturedListingCard = memo(function FeaturedListingCard({
   listing,
 }: ListingCardProps): ReactElement {
   return (
-    <ListingLink
-      listing={listing}
-      style={tw`aspect-16/11 w-full overflow-hidden rounded-card-large border border-featured/60 bg-surface`}
-    >
-      {/* Raised, so that a centred subject clears the text. */}
-      <Photo
-        uri={listing.coverUrl}
-        style={tw`absolute inset-x-0 -top-12 bottom-0`}
-      />
-      <View style={tw`flex-row p-3.5`}>
-        <FeaturedBadge />
-      </View>
-      <Gradient
-        style={tw`mt-auto h-10`}
-        from={{ color: 'background', opacity: 0 }}
-        to={TEXT_SCRIM}
-      />
-      <View style={tw`gap-0.5 px-4 pb-3`}>
-        <Gradient
-          from={TEXT_SCRIM}
-          to={{ color: 'background', opacity: 0.92 }}
+    <View>
+      <ListingLink
+        listing={listing}
+        style={tw`aspect-16/11 w-full overflow-hidden rounded-card-large border border-featured/60 bg-surface`}
+      >
+        {/* Raised, so that a centred subject clears the text. */}
+        <Photo
+          uri={listing.coverUrl}
+          style={tw`absolute inset-x-0 -top-12 bottom-0`}
         />
-        <Text
-          variant="heading"
-          numberOfLines={1}
-          style={tw`text-[18px] leading-[24px] tracking-[-0.5px]`}
-        >
-          {listing.title}
-        </Text>
-        <Text variant="specification" numberOfLines={1}>
-          {formatSpecificationLine(listing)}
-        </Text>
-        <View style={tw`flex-row flex-wrap items-center gap-x-2`}>
-          <ListingPrice listing={listing} variant="priceMedium" />
-          <ListingBadge listing={listing} />
-          <PlaceLine listing={listing} style={tw`flex-1 justify-end`} />
+        <View style={tw`flex-row p-3.5`}>
+          <FeaturedBadge />
         </View>
-      </View>
-    </ListingLink>
+        <Gradient
+          style={tw`mt-auto h-10`}
+          from={{ color: 'background', opacity: 0 }}
+          to={TEXT_SCRIM}
+        />
+        <View style={tw`gap-0.5 px-4 pb-3`}>
+          <Gradient
+            from={TEXT_SCRIM}
+            to={{ color: 'background', opacity: 0.92 }}
+          />
+          <Text
+            variant="heading"
+            numberOfLines={1}
+            style={tw`text-[18px] leading-[24px] tracking-[-0.5px]`}
+          >
+            {listing.title}
+          </Text>
+          <Text variant="specification" numberOfLines={1}>
+            {formatSpecificationLine(listing)}
+          </Text>
+          <View style={tw`flex-row flex-wrap items-center gap-x-2`}>
+            <ListingPrice listing={listing} variant="priceMedium" />
+            <ListingBadge listing={listing} />
+            <PlaceLine listing={listing} style={tw`flex-1 justify-end`} />
+          </View>
+        </View>
+      </ListingLink>
+      <FavoriteButton
+        listingId={listing.id}
+        variant="overlay"
+        size={38}
+        style={tw`absolute right-2.5 top-2.5`}
+      />
+    </View>
   );
 });

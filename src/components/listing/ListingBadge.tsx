@@ -13,6 +13,9 @@ import type { ListingCardProps } from './types';
 export function ListingBadge({
   listing,
 }: ListingCardProps): ReactElement | null {
+  if (listing.status === 'sold') {
+    return <Badge label="Sold" tone="danger" />;
+  }
   if (listing.isReserved) {
     return <Badge label="Reserved" tone="success" />;
   }

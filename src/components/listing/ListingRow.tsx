@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { tw } from '../../constants/theme';
 import { formatAge } from '../../utils/dates';
+import { FavoriteButton } from '../favorite/FavoriteButton';
 import { CARD_STYLE } from '../ui/Card';
 import { Photo } from '../ui/Photo';
 import { Text } from '../ui/Text';
@@ -24,31 +25,38 @@ export const ListingRow = memo(function ListingRow({
   listing,
 }: ListingCardProps): ReactElement {
   return (
-    <ListingLink listing={listing} style={ROW_STYLES.card}>
-      <Photo uri={listing.thumbnailUrl} style={ROW_STYLES.photo} />
-      <View style={ROW_STYLES.body}>
-        <View style={tw`gap-0.5`}>
-          <Text variant="cardTitle" numberOfLines={2}>
-            {listing.title}
-          </Text>
-          <Text variant="specification" color="secondary" numberOfLines={1}>
-            {formatSpecificationLine(listing)}
-          </Text>
-        </View>
-        <View style={tw`gap-0.5`}>
-          <View
-            style={tw`flex-row flex-wrap items-center justify-between gap-x-1`}
-          >
-            <ListingPrice listing={listing} />
-            <ListingBadge listing={listing} />
+    <View>
+      <ListingLink listing={listing} style={ROW_STYLES.card}>
+        <Photo uri={listing.thumbnailUrl} style={ROW_STYLES.photo} />
+        <View style={ROW_STYLES.body}>
+          <View style={tw`gap-0.5`}>
+            <Text variant="cardTitle" numberOfLines={2} style={tw`pr-7`}>
+              {listing.title}
+            </Text>
+            <Text variant="specification" color="secondary" numberOfLines={1}>
+              {formatSpecificationLine(listing)}
+            </Text>
           </View>
-          <PlaceLine
-            listing={listing}
-            suffix={formatAge(listing.createdAt)}
-            color="tertiary"
-          />
+          <View style={tw`gap-0.5`}>
+            <View
+              style={tw`flex-row flex-wrap items-center justify-between gap-x-1`}
+            >
+              <ListingPrice listing={listing} />
+              <ListingBadge listing={listing} />
+            </View>
+            <PlaceLine
+              listing={listing}
+              suffix={formatAge(listing.createdAt)}
+              color="tertiary"
+            />
+          </View>
         </View>
-      </View>
-    </ListingLink>
+      </ListingLink>
+      <FavoriteButton
+        listingId={listing.id}
+        variant="plain"
+        style={tw`absolute right-0 top-0`}
+      />
+    </View>
   );
 });

@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FavoriteButton } from '../../components/favorite/FavoriteButton';
 import { Gradient } from '../../components/ui/Gradient';
 import { IconButton } from '../../components/ui/IconButton';
 import { Text } from '../../components/ui/Text';
@@ -68,6 +69,9 @@ export function DetailHeader({
         )}
       </View>
       {listing && <ShareButton listing={listing} variant={buttonVariant} />}
+      {listing && listing.status !== 'hidden' && (
+        <FavoriteButton listingId={listing.id} variant={buttonVariant} />
+      )}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { FavoritesRow, SavedSearchesRow } from './SavedItemRows';
 import { GarageRow } from './GarageRow';
 
 /** The rows under the identity card: what the user has saved, and the moderator's tools. */
@@ -15,6 +16,8 @@ export function ShortcutGroup(): ReactElement {
   return (
     <ListGroup>
       <GarageRow />
+      <FavoritesRow />
+      <SavedSearchesRow />
       <ListRow
         label="My Listings"
         icon={Tag}

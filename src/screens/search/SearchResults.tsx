@@ -1,5 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
 import { ListingList } from '../../components/listing/ListingList';
 import { ListingSkeleton } from '../../components/listing/ListingSkeleton';
@@ -19,6 +20,7 @@ import { ResultsMap } from './map/ResultsMap';
 import { useMapPins } from './map/useMapPins';
 import { formatResultCount } from './resultCount';
 import { type ResultsLayout, ResultsToolbar } from './ResultsToolbar';
+import { SaveSearchRow } from './SaveSearchRow';
 import { SortButton } from './SortButton';
 import { useSearchQuery } from './useSearchQuery';
 
@@ -82,6 +84,14 @@ export function SearchResults({ criteria }: SearchResultsProps): ReactElement {
         <ListingList
           key={JSON.stringify(query)}
           query={results}
+          header={
+            <View style={tw`px-margin pb-3`}>
+              <SaveSearchRow
+                criteria={criteria}
+                isCorrected={Boolean(correctedQuery)}
+              />
+            </View>
+          }
           section={{
             title: 'Partial matches',
             startIndex: findFirstPartialIndex(pages),

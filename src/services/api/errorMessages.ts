@@ -11,6 +11,9 @@ export const ERROR_MESSAGES: Record<string, string> = {
   images_missing: 'A photo is no longer available. Remove it and add it again.',
   invalid_image: 'This file isn’t a photo we can read. Choose another.',
   seller_required: 'Only the seller can change this listing.',
+  favorite_limit_reached: 'Your favorites are full. Remove one to add another.',
+  saved_search_limit_reached:
+    'You can save up to 25 searches. Delete one to save another.',
   not_found: 'This is no longer available.',
   offline: 'You’re offline. Check your connection and try again.',
   credit_unavailable: 'That credit has already been used.',

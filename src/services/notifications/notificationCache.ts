@@ -10,6 +10,7 @@ import {
 } from '../api/notificationsApi';
 import { flattenPages } from '../api/pagination';
 import { reviewsApi } from '../api/reviewsApi';
+import { savedSearchesApi } from '../api/savedSearchesApi';
 import type { Schemas } from '../api/types';
 
 const { endpoints, util } = notificationsApi;
@@ -59,7 +60,10 @@ export function receiveNotification(notification: NotificationItem): AppThunk {
   return dispatch => {
     dispatch(insertNotification(notification));
     const { type, target } = notification;
-    if (type === 'review' || type === 'moderation') {
+    if (type === 'saved_search_match') {
+      dispatch(savedSearchesApi.util.invalidateTags(['SavedSearchList']));
+    }
+    if (['review', 'moderation', 'price_drop'].includes(type)) {
       dispatch(
         reviewsApi.util.invalidateTags([
           'Reviews',

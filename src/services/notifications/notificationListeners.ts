@@ -4,9 +4,11 @@ import { socketConnected } from '../../store/chatSlice';
 import { messageQueued } from '../../store/messageQueueSlice';
 import { selectToken } from '../../store/sessionSlice';
 import type { AppStartListening, AppThunk } from '../../store/types';
+import { favoritesApi } from '../api/favoritesApi';
 import { listingsApi } from '../api/listingsApi';
 import { notificationsApi } from '../api/notificationsApi';
 import { offersApi } from '../api/offersApi';
+import { savedSearchesApi } from '../api/savedSearchesApi';
 import { markCachedNotificationsRead } from './notificationCache';
 
 const { endpoints } = notificationsApi;
@@ -16,6 +18,8 @@ const isPermissionOccasion = isAnyOf(
   messageQueued,
   offersApi.endpoints.makeOffer.matchFulfilled,
   listingsApi.endpoints.createListing.matchFulfilled,
+  favoritesApi.endpoints.saveFavorite.matchFulfilled,
+  savedSearchesApi.endpoints.saveSearch.matchFulfilled,
 );
 
 /** Resolves to whether the server now has this phone's token. */
@@ -68,6 +72,18 @@ export function listenForNotifications(
         markCachedNotificationsRead(({ id }) => id === meta.arg.originalArgs),
       ),
   });
+  const { openSavedSearch, deleteSavedSearch } = savedSearchesApi.endpoints;
+  for (const { matchFulfilled } of [openSavedSearch, deleteSavedSearch]) {
+    startListening({
+      matcher: matchFulfilled,
+      effect: ({ meta }, { dispatch }) =>
+        dispatch(
+          markCachedNotificationsRead(
+            ({ target }) => target.id === meta.arg.originalArgs,
+          ),
+        ),
+    });
+  }
   startListening({
     matcher: endpoints.markAllNotificationsRead.matchFulfilled,
     effect: (_action, { dispatch }) =>

@@ -1,0 +1,33 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildCurrentUser } from '../../../../test/factories/accounts';
+import { buildListing } from '../../../../test/factories/listings';
+import { buildPage, server } from '../../../../test/fakeServer';
+import { renderScreen } from '../../../../test/render';
+import { flushRequests, pressControl } from '../../../../test/searchScreen';
+
+const listing = buildListing({ status: 'sold' });
+
+async function openFavorites() {
+  server.onGet('/me/favorite-ids').reply(200, { listingIds: [listing.id] });
+  server.onGet('/me/favorites').replyOnce(200, buildPage([listing]));
+  await renderScreen('Profile', undefined, { user: buildCurrentUser() });
+  await flushRequests();
+  await pressControl(/^Favorites\s*1$/);
+}
+
+it('marks a sold listing', async () => {
+  await openFavorites();
+
+  expect(screen.getByText('Sold')).toBeOnTheScreen();
+});
+
+it('shows the empty state once the last favorite is removed', async () => {
+  await openFavorites();
+  server.onDelete(`/me/favorites/${listing.id}`).reply(204);
+  server.onGet('/me/favorites').reply(200, buildPage([]));
+
+  await pressControl('Remove from favorites');
+
+  expect(screen.getByText('No favorites yet')).toBeOnTheScreen();
+});
