@@ -54,9 +54,7 @@ it('shows the new address on Profile after the code', async () => {
 
   await enterText('6-digit code', '123456');
 
-  expect(
-    screen.getByRole('button', { name: /^E-mail.*new@example/ }),
-  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: NEW_EMAIL })).toBeOnTheScreen();
 });
 
 it('resends the code without asking for the password again', async () => {
@@ -98,7 +96,7 @@ it('requests a code for the new number in E.164 form', async () => {
 it('confirms a changed password', async () => {
   server
     .onPut('/me/password', { password: PASSWORD, newPassword: 'new password' })
-    .reply(204);
+    .reply(204, '');
   await openSetting('Password');
   await enterText('Current password', PASSWORD);
   await enterText('New password', 'new password');
@@ -119,7 +117,7 @@ it('offers to sign in when the session ends on a settings screen', async () => {
 });
 
 it('clears the token and the draft when the account is deleted', async () => {
-  server.onDelete('/me').reply(204);
+  server.onDelete('/me').reply(204, '');
   const { store, platform } = await openSetting('Delete account');
   act(() => store.dispatch(prefillDraft({ title: 'Miata hardtop' })));
 

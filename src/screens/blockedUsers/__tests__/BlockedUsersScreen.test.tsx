@@ -18,7 +18,7 @@ async function renderBlockedUser() {
 }
 
 it('removes an unblocked user from the list', async () => {
-  server.onDelete('/me/blocks/user-2').reply(204);
+  server.onDelete('/me/blocks/user-2').reply(204, '');
   await renderBlockedUser();
 
   await pressControl('Unblock');
