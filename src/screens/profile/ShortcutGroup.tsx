@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
@@ -18,13 +17,6 @@ export function ShortcutGroup(): ReactElement {
       <GarageRow />
       <FavoritesRow />
       <SavedSearchesRow />
-      <ListRow
-        label="My Listings"
-        icon={Tag}
-        onPress={() =>
-          navigation.navigate('Tabs', { screen: 'MyListings' }, { pop: true })
-        }
-      />
       {user?.role === 'moderator' && (
         <ListRow
           label="Moderation"

@@ -113,7 +113,8 @@ a {
 
 .site-footer nav {
   display: flex;
-  gap: 24px;
+  flex-wrap: wrap;
+  column-gap: 24px;
 }
 
 .site-footer a {
