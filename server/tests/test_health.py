@@ -1,5 +1,3 @@
-from alembic.runtime.migration import MigrationContext
-
 from tests.client import get_error_code
 
 
@@ -16,7 +14,7 @@ def test_a_migrated_database_is_ready(guest_client):
 
 
 def test_a_database_with_pending_migrations_is_not_ready(guest_client, monkeypatch):
-    monkeypatch.setattr(MigrationContext, "get_current_revision", lambda _context: None)
+    monkeypatch.setattr("boltyard.health.service.get_database_revision", lambda: None)
 
     response = guest_client.get("/ready")
 
@@ -24,7 +22,7 @@ def test_a_database_with_pending_migrations_is_not_ready(guest_client, monkeypat
 
 
 def test_a_database_of_a_later_release_is_ready(guest_client, monkeypatch):
-    monkeypatch.setattr(MigrationContext, "get_current_revision", lambda _context: "later")
+    monkeypatch.setattr("boltyard.health.service.get_database_revision", lambda: "later")
 
     assert guest_client.get("/ready").status_code == 200
 

@@ -1,9 +1,9 @@
 from functools import cache
 
-from alembic.runtime.migration import MigrationContext
 from alembic.script import ScriptDirectory
 from flask import current_app
 from redis import Redis, RedisError
+from sqlalchemy import inspect, text
 
 from boltyard.core.database import db
 from boltyard.core.settings import get_settings
@@ -18,10 +18,15 @@ def list_outdated_revisions() -> set[str | None]:
     return {None, *(script.revision for script in scripts.walk_revisions() if not script.is_head)}
 
 
+def get_database_revision() -> str | None:
+    if not inspect(db.session.connection()).has_table("alembic_version"):
+        return None
+    return db.session.execute(text("SELECT version_num FROM alembic_version")).scalar()
+
+
 def has_pending_migrations() -> bool:
     """A revision of a later release counts as migrated, so that a rolling update keeps serving."""
-    revision = MigrationContext.configure(db.session.connection()).get_current_revision()
-    return revision in list_outdated_revisions()
+    return get_database_revision() in list_outdated_revisions()
 
 
 def is_redis_available() -> bool:
