@@ -1,3 +1,5 @@
+import type { TagDescription } from '@reduxjs/toolkit/query';
+
 import { listingsApi } from './listingsApi';
 import { type Cursor, CURSOR_PAGINATION } from './pagination';
 import type { Schemas } from './types';
@@ -5,8 +7,12 @@ import type { Schemas } from './types';
 export type Review = Schemas['ReviewDetail'];
 
 /** A review changes the review lists, the seller's rating and the listing's. */
-function listReviewTags({ listingId }: { listingId: string }) {
-  return ['Reviews', 'Seller', { type: 'Listing', id: listingId }] as const;
+function listReviewTags({
+  listingId,
+}: {
+  listingId: string;
+}): TagDescription<'Reviews' | 'Seller' | 'Listing'>[] {
+  return ['Reviews', 'Seller', { type: 'Listing', id: listingId }];
 }
 
 export const reviewsApi = listingsApi

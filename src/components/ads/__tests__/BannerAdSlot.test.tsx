@@ -5,6 +5,7 @@ import { buildCurrentUser } from '../../../../test/factories/accounts';
 import { listRequestBodies, server } from '../../../../test/fakeServer';
 import { advanceTimers, pressControl } from '../../../../test/interactions';
 import { renderWithProviders } from '../../../../test/render';
+import { accountsApi } from '../../../services/api/accountsApi';
 import type { Schemas } from '../../../services/api/types';
 import { BannerAdSlot } from '../BannerAdSlot';
 
@@ -83,9 +84,10 @@ it.each([200, 500])(
 it('reports the banner', async () => {
   server.onGet('/banners').reply(200, { items: [buildBanner('tires')] });
   server.onPost('/reports').reply(204, '');
-  await renderWithProviders(<BannerAdSlot slotIndex={0} />, {
+  const { store } = await renderWithProviders(<BannerAdSlot slotIndex={0} />, {
     user: buildCurrentUser(),
   });
+  await act(() => store.dispatch(accountsApi.endpoints.getMe.initiate()));
   await advanceTimers();
 
   await pressControl('Report this ad');
