@@ -8,15 +8,15 @@ import uuid
 from collections import defaultdict
 from collections.abc import Mapping
 from functools import lru_cache
-from typing import Any
+from typing import Any, TypeVar
 
 from pydantic_core import to_json
 from sqlalchemy import (
     BindParameter,
+    Integer,
     Numeric,
     Select,
     Text,
-    Uuid,
     cast,
     column,
     func,
@@ -30,6 +30,8 @@ from sqlalchemy.types import NullType, TypeEngine
 from boltyard.core.database import db
 from boltyard.listings.models import Listing
 from boltyard.search.criteria import Conditions, Criteria
+
+Key = TypeVar("Key")
 
 
 @lru_cache(maxsize=1024)
@@ -52,16 +54,16 @@ def choose_column_type(parameter: BindParameter[Any], value: Any) -> TypeEngine[
     return literal(value).type if isinstance(parameter.type, NullType) else parameter.type
 
 
-def select_matching_ids(
+def select_matching_indexes(
     listing_id: uuid.UUID, conditions: Conditions, rows: list[dict[str, Any]]
-) -> Select[uuid.UUID]:
+) -> Select[int]:
     columns = [
         column(parameter.key, choose_column_type(parameter, rows[0][parameter.key]))
         for parameter in list_named_parameters(conditions)
     ]
     records = (
         func.jsonb_to_recordset(cast(literal(to_json(rows).decode(), Text), JSONB))
-        .table_valued(column("search_id", Uuid), *columns)
+        .table_valued(column("row_index", Integer), *columns)
         .render_derived("searches", with_types=True)
     )
 
@@ -69,22 +71,21 @@ def select_matching_ids(
         return records.c.get(element.key) if isinstance(element, BindParameter) else None
 
     return (
-        select(records.c.search_id)
+        select(records.c.row_index)
         .join_from(records, Listing, Listing.id == listing_id)
         .where(*(visitors.replacement_traverse(item, {}, replace_parameter) for item in conditions))
     )
 
 
-def find_matching_ids(
-    listing_id: uuid.UUID, criteria_by_id: Mapping[uuid.UUID, Criteria]
-) -> list[uuid.UUID]:
+def find_matching_keys(listing_id: uuid.UUID, criteria_by_key: Mapping[Key, Criteria]) -> list[Key]:
     """Return the keys of the criteria that select the listing."""
     rows_by_conditions: dict[Conditions, list[dict[str, Any]]] = defaultdict(list)
-    for search_id, criteria in criteria_by_id.items():
-        row = {"search_id": search_id, **get_used_parameters(criteria)}
+    for index, criteria in enumerate(criteria_by_key.values()):
+        row = {"row_index": index, **get_used_parameters(criteria)}
         rows_by_conditions[criteria.conditions].append(row)
+    keys = list(criteria_by_key)
     return [
-        search_id
+        keys[index]
         for conditions, rows in rows_by_conditions.items()
-        for search_id in db.session.scalars(select_matching_ids(listing_id, conditions, rows))
+        for index in db.session.scalars(select_matching_indexes(listing_id, conditions, rows))
     ]

@@ -5,14 +5,27 @@ import uuid
 from typing import Any
 
 from pydantic import ValidationError
-from sqlalchemy import ARRAY, ColumnElement, Row, Uuid, and_, any_, insert, literal, or_, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Row,
+    Text,
+    Uuid,
+    and_,
+    any_,
+    func,
+    insert,
+    literal,
+    or_,
+    select,
+)
 
 from boltyard.chat.blocks import list_blocked_party_ids
 from boltyard.core.database import db
 from boltyard.core.errors import InvalidFieldsError
 from boltyard.geo.geometry import compute_bounding_box
 from boltyard.listings.models import Listing
-from boltyard.saved_searches.batch_criteria import find_matching_ids
+from boltyard.saved_searches.batch_criteria import find_matching_keys
 from boltyard.saved_searches.models import SavedSearch, SavedSearchMatch
 from boltyard.search.area import build_circle_area
 from boltyard.search.criteria import Criteria
@@ -22,12 +35,11 @@ from boltyard.search.requests import MAX_RADIUS_KM, ListingFilters
 
 logger = logging.getLogger(__name__)
 
-CANDIDATE_BATCH_SIZE = 10_000
-
 CATEGORY = SavedSearch.filters["category"].astext
+QUERY_TEXT = func.coalesce(SavedSearch.filters["q"].astext, "")
 CANDIDATE_STATEMENT = select(
     SavedSearch.id, SavedSearch.filters, SavedSearch.lat, SavedSearch.lng, SavedSearch.radius_km
-).execution_options(yield_per=CANDIDATE_BATCH_SIZE)
+)
 
 
 def build_preselection(listing: Listing) -> ColumnElement[bool]:
@@ -45,25 +57,32 @@ def build_preselection(listing: Listing) -> ColumnElement[bool]:
 
 
 def build_criteria(candidate: Row[*tuple[Any, ...]]) -> Criteria | None:
-    """Return None for invalid stored filters, which must not stop the other users' alerts."""
+    """The filters and the area. None if the filters are invalid, so that others still match."""
     try:
         filters = ListingFilters.model_validate(candidate.filters)
     except (ValidationError, InvalidFieldsError):
         logger.exception("The filters of saved search %s need a data migration", candidate.id)
         return None
-    criteria = build_filter_criteria(filters) & build_full_match_criteria(filters.q)
+    criteria = build_filter_criteria(filters)
     if candidate.radius_km is None:
         return criteria
     return criteria & build_circle_area(candidate.lat, candidate.lng, candidate.radius_km).criteria
 
 
+def find_matching_queries(listing: Listing, preselection: ColumnElement[bool]) -> list[str]:
+    texts = db.session.scalars(select(QUERY_TEXT).where(preselection).distinct())
+    return find_matching_keys(listing.id, {text: build_full_match_criteria(text) for text in texts})
+
+
 def find_matching_search_ids(listing: Listing) -> list[uuid.UUID]:
-    search_ids = []
-    statement = CANDIDATE_STATEMENT.where(build_preselection(listing))
-    for candidates in db.session.execute(statement).partitions():
-        criteria_by_id = {row.id: item for row in candidates if (item := build_criteria(row))}
-        search_ids += find_matching_ids(listing.id, criteria_by_id)
-    return search_ids
+    """Keywords go first: they exclude most candidates, whose filters then need no parsing."""
+    preselection = build_preselection(listing)
+    texts = literal(find_matching_queries(listing, preselection), ARRAY(Text))
+    candidates = db.session.execute(
+        CANDIDATE_STATEMENT.where(preselection, any_(texts) == QUERY_TEXT)
+    )
+    criteria_by_id = {row.id: criteria for row in candidates if (criteria := build_criteria(row))}
+    return find_matching_keys(listing.id, criteria_by_id)
 
 
 def store_matches(listing: Listing) -> set[uuid.UUID]:
