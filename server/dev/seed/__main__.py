@@ -4,6 +4,7 @@ from sqlalchemy import select
 
 from boltyard.accounts.models import User
 from boltyard.core.database import db
+from dev.seed.alerts import seed_alerts
 from dev.seed.conversations import seed_conversations
 from dev.seed.listings import seed_listings
 from dev.seed.moderation import seed_moderation
@@ -24,6 +25,7 @@ def seed_database() -> None:
     seed_conversations(users, listings)
     reviews = seed_reviews(users, listings)
     seed_moderation(users, listings, reviews)
+    seed_alerts(users["buyer"], listings)
     print(f"Seeded {len(users)} users and {len(listings)} listings")
 
 
