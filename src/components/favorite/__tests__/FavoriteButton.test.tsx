@@ -59,7 +59,7 @@ it('fills every heart of the listing before the server answers', async () => {
 });
 
 it('re-renders only the toggled card', async () => {
-  server.onPut(URL).reply(204);
+  server.onPut(URL).reply(204, '');
   await renderCards(['a', 'b', 'c'], ['c']);
   recordRender.mockClear();
 
@@ -83,8 +83,8 @@ it('sends a second tap only after the first is answered', async () => {
   let answer = () => {};
   server
     .onPut(URL)
-    .reply(() => new Promise(resolve => (answer = () => resolve([204]))));
-  server.onDelete(URL).reply(204);
+    .reply(() => new Promise(resolve => (answer = () => resolve([204, '']))));
+  server.onDelete(URL).reply(204, '');
   await renderCards(['a']);
   await pressControl(ADD.name);
   await pressControl(REMOVE.name);
@@ -98,7 +98,7 @@ it('sends a second tap only after the first is answered', async () => {
 });
 
 it('restores a removed favorite with Undo', async () => {
-  server.onAny(URL).reply(204);
+  server.onAny(URL).reply(204, '');
   await renderCards(['a'], ['a']);
   await pressControl(REMOVE.name);
 

@@ -24,7 +24,7 @@ it('marks a sold listing', async () => {
 
 it('shows the empty state once the last favorite is removed', async () => {
   await openFavorites();
-  server.onDelete(`/me/favorites/${listing.id}`).reply(204);
+  server.onDelete(`/me/favorites/${listing.id}`).reply(204, '');
   server.onGet('/me/favorites').reply(200, buildPage([]));
 
   await pressControl('Remove from favorites');

@@ -91,7 +91,7 @@ it('keeps a search whose deletion fails', async () => {
 });
 
 it('saves a deleted search again with Undo', async () => {
-  server.onDelete().reply(204);
+  server.onDelete().reply(204, '');
   server.onPost(URL).reply(200, search);
   await renderList();
   await pressControl('Delete forged');
