@@ -1,0 +1,106 @@
+import {
+  createListing,
+  createUser,
+  expect,
+  openApp,
+  PHOTO_PATHS,
+  test,
+} from './support';
+import {
+  addGalleryPhotos,
+  chooseCategory,
+  chooseDeviceLocation,
+  getTextbox,
+  openSellForm,
+} from './support/listingForm';
+import {
+  getButton,
+  getCards,
+  openSearchTab,
+  submitKeyword,
+} from './support/search';
+
+const NISSAN = { make: 'Nissan', model: '240SX' };
+
+test('a saved car filters the feed to the parts that fit', async ({ page }) => {
+  const seller = await createUser();
+  await createListing(seller, {
+    title: 'S14 coilovers',
+    fitments: [{ ...NISSAN, firstYear: 1995, lastYear: 1998 }],
+  });
+  await createListing(seller, {
+    title: 'S13 coilovers',
+    fitments: [{ ...NISSAN, lastYear: 1994 }],
+  });
+  await createListing(seller, { title: 'Unknown coilovers' });
+  await openApp(page, { user: await createUser() });
+
+  await page.getByRole('checkbox', { name: 'Fits my car' }).click();
+  await getButton(page, 'Add a car').click();
+  await getTextbox(page, 'Make').fill('s14');
+  await getButton(page, 'Nissan 240SX · S14 · 1995–1998').click();
+  await getButton(page, '1995').click();
+  await getButton(page, 'Save car').click();
+
+  await expect(getCards(page)).toHaveText([/S14 coilovers.*Fits your car/]);
+  await getCards(page).click();
+  await expect(
+    page.getByText('Seller says it fits your 1995 240SX'),
+  ).toBeVisible();
+});
+
+test('5x114.3 wheels are found by typing 5x4.5', async ({ page }) => {
+  const seller = await createUser();
+  const wheels = {
+    category: 'wheels',
+    wheelPieces: 'one',
+    wheelDiameter: 18,
+    wheelWidth: 9.5,
+    wheelOffset: 15,
+  } as const;
+  await createListing(seller, {
+    ...wheels,
+    title: 'Mesh wheels',
+    boltPatterns: ['5×114,3'],
+  });
+  await createListing(seller, {
+    ...wheels,
+    title: 'Spoke wheels',
+    boltPatterns: ['5x115'],
+  });
+  await openApp(page);
+  await openSearchTab(page);
+
+  await submitKeyword(page, '5x4.5');
+
+  await expect(getCards(page)).toHaveText([
+    /Mesh wheels.*18×9\.5 \+15 · 5×114\.3/,
+  ]);
+});
+
+test('a parted-out car and its part link to each other', async ({ page }) => {
+  await openSellForm(page, { user: await createUser() });
+  await addGalleryPhotos(page, [PHOTO_PATHS[0]]);
+  await getTextbox(page, 'Title').fill('Crashed Accord');
+  await chooseCategory(page, 'Vehicles');
+  await getButton(page, 'Fill in from a VIN').click();
+  await getTextbox(page, 'VIN').fill('1HGCM82633A004352');
+  await getButton(page, 'Fill in').click();
+  await expect(getTextbox(page, 'Model')).toHaveValue('Accord');
+  await page.getByRole('switch', { name: 'Parting out' }).click();
+  await getTextbox(page, 'Price').fill('900');
+  await chooseDeviceLocation(page);
+  await getButton(page, 'Publish for free').click();
+
+  await getButton(page, 'Add a part').click();
+  await addGalleryPhotos(page, [PHOTO_PATHS[1]]);
+  await getTextbox(page, 'Title').fill('Accord radiator');
+  await getTextbox(page, 'Price').fill('60');
+  await getButton(page, 'Publish for free').click();
+
+  await expect(
+    page.getByRole('heading', { name: 'Seller says it fits' }),
+  ).toBeVisible();
+  await getCards(page, 'Crashed Accord').click();
+  await expect(getCards(page, 'Accord radiator')).toContainText('$60');
+});

@@ -1,0 +1,142 @@
+import type { Page } from '@playwright/test';
+
+import {
+  captureScreen,
+  createUser,
+  openApp,
+  signInDemoUser,
+  test,
+} from '../e2e/support';
+import {
+  chooseCategory,
+  getTextbox,
+  openSellForm,
+} from '../e2e/support/listingForm';
+import {
+  getButton,
+  getCards,
+  openSearchTab,
+  submitKeyword,
+} from '../e2e/support/search';
+import { openGarage, waitForSheetToClose } from '../e2e/support/vehicles';
+
+/** Hovering waits until the sheet has stopped moving. */
+async function captureSheet(page: Page, name: string) {
+  await page.getByRole('dialog').last().getByRole('heading').hover();
+  await captureScreen(page, name);
+}
+
+async function scrollToTop(page: Page, text: string) {
+  await page
+    .getByText(text, { exact: true })
+    .last()
+    .evaluate(element => element.scrollIntoView());
+}
+
+test('garage', async ({ page }) => {
+  await openApp(page, { user: await signInDemoUser('buyer') });
+  await openGarage(page);
+  await page.getByText('Shopping for').waitFor();
+  await captureScreen(page, 'garage');
+  await getButton(page, /^Remove 1994/).click();
+  await captureSheet(page, 'garage-remove');
+  await getButton(page, 'Cancel').click();
+  await waitForSheetToClose(page);
+  await page.context().setOffline(true);
+  await page.getByText('Connect to change your cars').waitFor();
+  await captureScreen(page, 'garage-offline');
+});
+
+test('adding a car', async ({ page, consoleMonitor }) => {
+  consoleMonitor.allowFailedRequests(/vin-decoding/);
+  await openApp(page, { user: await createUser() });
+  await openGarage(page);
+  await getButton(page, 'Add a car').waitFor();
+  await captureScreen(page, 'garage-empty');
+  await getButton(page, 'Add a car').click();
+  await getTextbox(page, 'Make').fill('s14');
+  await getButton(page, /240SX · S14/).waitFor();
+  await captureSheet(page, 'garage-chassis-code');
+  await getButton(page, /240SX · S14/).click();
+  await getButton(page, 'Fill in from a VIN').click();
+  await getTextbox(page, 'VIN').fill('S14-012345');
+  await getButton(page, 'Fill in').click();
+  await page.getByText(/A VIN has 17/).waitFor();
+  await captureSheet(page, 'garage-vin-error');
+});
+
+test('parts that fit', async ({ page }) => {
+  await openApp(page, { user: await signInDemoUser('buyer') });
+  await page.getByText('Fits your car').first().waitFor();
+  await page.getByRole('checkbox', { name: 'Fits my car' }).click();
+  await getCards(page, 'clutch kit').waitFor();
+  await captureScreen(page, 'fitment-browse');
+  await getCards(page, '3-piece mesh').click();
+  await page.getByText('Quantity').waitFor();
+  await captureScreen(page, 'fitment-detail');
+  await scrollToTop(page, 'Build');
+  await captureScreen(page, 'fitment-detail-list');
+});
+
+test('wheel filters', async ({ page }) => {
+  await openApp(page, { user: await signInDemoUser('buyer') });
+  await openSearchTab(page);
+  await submitKeyword(page, 'wheels');
+  await getButton(page, /^Filters/).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('checkbox', { name: 'Wheels' })
+    .click();
+  await getButton(page, /^Bolt pattern:/).click();
+  await getTextbox(page, 'In millimeters or inches').fill('5x4.5');
+  await page
+    .getByRole('radio', { name: '5×100' })
+    .waitFor({ state: 'detached' });
+  await captureSheet(page, 'fitment-bolt-pattern');
+  await page.getByRole('radio', { name: '5×114.3' }).click();
+  await getTextbox(page, 'Min offset').fill('10');
+  await getButton(page, /^Show \d/).waitFor();
+  await captureSheet(page, 'fitment-filters');
+  await getButton(page, /^Show \d/).click();
+  await waitForSheetToClose(page);
+  await captureScreen(page, 'fitment-results');
+});
+
+test('part-out', async ({ page }) => {
+  await openApp(page, { user: await signInDemoUser('luis') });
+  await openSearchTab(page);
+  await submitKeyword(page, 'parting out');
+  await getCards(page, 'Parting out').click();
+  await getCards(page, 'Axle-back muffler').waitFor();
+  await scrollToTop(page, 'Year');
+  await captureScreen(page, 'part-out-vehicle');
+  await getCards(page, 'Axle-back muffler').click();
+  await page.getByText('Comes from').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'part-out-part');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Add a part').click();
+  await getButton(page, 'Unlink').waitFor();
+  await captureScreen(page, 'part-out-sell');
+  await scrollToTop(page, 'Fits');
+  await captureScreen(page, 'sell-part-details');
+  await getButton(page, 'Add a car').click();
+  await getTextbox(page, 'From year').fill('2000');
+  await getTextbox(page, 'To year').fill('1996');
+  await getButton(page, 'Add').click();
+  await captureSheet(page, 'sell-fitment-errors');
+});
+
+test('wheel and vehicle fields', async ({ page }) => {
+  await openSellForm(page, { user: await signInDemoUser('seller') });
+  await chooseCategory(page, 'Wheels');
+  await getTextbox(page, 'Offset').fill('350');
+  await getButton(page, 'Publish for free').click();
+  await page.getByText(/Enter -150/).waitFor();
+  await scrollToTop(page, 'Category');
+  await captureScreen(page, 'sell-wheel-sizes');
+  await chooseCategory(page, 'Vehicles');
+  await getTextbox(page, 'Make').fill('Nissan');
+  await getTextbox(page, 'Model').fill('s');
+  await getButton(page, 'Silvia').waitFor();
+  await captureScreen(page, 'sell-vehicle-suggestions');
+});
