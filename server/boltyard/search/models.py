@@ -5,7 +5,7 @@ from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import Mapped, mapped_column
 
 from boltyard.core.database import Base
-from boltyard.listings.models import Listing
+from boltyard.listings.models import Listing, ListingFitment
 
 # A cell of this geohash prefix length is 156 km high.
 CELL_PRECISION = 3
@@ -70,6 +70,30 @@ Index(
     *PRICE_COLUMNS,
     postgresql_include=["geohash"],
     postgresql_where=IS_ACTIVE,
+)
+Index(
+    "ix_listings_cell_wheels",
+    CELL,
+    Listing.created_at,
+    Listing.id,
+    Listing.lat,
+    Listing.lng,
+    postgresql_include=[
+        "featured_until",
+        "geohash",
+        "wheel_pieces",
+        "bolt_patterns",
+        "wheel_diameter",
+        "wheel_width",
+        "wheel_offset",
+    ],
+    postgresql_where=text("status = 'active' AND category = 'wheels'"),
+)
+Index(
+    "ix_listing_fitments_vehicle",
+    func.normalize_name(ListingFitment.make),
+    func.normalize_name(ListingFitment.model),
+    postgresql_include=["make", "model", "first_year", "last_year", "listing_id"],
 )
 Index(
     "ix_listings_make",
