@@ -42,11 +42,14 @@ function BoltPatternFields({
   );
 }
 
+/** Wide enough for 10.5" beside the chevron, so the row wraps on a narrow phone. */
+const SIZE_FIELD_STYLE = tw`min-w-26 flex-1`;
+
 export function WheelSizeSection(): ReactElement {
   return (
     <>
-      <View style={tw`flex-row gap-2`}>
-        <ListingField name="wheelDiameter" style={tw`flex-1`}>
+      <View style={tw`flex-row flex-wrap gap-x-2 gap-y-4.5`}>
+        <ListingField name="wheelDiameter" style={SIZE_FIELD_STYLE}>
           {field => (
             <OptionalSelectField
               label="Diameter"
@@ -55,7 +58,7 @@ export function WheelSizeSection(): ReactElement {
             />
           )}
         </ListingField>
-        <ListingField name="wheelWidth" style={tw`flex-1`}>
+        <ListingField name="wheelWidth" style={SIZE_FIELD_STYLE}>
           {field => (
             <OptionalSelectField
               label="Width"
@@ -70,7 +73,7 @@ export function WheelSizeSection(): ReactElement {
           label="Offset"
           placeholder="mm"
           validate={validateOffset}
-          style={tw`flex-1`}
+          style={SIZE_FIELD_STYLE}
         />
       </View>
       <View style={tw`flex-row gap-2`}>

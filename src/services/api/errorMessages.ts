@@ -40,5 +40,6 @@ export const ERROR_MESSAGES: Record<string, string> = {
   own_content: 'You can’t report or moderate your own content.',
   review_hidden: 'A moderator hid this review, so it can’t be changed.',
   too_many_requests: 'That was a lot at once. Wait a moment and try again.',
+  vehicle_limit_reached: 'Your garage is full. Remove a car first.',
   verification_required: 'Verify your e-mail and phone first.',
 };
