@@ -7,7 +7,9 @@ from sqlalchemy import Text, cast, func, or_, select
 from boltyard.accounts.models import User
 from boltyard.accounts.tasks import delete_expired_account_rows
 from boltyard.core.database import db
+from boltyard.core.errors import ApiError
 from boltyard.core.integrations import RetryableDeliveryError
+from boltyard.listings.account_deletion import reject_deleted_seller
 from boltyard.listings.models import ListingStatus, PriceType
 from tests.accounts.steps import (
     EMAIL,
@@ -56,6 +58,11 @@ def register_push_token(client, token):
     client.post("/me/push-tokens", json={"token": token, "platform": "ios"})
 
 
+def post_review(client, listing):
+    review = {"stars": 5, "text": "Just as described."}
+    assert client.post(f"/listings/{listing.id}/reviews", json=review).status_code == 201
+
+
 def list_columns_containing(values):
     """Every column is cast to text, which covers arrays and JSON."""
     return {
@@ -80,8 +87,7 @@ def test_no_column_keeps_a_personal_value(client, user, create_members, monkeypa
     register_push_token(other_seller.client, "another-device")
     request_reset_code(client)
     own_buyer.make_offer()
-    review = {"stars": 5, "text": "Just as described."}
-    client.post(f"/listings/{own_buyer.get_conversation()['listingId']}/reviews", json=review)
+    post_review(client, ListingFactory())
     client.patch("/me", json={"businessName": BUSINESS_NAME, "businessType": "shop"})
     other_buyer.make_offer()
     own_seller.send("Let me think about it")
@@ -129,6 +135,23 @@ def test_a_listing_of_any_status_is_deleted(client, user, status):
     delete_account(client)
 
     assert listing.status is ListingStatus.DELETED
+
+
+def test_a_listing_that_is_published_during_the_deletion_is_refused(client, user):
+    delete_account(client)
+
+    with pytest.raises(ApiError, match="was deleted"):
+        reject_deleted_seller(ListingFactory(seller=user))
+
+
+def test_a_review_stays_without_its_authors_name(client, guest_client):
+    listing = ListingFactory()
+    post_review(client, listing)
+
+    delete_account(client)
+
+    [review] = guest_client.get(f"/listings/{listing.id}/reviews").json["items"]
+    assert (review["stars"], review["author"]["displayName"]) == (5, "Deleted user")
 
 
 @pytest.mark.parametrize("deleted_index", [0, 1], ids=["buyer", "seller"])
