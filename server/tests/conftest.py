@@ -1,6 +1,6 @@
 import pytest
 from flask_migrate import upgrade
-from sqlalchemy import event, text
+from sqlalchemy import Engine, event, text
 
 from boltyard.app import create_app
 from boltyard.core.database import db
@@ -84,11 +84,11 @@ def count_queries():
         def record_statement(_connection, _cursor, statement, *_arguments):
             statements.append(statement)
 
-        event.listen(db.engine, "before_cursor_execute", record_statement)
+        event.listen(Engine, "before_cursor_execute", record_statement)
         try:
             action()
         finally:
-            event.remove(db.engine, "before_cursor_execute", record_statement)
+            event.remove(Engine, "before_cursor_execute", record_statement)
         return len(statements)
 
     return count

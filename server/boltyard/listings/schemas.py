@@ -1,7 +1,9 @@
 """Response bodies. The request bodies are in requests.py."""
 
+import operator
 import uuid
 from datetime import datetime
+from functools import partial
 from typing import Annotated
 
 from pydantic import Field, computed_field
@@ -23,8 +25,8 @@ from boltyard.media.schemas import ImageDetail, build_image_url
 from boltyard.media.signed_urls import build_signed_image_url
 
 # Null fields and false flags would put a feed page above its 15 KB.
-OMITTED_IF_NULL = Field(exclude_if=lambda value: value is None)
-OMITTED_IF_EMPTY = Field(exclude_if=lambda value: not value)
+OMITTED_IF_NULL = Field(exclude_if=partial(operator.is_, None))
+OMITTED_IF_EMPTY = Field(exclude_if=operator.not_)
 
 
 class ListingCard(ResponseModel):

@@ -71,6 +71,13 @@ FILTER_CONDITIONS: dict[str, Condition] = {
     "seller_id": Listing.seller_id == bindparam("seller_id"),
 }
 
+# A local scan has the same best plan for every value of these. Other filters can have an index.
+PLAN_NEUTRAL_CONDITIONS = {
+    IS_ACTIVE,
+    IS_IN_CURRENCY,
+    *(FILTER_CONDITIONS[name] for name in ("category", "min_price_cents", "max_price_cents")),
+}
+
 
 def list_applied_filters(filters: ListingFilters) -> list[str]:
     return [name for name in FILTER_CONDITIONS if getattr(filters, name) not in (None, "")]

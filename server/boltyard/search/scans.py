@@ -1,23 +1,20 @@
 """The choice of statement shape. It affects speed only; docs/search.md gives the reasons."""
 
-from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cached_property
-from typing import Any
 
-from sqlalchemy import Row, any_
+from sqlalchemy import any_
 from sqlalchemy.dialects.postgresql import array
 
-from boltyard.core.database import db
+from boltyard.core.prepared_reads import PlanMode, Rows, Statement, fetch_prepared_rows
 from boltyard.search import statements
 from boltyard.search.area import Area
 from boltyard.search.criteria import Criteria, bind_conditions
+from boltyard.search.filters import PLAN_NEUTRAL_CONDITIONS
 from boltyard.search.matching import KeywordMatch
 from boltyard.search.models import CELL
 from boltyard.search.ordering import FEATURED, NEAREST, NEWEST, PRICE_ASC, PRICE_DESC, SortOrder
-from boltyard.search.statements import CELLS, PROBE_ROW_COUNT, Statement
-
-Rows = Sequence[Row[*tuple[Any, ...]]]
+from boltyard.search.statements import CELLS, PROBE_ROW_COUNT
 
 # The same test in the two forms that the B-tree indexes and the keyword index can evaluate.
 IS_IN_CELLS = any_(CELLS) == CELL
@@ -47,6 +44,12 @@ class Scan:
     def is_empty(self) -> bool:
         return self.keywords is not None and self.keywords.max_listing_count == 0
 
+    @property
+    def plan_mode(self) -> PlanMode:
+        """Cells fix a local plan. Otherwise the best index depends on how rare each value is."""
+        is_plan_fixed = self.area.cells and set(self.filters.conditions) <= PLAN_NEUTRAL_CONDITIONS
+        return PlanMode.GENERIC if is_plan_fixed else PlanMode.CUSTOM
+
     def fetch_rows(self, window: Criteria, order: SortOrder, limit: int) -> Rows:
         """Return the sort keys of the first `limit` matches within `window`, a range of `order`."""
         if self.is_empty:
@@ -54,12 +57,10 @@ class Scan:
         parameters = {**(self.criteria & window).parameters, "limit": limit}
         if self.needs_probe(order):
             probe = statements.build_probe(window.conditions, self.criteria.conditions, order)
-            rows = db.session.connection().execute(probe, parameters).all()
+            rows = fetch_prepared_rows(probe, parameters, self.plan_mode)
             if len(rows) == limit:
                 return rows
-        return (
-            db.session.connection().execute(self.choose_statement(window, order), parameters).all()
-        )
+        return fetch_prepared_rows(self.choose_statement(window, order), parameters, self.plan_mode)
 
     def needs_probe(self, order: SortOrder) -> bool:
         """Common keywords usually fill a worldwide page from the first rows in sort order."""
@@ -81,8 +82,6 @@ class Scan:
             return 0
         criteria = self.candidate_criteria
         statement = statements.build_count(criteria.conditions)
-        return (
-            db.session.connection()
-            .scalars(statement, {**criteria.parameters, "limit": limit})
-            .one()
-        )
+        parameters = {**criteria.parameters, "limit": limit}
+        [row] = fetch_prepared_rows(statement, parameters, self.plan_mode)
+        return int(row.row_count)

@@ -1,10 +1,10 @@
 """The shapes of search statements. Each selects the sort key of the first `limit` matches."""
 
 from functools import lru_cache
-from typing import Any
 
-from sqlalchemy import ARRAY, FromClause, Integer, Select, Text, and_, bindparam, func, select, true
+from sqlalchemy import ARRAY, FromClause, Integer, Text, and_, bindparam, func, select, true
 
+from boltyard.core.prepared_reads import Statement
 from boltyard.listings.models import Listing
 from boltyard.search.criteria import Conditions
 from boltyard.search.models import CELL, IS_ACTIVE
@@ -12,8 +12,6 @@ from boltyard.search.ordering import SortOrder
 
 # The rows that a probe reads before it gives way to the keyword index.
 PROBE_ROW_COUNT = 4000
-
-Statement = Select[*tuple[Any, ...]]
 
 CELLS = bindparam("cells", type_=ARRAY(Text))
 LIMIT = bindparam("limit", type_=Integer)
@@ -59,7 +57,7 @@ def build_probe(window: Conditions, conditions: Conditions, order: SortOrder) ->
 
 
 @cache_statement
-def build_count(conditions: Conditions) -> Select[int]:
+def build_count(conditions: Conditions) -> Statement:
     """Count the matches, up to `limit`."""
     rows = select(true()).select_from(Listing).where(*conditions).limit(LIMIT).subquery()
-    return select(func.count()).select_from(rows)
+    return select(func.count().label("row_count")).select_from(rows)

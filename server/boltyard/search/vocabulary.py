@@ -6,7 +6,7 @@ from typing import Any
 
 from sqlalchemy import ARRAY, Connection, Text, any_, bindparam, event, func, or_, select, update
 
-from boltyard.core.database import db
+from boltyard.core.prepared_reads import PlanMode, fetch_prepared_rows
 from boltyard.listings.keywords import (
     build_keyword,
     extract_spellings,
@@ -57,8 +57,9 @@ def resolve_any_match(text: str) -> KeywordMatch | None:
 
 def load_keyword_query(text: str) -> KeywordQuery:
     terms, joined_term = extract_terms(text), join_words(text)
-    rows = db.session.connection().execute(COUNT_STATEMENT, {"keywords": [*terms, joined_term]})
-    return KeywordQuery(terms, joined_term, dict(rows.all()))
+    parameters = {"keywords": [*terms, joined_term]}
+    rows = fetch_prepared_rows(COUNT_STATEMENT, parameters, PlanMode.GENERIC)
+    return KeywordQuery(terms, joined_term, {row.keyword: row.listing_count for row in rows})
 
 
 def correct_text(text: str, query: KeywordQuery) -> str | None:
@@ -86,8 +87,8 @@ def list_similar_spellings(word: str, limit: int) -> list[str]:
 
 def list_spellings(prefix: str, keywords: list[str], limit: int) -> list[str]:
     parameters = {"prefix": prefix, "prefix_end": prefix + LAST_CHARACTER, "keywords": keywords}
-    spellings = db.session.connection().scalars(SPELLING_STATEMENT, parameters | {"limit": limit})
-    return [spelling for spelling in spellings if spelling]
+    rows = fetch_prepared_rows(SPELLING_STATEMENT, parameters | {"limit": limit}, PlanMode.CUSTOM)
+    return [row.spelling for row in rows]
 
 
 def list_edited_keywords(keyword: str) -> list[str]:
