@@ -5,6 +5,7 @@ from http import HTTPStatus
 
 from flask import Response
 
+from boltyard.chat.access import parse_conversation_id
 from boltyard.core.access import Access
 from boltyard.core.errors import NotFoundError
 from boltyard.core.routing import ApiBlueprint
@@ -41,10 +42,10 @@ def get_listing_page(listing_id: str) -> Response:
     return render_listing_page(load_listing(parsed_id, user=None))
 
 
-@blueprint.add_route("GET", "/public/conversations/<uuid:conversation_id>", access=Access.PUBLIC)
-def get_conversation_page(conversation_id: uuid.UUID) -> Response:
+@blueprint.add_route("GET", "/public/conversations/<conversation_id>", access=Access.PUBLIC)
+def get_conversation_page(conversation_id: str) -> Response:
     """Only points to the app, and does not tell whether the conversation exists."""
-    app_url = app_links.build_app_url(f"conversations/{conversation_id}")
+    app_url = app_links.build_app_url(f"conversations/{parse_conversation_id(conversation_id)}")
     return render_page("conversation.html", app_url=app_url)
 
 

@@ -14,11 +14,17 @@ def test_a_legal_page_has_the_sections_that_the_app_shows(guest_client, name):
 
 
 def test_a_conversation_link_points_to_the_app(guest_client):
-    conversation_id = uuid.uuid4()
+    conversation_id = f"{uuid.uuid4()}_{uuid.uuid4()}"
 
     html = guest_client.get(f"/public/conversations/{conversation_id}").text
 
     assert f'href="boltyard://conversations/{conversation_id}"' in html
+
+
+def test_a_truncated_conversation_link_gets_a_page(guest_client):
+    response = guest_client.get(f"/public/conversations/{uuid.uuid4()}")
+
+    assert (response.status_code, response.mimetype) == (404, "text/html")
 
 
 def test_only_configured_stores_are_linked(guest_client, settings, monkeypatch):
