@@ -14,7 +14,7 @@ class NetworkShareStatus(StrEnum):
     PENDING = "pending"
     SENT = "sent"
     FAILED = "failed"
-    # When the share was due, the listing was inactive or the network no longer configured.
+    # The listing was inactive, the network no longer configured, or its cap reached for too long.
     SKIPPED = "skipped"
 
 

@@ -24,6 +24,8 @@ logger = logging.getLogger(__name__)
 MAX_RETRY_COUNT = 5
 RETRY_INTERVAL = timedelta(hours=1)
 CAP_WINDOW = timedelta(days=1)
+# Bounds the backlog of a network whose cap is below the number of new listings a day.
+MAX_CAP_DELAY = timedelta(days=7)
 
 
 def lock_network(network: SocialNetwork) -> None:
@@ -31,16 +33,23 @@ def lock_network(network: SocialNetwork) -> None:
     db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"social:{network}"))))
 
 
-def check_daily_cap(network: SocialNetwork, daily_cap: int) -> None:
+def is_cap_reached(network: SocialNetwork, daily_cap: int) -> bool:
     statement = select(func.count()).where(
         NetworkShare.network == network, NetworkShare.sent_at > get_current_time() - CAP_WINDOW
     )
-    if db.session.execute(statement).scalar_one() >= daily_cap:
-        raise RetryableDeliveryError(f"The daily cap of {daily_cap} posts is reached")
+    return db.session.execute(statement).scalar_one() >= daily_cap
+
+
+def postpone_share(share: NetworkShare) -> None:
+    """No request was sent, so `failure_count` is unchanged."""
+    now = get_current_time()
+    if now - share.created_at < MAX_CAP_DELAY:
+        share.due_at = now + RETRY_INTERVAL
+    else:
+        share.status = NetworkShareStatus.SKIPPED
 
 
 def publish_share(share: NetworkShare, publisher: SocialPublisher) -> None:
-    check_daily_cap(share.network, publisher.daily_cap)
     share.remote_id = publisher.publish(build_post(share.listing))
     share.status = NetworkShareStatus.SENT
     share.sent_at = get_current_time()
@@ -61,6 +70,9 @@ def attempt_share(share: NetworkShare) -> None:
     if publisher is None or share.listing.status is not ListingStatus.ACTIVE:
         share.status = NetworkShareStatus.SKIPPED
         return
+    if is_cap_reached(share.network, publisher.daily_cap):
+        postpone_share(share)
+        return
     try:
         publish_share(share, publisher)
     except (RetryableDeliveryError, PermanentDeliveryError) as error:
@@ -68,11 +80,13 @@ def attempt_share(share: NetworkShare) -> None:
 
 
 def summarize_statuses(statuses: Set[NetworkShareStatus]) -> SocialShareStatus:
-    if NetworkShareStatus.FAILED in statuses or statuses == {NetworkShareStatus.SKIPPED}:
+    if NetworkShareStatus.FAILED in statuses:
         return SocialShareStatus.FAILED
     if NetworkShareStatus.PENDING in statuses:
         return SocialShareStatus.PENDING
-    return SocialShareStatus.SENT
+    if NetworkShareStatus.SENT in statuses:
+        return SocialShareStatus.SENT
+    return SocialShareStatus.FAILED
 
 
 def update_share_status(listing: Listing) -> None:

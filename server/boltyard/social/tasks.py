@@ -12,15 +12,21 @@ from boltyard.core.jobs import enqueue_after_commit
 from boltyard.listings.models import Listing
 from boltyard.listings.signals import listing_published
 from boltyard.social import service
-from boltyard.social.models import NetworkShare
+from boltyard.social.models import NetworkShare, NetworkShareStatus
 
 
 @listing_published.connect
 def create_shares(listing: Listing) -> None:
     shares = [
-        NetworkShare(listing_id=listing.id, network=network, due_at=get_current_time())
+        NetworkShare(
+            listing_id=listing.id,
+            network=network,
+            status=NetworkShareStatus.PENDING,
+            due_at=get_current_time(),
+        )
         for network in get_integrations().social_publishers
     ]
+    listing.social_share_status = service.summarize_statuses({share.status for share in shares})
     db.session.add_all(shares)
     db.session.flush()
     for share in shares:

@@ -84,6 +84,15 @@ def test_an_unconfigured_network_is_skipped(client, outbox, monkeypatch):
     assert get_share_status(client, listing) == "sent"
 
 
+def test_the_status_is_failed_when_no_network_is_configured(client, monkeypatch):
+    for network in SocialNetwork:
+        monkeypatch.delitem(get_integrations().social_publishers, network)
+
+    listing = publish_listing(client)
+
+    assert get_share_status(client, listing) == "failed"
+
+
 def test_an_edit_is_not_posted(client, outbox):
     listing = publish_listing(client)
 
@@ -180,14 +189,36 @@ def test_a_network_gets_no_more_than_its_daily_cap(client, tumblr_publisher, mon
     assert tumblr_publisher.publish.call_count == 1
 
 
+def test_a_capped_share_is_pending(client, tumblr_publisher, monkeypatch):
+    monkeypatch.setattr(tumblr_publisher, "daily_cap", 1)
+    publish_listing(client)
+
+    listing = publish_listing(client)
+
+    assert get_share_status(client, listing) == "pending"
+
+
+def test_a_share_that_is_capped_for_seven_days_is_skipped(
+    client, tumblr_publisher, monkeypatch, run_beat_after
+):
+    monkeypatch.setattr(tumblr_publisher, "daily_cap", 0)
+    publish_listing(client)
+    run_beat_after(days=7, minutes=1)
+    monkeypatch.setattr(tumblr_publisher, "daily_cap", 1)
+
+    run_beat_after(hours=1)
+
+    assert tumblr_publisher.publish.call_count == 0
+
+
 def test_a_capped_share_is_sent_once_the_window_has_moved(
     client, tumblr_publisher, monkeypatch, run_beat_after
 ):
     monkeypatch.setattr(tumblr_publisher, "daily_cap", 1)
     publish_listing(client)
-    run_beat_after(hours=23, minutes=30)
     publish_listing(client)
 
-    run_beat_after(hours=1)
+    for _ in range(9):
+        run_beat_after(hours=3)
 
     assert tumblr_publisher.publish.call_count == 2
