@@ -1,8 +1,9 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { tw } from '../../constants/theme';
+import { useToastClearance } from '../ui/Toast';
 import { useBottomInset } from './useBottomInset';
 
 const VERTICAL_PADDING = 12;
@@ -16,9 +17,12 @@ export function useActionBarKeyboardOffset(): number {
 export function ActionBar({ children }: PropsWithChildren): ReactElement {
   const bottomInset = useBottomInset();
   const keyboardOffset = useActionBarKeyboardOffset();
+  const [height, setHeight] = useState(0);
+  useToastClearance(height);
   return (
     <KeyboardStickyView offset={{ opened: keyboardOffset }}>
       <View
+        onLayout={event => setHeight(event.nativeEvent.layout.height)}
         style={[
           tw`gap-2 border-t border-border bg-background px-margin`,
           { paddingTop: VERTICAL_PADDING, paddingBottom: bottomInset },

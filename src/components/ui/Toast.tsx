@@ -1,9 +1,13 @@
+import { useFocusEffect } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {
   createContext,
+  type Dispatch,
   type PropsWithChildren,
   type ReactElement,
+  type SetStateAction,
+  useCallback,
   useContext,
   useEffect,
   useState,
@@ -18,8 +22,9 @@ import { TextButton } from './TextButton';
 import { useAnnouncement } from './useAnnouncement';
 
 const TOAST_DURATION_MS = 4000;
-/** Clears the tab bar with its raised button, and a screen's action bar. */
-const BOTTOM_OFFSET = 108;
+/** Clears the tab bar with its raised button. */
+const MIN_BOTTOM_OFFSET = 108;
+const BAR_GAP = 12;
 
 export type ToastContent = {
   message: string;
@@ -36,11 +41,39 @@ export function useShowToast(): (content: ToastContent) => void {
   return useContext(ToastContext);
 }
 
-type ToastProps = { content: ToastContent; onDismiss: () => void };
+type BottomBar = { height: number };
 
-function Toast({ content, onDismiss }: ToastProps): ReactElement {
+const BottomBarsContext = createContext<Dispatch<SetStateAction<BottomBar[]>>>(
+  () => {
+    throw new Error('useToastClearance requires a ToastProvider');
+  },
+);
+
+/** Keeps toasts above a bar of `height` at the bottom edge, while its screen is focused. */
+export function useToastClearance(height: number): void {
+  const setBottomBars = useContext(BottomBarsContext);
+  useFocusEffect(
+    useCallback(() => {
+      const bar = { height };
+      setBottomBars(bars => [...bars, bar]);
+      return () => setBottomBars(bars => bars.filter(other => other !== bar));
+    }, [height, setBottomBars]),
+  );
+}
+
+type ToastProps = {
+  content: ToastContent;
+  bottomBars: BottomBar[];
+  onDismiss: () => void;
+};
+
+function Toast({ content, bottomBars, onDismiss }: ToastProps): ReactElement {
   const { message, isError, action } = content;
   const insets = useSafeAreaInsets();
+  const bottom = Math.max(
+    insets.bottom + MIN_BOTTOM_OFFSET,
+    ...bottomBars.map(({ height }) => height + BAR_GAP),
+  );
   useAnnouncement(message);
   return (
     <View
@@ -48,7 +81,7 @@ function Toast({ content, onDismiss }: ToastProps): ReactElement {
       pointerEvents={action ? 'box-none' : 'none'}
       style={[
         tw`absolute inset-x-margin min-h-13 flex-row items-center gap-2.5 rounded-card border border-border-strong bg-surface-elevated px-4 py-2.5`,
-        { bottom: insets.bottom + BOTTOM_OFFSET },
+        { bottom },
       ]}
     >
       <Icon
@@ -73,6 +106,7 @@ function Toast({ content, onDismiss }: ToastProps): ReactElement {
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [content, setContent] = useState<ToastContent | null>(null);
+  const [bottomBars, setBottomBars] = useState<BottomBar[]>([]);
   useEffect(() => {
     if (content) {
       const timer = setTimeout(() => setContent(null), TOAST_DURATION_MS);
@@ -81,9 +115,13 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   }, [content]);
   return (
     <ToastContext value={setContent}>
-      {children}
+      <BottomBarsContext value={setBottomBars}>{children}</BottomBarsContext>
       {content && (
-        <Toast content={content} onDismiss={() => setContent(null)} />
+        <Toast
+          content={content}
+          bottomBars={bottomBars}
+          onDismiss={() => setContent(null)}
+        />
       )}
     </ToastContext>
   );
