@@ -19,6 +19,7 @@ import type { Schemas } from '../../services/api/types';
 import { releasePhotos } from '../../services/uploads/listingPhotos';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { listLocalPhotoNames } from '../../store/listingFormValues';
+import { computeChanges } from './listingChanges';
 
 export type EditFormProps = { listing: Schemas['ListingDetail'] };
 
@@ -49,7 +50,8 @@ export function EditForm({ listing }: EditFormProps): ReactElement {
     }
   }, [isSaved, listingId, navigation]);
 
-  const saveChanges = async (changes: ListingContent): Promise<void> => {
+  const saveChanges = async (content: ListingContent): Promise<void> => {
+    const changes = computeChanges(listing, content, locale);
     await updateListing({ listingId, changes }).unwrap();
     showToast({ message: 'Changes saved' });
     setIsSaved(true);

@@ -41,13 +41,33 @@ async function renderEdit() {
   return result;
 }
 
-it('saves an unchanged listing with the same price and photos', async () => {
+it('sends no field of an unchanged listing', async () => {
   await renderEdit();
 
   await pressControl('Save changes');
 
-  expect(listRequestBodies('patch', LISTING_URL)).toMatchObject([
-    { priceCents: 125_050, imageIds: ['image-1'], tags: listing.tags },
+  expect(listRequestBodies('patch', LISTING_URL)).toEqual([{}]);
+});
+
+it('sends only the changed field', async () => {
+  await renderEdit();
+  await enterText('Title', 'Coilovers, rebuilt');
+
+  await pressControl('Save changes');
+
+  expect(listRequestBodies('patch', LISTING_URL)).toEqual([
+    { title: 'Coilovers, rebuilt' },
+  ]);
+});
+
+it('sends a changed price with its currency and type', async () => {
+  await renderEdit();
+  await enterText('Price', '900');
+
+  await pressControl('Save changes');
+
+  expect(listRequestBodies('patch', LISTING_URL)).toEqual([
+    { priceCents: 90_000, currency: 'EUR', priceType: listing.priceType },
   ]);
 });
 
