@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { getErrorMessage } from '../../services/api/errors';
 import { useLazyListListingBuyersQuery } from '../../services/api/myListingsApi';
@@ -56,6 +57,8 @@ export function OwnerActionsProvider({
   };
 
   const runAction: OwnerActions['runAction'] = (action, listing) => {
+    // The keyboard of the search field would cover the action's toast.
+    Keyboard.dismiss();
     const request = handlers[action](listing);
     if (request) {
       trackRequest(action, listing.id, request);

@@ -1,3 +1,5 @@
+import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+
 import { cacheSavedListing, listingsApi } from './listingsApi';
 import { type Cursor, CURSOR_PAGINATION } from './pagination';
 import type { QueryOf, Schemas } from './types';
@@ -8,8 +10,7 @@ export type MyListingFilter = Required<
   Omit<QueryOf<'listMyListings'>, 'cursor'>
 >;
 
-/** The lists also reload after a refusal, which means that they show an outdated status. */
-export const myListingsApi = listingsApi.injectEndpoints({
+const listApi = listingsApi.injectEndpoints({
   endpoints: build => ({
     listMyListings: build.infiniteQuery<
       Schemas['MyListingPage'],
@@ -23,6 +24,42 @@ export const myListingsApi = listingsApi.injectEndpoints({
       }),
       providesTags: ['ListingList'],
     }),
+  }),
+});
+
+const { selectCachedArgsForQuery, updateQueryData } = listApi.util;
+
+type ApiState = Parameters<typeof selectCachedArgsForQuery>[0];
+
+type MutationLifecycle = {
+  dispatch: ThunkDispatch<ApiState, unknown, UnknownAction>;
+  getState: () => ApiState;
+  queryFulfilled: Promise<unknown>;
+};
+
+/** A refetch requests every loaded page in turn, so the card leaves its group without waiting for it. */
+async function removeCachedCard(
+  listingId: string,
+  { dispatch, getState, queryFulfilled }: MutationLifecycle,
+): Promise<void> {
+  const result = await queryFulfilled.catch(() => null);
+  if (!result) {
+    return;
+  }
+  for (const filter of selectCachedArgsForQuery(getState(), 'listMyListings')) {
+    dispatch(
+      updateQueryData('listMyListings', filter, ({ pages }) => {
+        for (const page of pages) {
+          page.items = page.items.filter(({ id }) => id !== listingId);
+        }
+      }),
+    );
+  }
+}
+
+/** The lists also reload after a refusal, which means that they show an outdated status. */
+export const myListingsApi = listApi.injectEndpoints({
+  endpoints: build => ({
     listListingBuyers: build.query<Schemas['ListingBuyerList'], string>({
       query: listingId => ({ url: `/listings/${listingId}/buyers` }),
     }),
@@ -35,7 +72,10 @@ export const myListingsApi = listingsApi.injectEndpoints({
         method: 'POST',
         data,
       }),
-      onQueryStarted: cacheSavedListing,
+      async onQueryStarted({ listingId }, lifecycle) {
+        await cacheSavedListing(listingId, lifecycle);
+        await removeCachedCard(listingId, lifecycle);
+      },
       invalidatesTags: ['ListingList'],
     }),
     relistListing: build.mutation<Listing, string>({
@@ -43,11 +83,15 @@ export const myListingsApi = listingsApi.injectEndpoints({
         url: `/listings/${listingId}/relist`,
         method: 'POST',
       }),
-      onQueryStarted: cacheSavedListing,
+      async onQueryStarted(listingId, lifecycle) {
+        await cacheSavedListing(listingId, lifecycle);
+        await removeCachedCard(listingId, lifecycle);
+      },
       invalidatesTags: ['ListingList'],
     }),
     deleteListing: build.mutation<void, string>({
       query: listingId => ({ url: `/listings/${listingId}`, method: 'DELETE' }),
+      onQueryStarted: removeCachedCard,
       invalidatesTags: ['ListingList'],
     }),
   }),

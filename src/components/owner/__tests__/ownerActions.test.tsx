@@ -35,6 +35,16 @@ describe('Mark Sold', () => {
     expect(listRequestBodies('post', SALE_URL)).toEqual([{ buyerId: null }]);
   });
 
+  it('removes the card before the list has reloaded', async () => {
+    const listing = buildMyListing();
+    await renderMyListing(listing);
+    server.onGet('/me/listings').reply(() => new Promise(() => {}));
+
+    await pressButton('Mark Sold');
+
+    expect(screen.queryByText(listing.title)).toBeNull();
+  });
+
   it('is undone by relisting', async () => {
     await renderMyListing(buildMyListing());
     await pressButton('Mark Sold');
