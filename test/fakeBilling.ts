@@ -1,7 +1,10 @@
 import type { Billing, StoreTransaction } from '../src/platform/billing';
 import type { KeyValueStorage } from '../src/platform/types';
 
-/** `interrupted` takes the payment and never answers, as if the app had been killed. */
+/**
+ * `interrupted` takes the payment and never answers, as if the app had been killed.
+ * `unavailable` lists no products.
+ */
 export type PaymentOutcome =
   | 'paid'
   | 'pending'
@@ -9,7 +12,8 @@ export type PaymentOutcome =
   | 'interrupted'
   | 'cancelled'
   | 'deferred'
-  | 'failed';
+  | 'failed'
+  | 'unavailable';
 
 const STORAGE_KEY = 'fakeBilling.transactions';
 const PRODUCTS = [
@@ -31,7 +35,11 @@ export function createFakeBilling(
 
   return {
     getProducts: productIds =>
-      Promise.resolve(PRODUCTS.filter(({ id }) => productIds.includes(id))),
+      Promise.resolve(
+        getOutcome() === 'unavailable'
+          ? []
+          : PRODUCTS.filter(({ id }) => productIds.includes(id)),
+      ),
     async purchase(productId, purchaseId) {
       const outcome = getOutcome();
       if (outcome === 'failed') {

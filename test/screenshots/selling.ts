@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
 import type { components } from '../../src/services/api/schema';
 import {
@@ -16,6 +16,7 @@ import {
   openTab,
   payForFeature,
   pressOwnerAction,
+  setPaymentOutcome,
 } from '../e2e/support/selling';
 
 const MY_LISTINGS_URL = /\/me\/listings/;
@@ -105,6 +106,35 @@ test('feature purchase', async ({ page, consoleMonitor }) => {
     await (await captureSheet(page, 'Done', `feature-${outcome}`)).click();
     await pressOwnerAction(page, '3-piece mesh', 'Feature');
   }
+});
+
+test('feature prices', async ({ page }) => {
+  const creditsRoute = new Promise<Route>(resolve => {
+    void page.route(/feature-credits/, resolve, { times: 1 });
+  });
+  await openMyListings(page, await signInDemoUser('seller'));
+  await setPaymentOutcome(page, 'unavailable');
+  await pressOwnerAction(page, '3-piece mesh', 'Feature');
+  await page.getByText('Put it at the top').click({ trial: true });
+  await captureScreen(page, 'feature-prices-loading');
+  await (await creditsRoute).continue();
+  await captureSheet(page, 'Retry', 'feature-prices-error');
+});
+
+test('feature saved as credit', async ({ page }) => {
+  const seller = await createUser();
+  const listing = await createListing(seller);
+  await page.route(/\/receipt$/, async route => {
+    await seller.api.POST('/listings/{listing_id}/mark-sold', {
+      params: { path: { listing_id: listing.id } },
+      body: {},
+    });
+    await route.continue();
+  });
+  await openMyListings(page, seller);
+  await pressOwnerAction(page, listing.title, 'Feature');
+  await payForFeature(page);
+  await captureSheet(page, 'Done', 'feature-saved-as-credit');
 });
 
 test('feature credit', async ({ page }) => {

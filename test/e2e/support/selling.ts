@@ -14,15 +14,19 @@ export function pressOwnerAction(page: Page, title: string, name: string) {
     .click();
 }
 
+export function setPaymentOutcome(page: Page, outcome: PaymentOutcome) {
+  return page.evaluate(
+    value => localStorage.setItem('preview.paymentOutcome', value),
+    JSON.stringify(outcome),
+  );
+}
+
 /** Pays in the open Feature sheet. */
 export async function payForFeature(
   page: Page,
   outcome: PaymentOutcome = 'paid',
 ) {
-  await page.evaluate(
-    value => localStorage.setItem('preview.paymentOutcome', value),
-    JSON.stringify(outcome),
-  );
+  await setPaymentOutcome(page, outcome);
   await page.getByRole('button', { name: 'Feature for $4.99' }).click();
 }
 
