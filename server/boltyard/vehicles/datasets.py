@@ -63,8 +63,10 @@ def read_generations() -> list[Generation]:
 
 @cache
 def load_vin_patterns() -> dict[str, list[VinPattern]]:
-    """The patterns by manufacturer identifier (WMI). Interning halves their memory."""
+    """The patterns by manufacturer identifier (WMI). Interning shares their repeated texts."""
     patterns = defaultdict(list)
-    for wmi, first_year, last_year, *texts in iterate_rows("vin_patterns.tsv.gz"):
+    for wmi, first_year, last_year, pattern, make, model in iterate_rows("vin_patterns.tsv.gz"):
+        # The source repeats the make in some model names, such as "Nissan Z".
+        texts = pattern, make, model.removeprefix(f"{make} ")
         patterns[wmi].append(VinPattern(int(first_year), int(last_year), *map(intern, texts)))
     return dict(patterns)

@@ -37,9 +37,10 @@ def iterate_catalog_matches(key: str) -> Iterator[VehicleSuggestion]:
 
 
 def iterate_models(make: CatalogMake, prefix: str) -> Iterator[VehicleSuggestion]:
-    for _, model in sorted(make.models.items()):
-        if any(key.startswith(prefix) for key in model.keys):
-            yield VehicleSuggestion(make=make.name, model=model.name)
+    """An exact match is first. The number of generations stands in for popularity."""
+    models = [m for m in make.models.values() if any(key.startswith(prefix) for key in m.keys)]
+    models.sort(key=lambda model: (prefix not in model.keys, -len(model.generations), model.keys))
+    return (VehicleSuggestion(make=make.name, model=model.name) for model in models)
 
 
 def iterate_generations(make: CatalogMake, key: str) -> Iterator[VehicleSuggestion]:

@@ -50,3 +50,7 @@ def test_make_limits_the_suggestions_to_its_models(guest_client):
 
 def test_unknown_make_has_no_suggestions(guest_client):
     assert list_names(guest_client, make="Homebuilt") == []
+
+
+def test_well_known_models_precede_obscure_ones(guest_client):
+    assert ("Ford", "Mustang") in list_names(guest_client, make="Ford")[:10]
