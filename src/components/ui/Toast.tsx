@@ -41,9 +41,9 @@ export function useShowToast(): (content: ToastContent) => void {
   return useContext(ToastContext);
 }
 
-type BottomBar = { height: number };
+type Clearance = { height: number };
 
-const BottomBarsContext = createContext<Dispatch<SetStateAction<BottomBar[]>>>(
+const ClearancesContext = createContext<Dispatch<SetStateAction<Clearance[]>>>(
   () => {
     throw new Error('useToastClearance requires a ToastProvider');
   },
@@ -51,28 +51,29 @@ const BottomBarsContext = createContext<Dispatch<SetStateAction<BottomBar[]>>>(
 
 /** Keeps toasts above a bar of `height` at the bottom edge, while its screen is focused. */
 export function useToastClearance(height: number): void {
-  const setBottomBars = useContext(BottomBarsContext);
+  const setClearances = useContext(ClearancesContext);
   useFocusEffect(
     useCallback(() => {
-      const bar = { height };
-      setBottomBars(bars => [...bars, bar]);
-      return () => setBottomBars(bars => bars.filter(other => other !== bar));
-    }, [height, setBottomBars]),
+      const clearance = { height };
+      setClearances(current => [...current, clearance]);
+      return () =>
+        setClearances(current => current.filter(other => other !== clearance));
+    }, [height, setClearances]),
   );
 }
 
 type ToastProps = {
   content: ToastContent;
-  bottomBars: BottomBar[];
+  clearances: Clearance[];
   onDismiss: () => void;
 };
 
-function Toast({ content, bottomBars, onDismiss }: ToastProps): ReactElement {
+function Toast({ content, clearances, onDismiss }: ToastProps): ReactElement {
   const { message, isError, action } = content;
   const insets = useSafeAreaInsets();
   const bottom = Math.max(
     insets.bottom + MIN_BOTTOM_OFFSET,
-    ...bottomBars.map(({ height }) => height + BAR_GAP),
+    ...clearances.map(({ height }) => height + BAR_GAP),
   );
   useAnnouncement(message);
   return (
@@ -106,7 +107,7 @@ function Toast({ content, bottomBars, onDismiss }: ToastProps): ReactElement {
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [content, setContent] = useState<ToastContent | null>(null);
-  const [bottomBars, setBottomBars] = useState<BottomBar[]>([]);
+  const [clearances, setClearances] = useState<Clearance[]>([]);
   useEffect(() => {
     if (content) {
       const timer = setTimeout(() => setContent(null), TOAST_DURATION_MS);
@@ -115,11 +116,11 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   }, [content]);
   return (
     <ToastContext value={setContent}>
-      <BottomBarsContext value={setBottomBars}>{children}</BottomBarsContext>
+      <ClearancesContext value={setClearances}>{children}</ClearancesContext>
       {content && (
         <Toast
           content={content}
-          bottomBars={bottomBars}
+          clearances={clearances}
           onDismiss={() => setContent(null)}
         />
       )}
