@@ -8,22 +8,32 @@ import { flushRequests, pressControl } from '../../../../test/searchScreen';
 
 const listing = buildListing({ status: 'sold' });
 
-async function openFavorites() {
+async function renderProfile() {
   server.onGet('/me/favorite-ids').reply(200, { listingIds: [listing.id] });
   server.onGet('/me/favorites').replyOnce(200, buildPage([listing]));
   await renderScreen('Profile', undefined, { user: buildCurrentUser() });
   await flushRequests();
-  await pressControl(/^Favorites\s*1$/);
 }
 
+it('counts the favorites on Profile', async () => {
+  await renderProfile();
+
+  expect(screen.getByRole('button', { name: 'Favorites' })).toHaveTextContent(
+    'Favorites1',
+  );
+});
+
 it('marks a sold listing', async () => {
-  await openFavorites();
+  await renderProfile();
+
+  await pressControl('Favorites');
 
   expect(screen.getByText('Sold')).toBeOnTheScreen();
 });
 
 it('shows the empty state once the last favorite is removed', async () => {
-  await openFavorites();
+  await renderProfile();
+  await pressControl('Favorites');
   server.onDelete(`/me/favorites/${listing.id}`).reply(204, '');
   server.onGet('/me/favorites').reply(200, buildPage([]));
 
