@@ -18,8 +18,9 @@ WARNING_LEVEL_LOGGER_NAMES = ["httpx", "celery.worker.strategy"]
 
 
 def redact_exception(_logger: object, _method_name: str, event: EventDict) -> EventDict:
-    if "exception" in event:
-        event["exception"] = QUOTED_VALUES_PATTERN.sub("[redacted]", event["exception"])
+    """Celery also quotes a task's exception in the message."""
+    for key in event.keys() & {"event", "exception"}:
+        event[key] = QUOTED_VALUES_PATTERN.sub("[redacted]", event[key])
     return event
 
 

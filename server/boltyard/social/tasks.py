@@ -3,16 +3,19 @@
 import uuid
 
 from celery import shared_task
-from sqlalchemy import Select, select
+from sqlalchemy import Select, select, update
 
 from boltyard.core.clock import get_current_time
 from boltyard.core.database import db
 from boltyard.core.integrations import get_integrations
 from boltyard.core.jobs import enqueue_after_commit
+from boltyard.core.transactions import commit_with_retries
 from boltyard.listings.models import Listing
 from boltyard.listings.signals import listing_published
 from boltyard.social import service
 from boltyard.social.models import NetworkShare, NetworkShareStatus
+
+OUTCOME_COLUMN_NAMES = ["status", "failure_count", "due_at", "sent_at", "remote_id"]
 
 
 @listing_published.connect
@@ -37,6 +40,12 @@ def select_due_shares() -> Select[NetworkShare]:
     return select(NetworkShare).where(NetworkShare.due_at <= get_current_time())
 
 
+def store_outcome(share: NetworkShare, outcome: dict[str, object]) -> None:
+    """Assigns the values again, because the rollback of an earlier attempt discarded them."""
+    db.session.execute(update(NetworkShare).filter_by(id=share.id).values(outcome))
+    service.update_share_status(share.listing)
+
+
 @shared_task
 def deliver_share(share_id: uuid.UUID) -> None:
     """A duplicate of this task finds the row locked or no longer due, and does nothing."""
@@ -45,8 +54,8 @@ def deliver_share(share_id: uuid.UUID) -> None:
     if share is None:
         return
     service.attempt_share(share)
-    service.update_share_status(share.listing)
-    db.session.commit()
+    outcome = {name: getattr(share, name) for name in OUTCOME_COLUMN_NAMES}
+    commit_with_retries(lambda: store_outcome(share, outcome))
 
 
 @shared_task
