@@ -6,7 +6,7 @@ from datetime import timedelta
 import jwt
 from flask import Request, g
 from flask_login import LoginManager, current_user
-from sqlalchemy import ColumnElement, delete
+from sqlalchemy import ColumnElement, bindparam, delete, select
 
 from boltyard.accounts.models import User, UserSession
 from boltyard.accounts.signals import sessions_ended
@@ -16,6 +16,8 @@ from boltyard.core.settings import get_settings
 
 SESSION_LIFETIME = timedelta(days=180)
 JWT_ALGORITHM = "HS256"
+# Built once, because it runs for every request and socket event.
+SESSION_STATEMENT = select(UserSession).filter_by(id=bindparam("id"))
 
 login_manager = LoginManager()
 login_manager.session_protection = None
@@ -47,7 +49,7 @@ def find_session(token: str) -> UserSession | None:
         claims = jwt.decode(token, load_signing_key(), [JWT_ALGORITHM])
     except jwt.InvalidTokenError:
         return None
-    return db.session.get(UserSession, uuid.UUID(claims["sid"]))
+    return db.session.scalar(SESSION_STATEMENT, {"id": uuid.UUID(claims["sid"])})
 
 
 def load_request_user(request: Request) -> User | None:

@@ -12,7 +12,6 @@ from socketio.exceptions import ConnectionRefusedError
 from boltyard.accounts.sessions import find_session, get_current_session
 from boltyard.accounts.signals import sessions_ended
 from boltyard.core.access import Access, require_access
-from boltyard.core.database import db
 from boltyard.core.schemas import RequestModel
 from boltyard.core.sockets import get_user_room, parse_payload, render_event_error, socketio
 from boltyard.core.transactions import call_after_commit
@@ -30,7 +29,6 @@ def join_session_rooms(token: str) -> None:
     """The session is checked after the join, so one that ends meanwhile keeps no socket."""
     if session := find_session(token):
         join_room(get_session_room(session.id))
-        db.session.expunge(session)
     # Every event of this socket reuses the environment, and so authenticates as a request does.
     request.environ["HTTP_AUTHORIZATION"] = f"Bearer {token}"
     require_access(Access.SIGNED_IN)

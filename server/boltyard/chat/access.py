@@ -4,9 +4,9 @@ import uuid
 from http import HTTPStatus
 from typing import NamedTuple
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import defaultload, joinedload
 from sqlalchemy.orm.attributes import set_committed_value
 
 from boltyard.accounts.models import User
@@ -25,6 +25,10 @@ CONVERSATION_STATEMENT = (
     .filter_by(id=bindparam("id"))
     .options(joinedload(Conversation.members), joinedload(Conversation.listing, innerjoin=True))
     .execution_options(populate_existing=True)
+)
+# Enough to send, read and type. The listing's other columns would double the cost of the load.
+MESSAGING_STATEMENT = CONVERSATION_STATEMENT.options(
+    defaultload(Conversation.listing).load_only(Listing.title, Listing.status)
 )
 LOCK_STATEMENT = (
     select(Conversation.id).filter_by(id=bindparam("id")).with_for_update(key_share=True)
@@ -47,8 +51,10 @@ def parse_conversation_id(conversation_id: str) -> ConversationKey:
         raise NotFoundError("Conversation", repr(conversation_id)) from error
 
 
-def find_member(key: ConversationKey, user: User) -> ConversationMember | None:
-    conversation = db.session.scalars(CONVERSATION_STATEMENT, {"id": str(key)}).unique().first()
+def find_member(
+    key: ConversationKey, user: User, statement: Select[Conversation]
+) -> ConversationMember | None:
+    conversation = db.session.scalars(statement, {"id": str(key)}).unique().first()
     members = conversation.members if conversation else []
     for member in members:
         # The session holds rows weakly; without this reference it would load this one again.
@@ -89,10 +95,12 @@ def build_initial_values(key: ConversationKey, listing: Listing) -> dict[str, ob
     return {"id": str(key), "seller_id": listing.seller_id, "last_sequence": 0, **key._asdict()}
 
 
-def load_member(conversation_id: str, user: User) -> ConversationMember:
+def load_member(
+    conversation_id: str, user: User, statement: Select[Conversation] = CONVERSATION_STATEMENT
+) -> ConversationMember:
     """Return `user`'s side. Before the first message, the buyer gets one that is not stored."""
     key = parse_conversation_id(conversation_id)
-    if member := find_member(key, user):
+    if member := find_member(key, user, statement):
         return member
     listing = load_contacted_listing(key, user)
     conversation = Conversation(listing=listing, **build_initial_values(key, listing))
@@ -118,7 +126,9 @@ def insert_conversation(key: ConversationKey, user: User) -> None:
         lock_conversation(str(key))
 
 
-def lock_member(conversation_id: str, user: User) -> ConversationMember:
+def lock_member(
+    conversation_id: str, user: User, statement: Select[Conversation] = CONVERSATION_STATEMENT
+) -> ConversationMember:
     """Lock the conversation until the commit, and insert it if it is new.
 
     The caller adds a message to a new conversation, or does not commit.
@@ -126,7 +136,7 @@ def lock_member(conversation_id: str, user: User) -> ConversationMember:
     key = parse_conversation_id(conversation_id)
     if not lock_conversation(str(key)):
         insert_conversation(key, user)
-    return load_member(conversation_id, user)
+    return load_member(conversation_id, user, statement)
 
 
 def find_send_restriction(member: ConversationMember) -> SendRestriction | None:

@@ -1,5 +1,7 @@
 """The one way in which a message of any kind enters a conversation and reaches its members."""
 
+from sqlalchemy import bindparam, case, update
+
 from boltyard.chat.models import ConversationMember, Message, MessageKind
 from boltyard.chat.schemas import ChatMessage
 from boltyard.core.clock import get_current_time
@@ -21,6 +23,16 @@ NOTIFICATION_TEMPLATES = {
     MessageKind.LISTING_RESERVED: "Reserved this listing for you",
     MessageKind.LISTING_RELEASED: "This listing is no longer reserved for you",
 }
+MEMBERS_UPDATE_STATEMENT = (
+    update(ConversationMember)
+    .filter_by(conversation_id=bindparam("message_conversation_id"))
+    .values(
+        last_message_at=bindparam("message_created_at"),
+        unread_count=ConversationMember.unread_count
+        + case((ConversationMember.user_id == bindparam("sender_id"), 0), else_=1),
+    )
+    .execution_options(dml_strategy="core_only")
+)
 
 
 def build_notification_target(conversation_id: str) -> NotificationTarget:
@@ -45,6 +57,16 @@ def notify_recipient(sender: ConversationMember, message: Message) -> None:
     )
 
 
+def update_members(message: Message) -> None:
+    """Move both Inbox rows to the top and count the message as unread. Loaded rows stay stale."""
+    parameters = {
+        "message_conversation_id": message.conversation_id,
+        "message_created_at": message.created_at,
+        "sender_id": message.sender_id,
+    }
+    db.session.execute(MEMBERS_UPDATE_STATEMENT, parameters)
+
+
 def append_message(sender: ConversationMember, message: Message, is_silent: bool = False) -> None:
     """The caller holds the conversation's lock and commits. `is_silent` omits the notification."""
     conversation, recipient = sender.conversation, sender.counterpart
@@ -53,10 +75,9 @@ def append_message(sender: ConversationMember, message: Message, is_silent: bool
     message.sequence = conversation.last_sequence
     message.sender_id = sender.user_id
     message.created_at = conversation.last_message_at = get_current_time()
-    sender.last_message_at = recipient.last_message_at = message.created_at
-    recipient.unread_count += 1
     db.session.add(message)
     db.session.flush()
+    update_members(message)
     payload = ChatMessage.model_validate(message)
     emit_after_commit("message:new", payload, [sender.user_id, recipient.user_id])
     if not is_silent:

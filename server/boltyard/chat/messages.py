@@ -8,7 +8,7 @@ from sqlalchemy import Select, bindparam, func, select
 
 from boltyard.accounts.models import User
 from boltyard.chat import limits
-from boltyard.chat.access import load_member, lock_member, require_unrestricted
+from boltyard.chat.access import MESSAGING_STATEMENT, load_member, lock_member, require_unrestricted
 from boltyard.chat.delivery import append_message, build_notification_target
 from boltyard.chat.models import ConversationMember, Message, MessageKind
 from boltyard.chat.requests import MessageCreation
@@ -24,7 +24,7 @@ from boltyard.notifications.service import mark_target_read
 HISTORY_PAGE_SIZE = 30
 MISSED_PAGE_SIZE = 100
 
-SENT_MESSAGE_STATEMENT = select(Message).filter_by(
+SENT_MESSAGE_ID_STATEMENT = select(Message.id).filter_by(
     sender_id=bindparam("sender_id"), client_id=bindparam("client_id")
 )
 
@@ -32,7 +32,8 @@ SENT_MESSAGE_STATEMENT = select(Message).filter_by(
 def find_sent_message(sender: ConversationMember, client_id: str) -> Message | None:
     """Checked before every other rule, so that the resend of a stored message succeeds."""
     parameters = {"sender_id": sender.user_id, "client_id": client_id}
-    message = db.session.scalar(SENT_MESSAGE_STATEMENT, parameters)
+    message_id = db.session.scalar(SENT_MESSAGE_ID_STATEMENT, parameters)
+    message = db.session.get(Message, message_id) if message_id else None
     if message and message.conversation_id != sender.conversation_id:
         description = f"clientId {client_id} belongs to a message of another conversation"
         raise ApiError(HTTPStatus.CONFLICT, "client_id_conflict", description)
@@ -47,7 +48,7 @@ def authorize_message(sender: ConversationMember) -> None:
 
 
 def send_message(conversation_id: str, user: User, creation: MessageCreation) -> Message:
-    sender = lock_member(conversation_id, user)
+    sender = lock_member(conversation_id, user, MESSAGING_STATEMENT)
     if message := find_sent_message(sender, creation.client_id):
         return message
     authorize_message(sender)
@@ -74,7 +75,7 @@ def count_messages_after(reader: ConversationMember, sequence: int) -> int:
 def mark_conversation_read(conversation_id: str, user: User, sequence: int) -> None:
     """The read marker only moves forward, and never past the latest message."""
     enforce_rate_limits(limits.READ_MARKER_LIMITS, "read_markers", user.id)
-    reader = lock_member(conversation_id, user)
+    reader = lock_member(conversation_id, user, MESSAGING_STATEMENT)
     sequence = min(sequence, reader.conversation.last_sequence)
     if sequence <= reader.read_sequence:
         return
@@ -92,7 +93,7 @@ def mark_conversation_read(conversation_id: str, user: User, sequence: int) -> N
 def announce_typing(conversation_id: str, user: User) -> None:
     """The seller learns nothing of a conversation before its first message."""
     enforce_rate_limits(limits.TYPING_LIMITS, "typing", user.id)
-    member = load_member(conversation_id, user)
+    member = load_member(conversation_id, user, MESSAGING_STATEMENT)
     require_unrestricted(member)
     if member.conversation.last_sequence > 0:
         event = TypingEvent(conversation_id=member.conversation.id, user_id=user.id)

@@ -5,8 +5,8 @@ import uuid
 from datetime import timedelta
 
 from celery import shared_task
-from sqlalchemy import Select, bindparam, delete, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import DateTime, Select, Text, bindparam, delete, func, select
+from sqlalchemy.dialects.postgresql import JSONB, insert
 
 from boltyard.accounts.models import UserSession
 from boltyard.core.clock import get_current_time
@@ -18,8 +18,8 @@ from boltyard.core.integrations import (
     get_integrations,
 )
 from boltyard.core.jobs import enqueue_after_commit
-from boltyard.notifications.models import Notification, PendingPush, PushToken
-from boltyard.notifications.schemas import PushData, PushTokenRegistration
+from boltyard.notifications.models import PendingPush, PushToken
+from boltyard.notifications.schemas import NotificationItem, PushData, PushTokenRegistration
 
 logger = logging.getLogger(__name__)
 
@@ -28,11 +28,24 @@ RETRY_INTERVAL = timedelta(minutes=1)
 PUSH_LIFETIME = timedelta(hours=6)
 
 # The lock delays a concurrent sign-out, which would fail the insertion of a pending push.
-PUSH_TOKEN_IDS_STATEMENT = (
-    select(PushToken.id)
-    .join(UserSession)
+DEVICE_PUSHES_STATEMENT = (
+    select(
+        func.gen_random_uuid().label("id"),
+        PushToken.id.label("push_token_id"),
+        bindparam("title", type_=Text).label("title"),
+        bindparam("body", type_=Text).label("body"),
+        bindparam("data", type_=JSONB).label("data"),
+        bindparam("now", type_=DateTime(timezone=True)).label("next_attempt_at"),
+    )
+    .join_from(PushToken, UserSession)
     .where(UserSession.user_id == bindparam("user_id"), UserSession.expires_at > bindparam("now"))
     .with_for_update(read=True, key_share=True, of=PushToken)
+)
+INSERT_PUSHES_STATEMENT = (
+    insert(PendingPush)
+    .from_select(DEVICE_PUSHES_STATEMENT.selected_columns.keys(), DEVICE_PUSHES_STATEMENT)
+    .returning(PendingPush.id)
+    .execution_options(dml_strategy="raw")
 )
 
 
@@ -46,24 +59,22 @@ def register_push_token(session_id: uuid.UUID, registration: PushTokenRegistrati
     db.session.commit()
 
 
-def add_pending_pushes(notification: Notification) -> None:
+def add_pending_pushes(user_id: uuid.UUID, notification: NotificationItem) -> None:
+    """Add one push for each of the user's devices."""
     data = PushData(
         notification_id=notification.id,
-        target_type=notification.target_type,
-        target_id=notification.target_id,
+        target_type=notification.target.type,
+        target_id=notification.target.id,
     )
-    parameters = {"user_id": notification.user_id, "now": get_current_time()}
-    for push_token_id in db.session.scalars(PUSH_TOKEN_IDS_STATEMENT, parameters).all():
-        push = PendingPush(
-            id=uuid.uuid4(),
-            push_token_id=push_token_id,
-            title=notification.title,
-            body=notification.body,
-            data=data.model_dump(mode="json"),
-            next_attempt_at=get_current_time(),
-        )
-        db.session.add(push)
-        enqueue_after_commit(deliver_push, push.id)
+    parameters = {
+        "user_id": user_id,
+        "title": notification.title,
+        "body": notification.body,
+        "data": data.model_dump(mode="json"),
+        "now": get_current_time(),
+    }
+    for push_id in db.session.scalars(INSERT_PUSHES_STATEMENT, parameters):
+        enqueue_after_commit(deliver_push, push_id)
 
 
 def select_due_pushes() -> Select[PendingPush]:

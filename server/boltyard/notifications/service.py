@@ -32,8 +32,8 @@ UPSERT_STATEMENT = (
             "event_count": Notification.event_count + 1,
         },
     )
-    .returning(Notification)
-    .execution_options(populate_existing=True)
+    .returning(Notification.id, Notification.event_count)
+    .execution_options(dml_strategy="raw")
 )
 
 
@@ -54,18 +54,20 @@ def notify_user(
     """
     if is_muted(user_id, notification_type):
         return
-    values = {
-        "user_id": user_id,
+    content = {
         "type": notification_type,
-        "target_type": target.type,
-        "target_id": target.id,
         "title": truncate_text(title),
         "body": truncate_text(body),
         "updated_at": get_current_time(),
+        "is_read": False,
     }
-    notification = db.session.scalars(UPSERT_STATEMENT, values).one()
-    emit_after_commit("notification:new", NotificationItem.model_validate(notification), [user_id])
-    add_pending_pushes(notification)
+    values = {**content, "user_id": user_id, "target_type": target.type, "target_id": target.id}
+    row = db.session.execute(UPSERT_STATEMENT, values).one()
+    notification = NotificationItem(
+        id=row.id, event_count=row.event_count, target=target, **content
+    )
+    emit_after_commit("notification:new", notification, [user_id])
+    add_pending_pushes(user_id, notification)
 
 
 def list_notifications(
