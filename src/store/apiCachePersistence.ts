@@ -4,6 +4,7 @@ import { createTransform, persistReducer } from 'redux-persist';
 
 import type { KeyValueStorage } from '../platform/types';
 import { api, API_CACHE_KEY } from '../services/api/api';
+import { hasSubscribers } from '../services/api/liveQueries';
 import { OFFLINE_ENDPOINT_NAMES } from './offlineEndpoints';
 
 /** Raise it when a response's shape changes: a cache of another version is discarded. */
@@ -53,24 +54,25 @@ function isStorable(
 }
 
 /** Keeps what fits in the size limit: first the entries on screen, then the most recently fetched. */
-function selectStoredQueries({
-  queries,
-  subscriptions,
-}: ApiState): ApiState['queries'] {
-  const isSubscribed = (key: string): boolean =>
-    Object.keys(subscriptions[key] ?? {}).length > 0;
-  const entries = Object.entries(queries)
+function selectStoredQueries(state: ApiState): ApiState['queries'] {
+  const entries = Object.entries(state.queries)
     .filter(isStorable)
     .sort(
       ([keyA, a], [keyB, b]) =>
-        Number(isSubscribed(keyB)) - Number(isSubscribed(keyA)) ||
+        Number(hasSubscribers(state, keyB)) -
+          Number(hasSubscribers(state, keyA)) ||
         (b.fulfilledTimeStamp ?? 0) - (a.fulfilledTimeStamp ?? 0),
     );
   const storedQueries: ApiState['queries'] = {};
   let characterCount = 0;
   for (const [key, entry] of entries) {
     const storedEntry = convertToStoredEntry(entry);
-    characterCount += key.length + JSON.stringify(storedEntry).length;
+    const entryLength = key.length + JSON.stringify(storedEntry).length;
+    // Such an entry, as of a long conversation, would displace all the others.
+    if (entryLength > MAX_CACHE_CHARACTER_COUNT / 2) {
+      continue;
+    }
+    characterCount += entryLength;
     if (characterCount > MAX_CACHE_CHARACTER_COUNT) {
       break;
     }

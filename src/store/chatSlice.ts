@@ -15,15 +15,12 @@ type ChatState = {
   openConversationIds: string[];
   /** The latest typing notice, by conversation id. */
   typingNoticeIds: Record<string, string>;
-  /** The composer's text, by conversation id. */
-  composerTexts: Record<string, string>;
 };
 
 const initialState: ChatState = {
   isConnected: false,
   openConversationIds: [],
   typingNoticeIds: {},
-  composerTexts: {},
 };
 
 export const conversationViewed = createAction<
@@ -61,12 +58,6 @@ export const chatSlice = createSlice({
     typingEnded(state, action: PayloadAction<string>) {
       delete state.typingNoticeIds[action.payload];
     },
-    composerChanged(
-      state,
-      { payload }: PayloadAction<{ conversationId: string; text: string }>,
-    ) {
-      state.composerTexts[payload.conversationId] = payload.text;
-    },
   },
   extraReducers: builder =>
     builder.addCase(privateDataCleared, () => initialState),
@@ -75,8 +66,6 @@ export const chatSlice = createSlice({
     selectOpenConversationIds: state => state.openConversationIds,
     selectIsTyping: (state, conversationId: string) =>
       conversationId in state.typingNoticeIds,
-    selectComposerText: (state, conversationId: string) =>
-      state.composerTexts[conversationId] ?? '',
   },
 });
 
@@ -88,11 +77,9 @@ export const {
   typingStarted,
   typingExpired,
   typingEnded,
-  composerChanged,
 } = chatSlice.actions;
 export const {
   selectIsSocketConnected,
   selectOpenConversationIds,
   selectIsTyping,
-  selectComposerText,
 } = chatSlice.selectors;

@@ -1,8 +1,11 @@
 import { api } from '../services/api/api';
+import { refetchSubscribedQueries } from '../services/api/liveQueries';
 import { selectIsOffline } from './connectivitySlice';
 import type { AppStartListening, RootState } from './types';
 
 const HEALTH_CHECK_INTERVAL_MS = 5000;
+/** RTK Query copies its subscriptions to the state at this interval. */
+const SUBSCRIPTION_SYNC_INTERVAL_MS = 500;
 
 function isServerUnreachable({ connectivity }: RootState): boolean {
   return connectivity.isNetworkConnected && !connectivity.isServerReachable;
@@ -37,8 +40,10 @@ export function listenForConnectivity(startListening: AppStartListening): void {
   });
   startListening({
     predicate: hasReconnected,
-    effect: (_action, { dispatch }) => {
-      dispatch(api.internalActions.onOnline());
+    effect: async (_action, listener) => {
+      listener.cancelActiveListeners();
+      await listener.delay(SUBSCRIPTION_SYNC_INTERVAL_MS);
+      listener.dispatch(refetchSubscribedQueries());
     },
   });
 }

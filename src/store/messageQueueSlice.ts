@@ -64,6 +64,8 @@ export const messageQueueSlice = createSlice({
     selectHasQueuedMessages: state => state.messages.length > 0,
     selectNextQueuedMessage: state =>
       state.messages.find(message => message.failureReason === null),
+    selectIsConversationQueued: (state, conversationId: string) =>
+      state.messages.some(message => message.conversationId === conversationId),
     selectHasFailedMessage: (state, conversationId: string) =>
       state.messages.some(
         message =>
@@ -79,5 +81,6 @@ export const {
   selectQueuedMessages,
   selectHasQueuedMessages,
   selectNextQueuedMessage,
+  selectIsConversationQueued,
   selectHasFailedMessage,
 } = messageQueueSlice.selectors;

@@ -5,6 +5,7 @@ import { api } from '../services/api/api';
 import { persistApiCache } from './apiCachePersistence';
 import { areaSlice, storedAreaSchema } from './areaSlice';
 import { chatSlice } from './chatSlice';
+import { composerSlice, storedComposerSchema } from './composerSlice';
 import { connectivitySlice } from './connectivitySlice';
 import { draftSlice, storedDraftSchema } from './draftSlice';
 import { favoritesSlice } from './favoritesSlice';
@@ -24,6 +25,7 @@ export type RootState = {
   api: ReturnType<typeof api.reducer>;
   area: ReturnType<typeof areaSlice.reducer>;
   chat: ReturnType<typeof chatSlice.reducer>;
+  composer: ReturnType<typeof composerSlice.reducer>;
   connectivity: ReturnType<typeof connectivitySlice.reducer>;
   draft: ReturnType<typeof draftSlice.reducer>;
   favorites: ReturnType<typeof favoritesSlice.reducer>;
@@ -43,6 +45,10 @@ export function createRootReducer(
       version: 1,
     }),
     chat: chatSlice.reducer,
+    composer: persistSlice(composerSlice, storage, {
+      schema: storedComposerSchema,
+      version: 1,
+    }),
     connectivity: connectivitySlice.reducer,
     draft: persistSlice(draftSlice, storage, {
       schema: storedDraftSchema,

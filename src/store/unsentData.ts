@@ -1,3 +1,4 @@
+import { selectHasComposerText } from './composerSlice';
 import { selectHasDraft } from './draftSlice';
 import { selectHasQueuedMessages } from './messageQueueSlice';
 import type { RootState } from './types';
@@ -7,7 +8,8 @@ const UNSENT_DATA_SOURCES = [
   { description: 'your unfinished listing', selectIsPresent: selectHasDraft },
   {
     description: 'your unsent messages',
-    selectIsPresent: selectHasQueuedMessages,
+    selectIsPresent: (state: RootState) =>
+      selectHasQueuedMessages(state) || selectHasComposerText(state),
   },
 ];
 

@@ -130,6 +130,27 @@ test('messages from both sides of a disconnect arrive once each, in order', asyn
   }
 });
 
+test('a first message written offline reaches the seller on reconnecting', async ({
+  page,
+  openSecondApp,
+  consoleMonitor,
+}) => {
+  consoleMonitor.allowFailedRequests();
+  const { seller, buyer, listing } = await createNegotiation();
+  const sellerPage = await openSecondApp({ user: seller });
+  await sellerPage.getByRole('tab', { name: 'Inbox' }).click();
+  await openApp(page, { user: buyer, path: `/listings/${listing.id}` });
+  await expect(page.getByText('Message Seller')).toBeVisible();
+
+  await page.context().setOffline(true);
+  await clickButton(page, 'Message Seller');
+  await sendText(page, 'Still for sale?');
+  await page.context().setOffline(false);
+
+  await expect(sellerPage.getByText('Still for sale?')).toBeVisible();
+  await expect(page.getByText(/^Sent · /)).toBeVisible();
+});
+
 test('the other member sees typing, then a private photo', async ({
   page,
   openSecondApp,

@@ -97,6 +97,21 @@ test('buyer', async ({ page, consoleMonitor }) => {
   await captureWithText(page, /^Not sent/, 'chat-failed');
 });
 
+test('first message offline', async ({ page, consoleMonitor }) => {
+  consoleMonitor.allowFailedRequests();
+  const { buyer, listing } = await createNegotiation();
+  await openApp(page, { user: buyer, path: `/listings/${listing.id}` });
+  await expect(page.getByText('Message Seller')).toBeVisible();
+  await page.context().setOffline(true);
+  await clickButton(page, 'Message Seller');
+  await sendText(page, 'Is this still available?');
+  await captureWithText(page, 'Waiting for a connection', 'chat-new-offline');
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Back');
+  await openInbox(page);
+  await captureWithText(page, 'Waiting to send', 'inbox-unstarted');
+});
+
 test('seller', async ({ page }) => {
   const { seller, buyer, conversationId, path } = await createNegotiation();
   const { id: imageId } = await uploadPhoto(seller, PHOTO_PATHS[1]);

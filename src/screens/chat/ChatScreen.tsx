@@ -6,6 +6,7 @@ import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import type { RootScreenProps } from '../../navigation/types';
+import { formatConversationId } from '../../services/chat/conversationId';
 import { ConversationLoader } from './ConversationLoader';
 
 export function ChatScreen({
@@ -27,7 +28,7 @@ export function ChatScreen({
   const conversationId =
     'conversationId' in params
       ? params.conversationId
-      : `${params.listingId}_${user.id}`;
+      : formatConversationId({ listingId: params.listingId, buyerId: user.id });
   return (
     <Screen offlineDetail="Messages send when you’re back">
       <ConversationLoader

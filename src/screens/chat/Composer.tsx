@@ -15,7 +15,7 @@ import {
   queuePhoto,
   queueText,
 } from '../../services/chat/messageQueue';
-import { composerChanged, selectComposerText } from '../../store/chatSlice';
+import { composerChanged, selectComposerText } from '../../store/composerSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { formatCount } from '../../utils/text';
 

@@ -14,10 +14,14 @@ import {
 } from '../../services/api/chatApi';
 import { hasErrorCode } from '../../services/api/errors';
 import { synchronizeConversation } from '../../services/chat/catchUp';
-import { selectInboxRow } from '../../services/chat/inboxCache';
 import { truncateHistory } from '../../services/chat/messageHistory';
+import {
+  buildProvisionalHistory,
+  selectProvisionalConversation,
+} from '../../services/chat/provisionalConversation';
 import { conversationClosed, conversationOpened } from '../../store/chatSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectIsConversationQueued } from '../../store/messageQueueSlice';
 import { ConversationView } from './ConversationView';
 
 /** What a closed conversation keeps for offline reading, so that many fit in the stored cache. */
@@ -79,23 +83,37 @@ export function ConversationLoader({
   const dispatch = useAppDispatch();
   const detailQuery = useGetConversationQuery(id, QUERY_OPTIONS);
   const historyQuery = useGetMessageHistoryQuery(id, QUERY_OPTIONS);
-  const inboxRow = useAppSelector(state => selectInboxRow(state, id));
+  const provisional = useAppSelector(state =>
+    selectProvisionalConversation(state, id),
+  );
+  const isQueued = useAppSelector(state =>
+    selectIsConversationQueued(state, id),
+  );
   useOpenConversation(id);
 
-  if (detailQuery.currentData && historyQuery.currentData) {
+  const error = detailQuery.error ?? historyQuery.error;
+  // The user can write offline, and can always reach an unsent message.
+  const showsProvisional =
+    hasErrorCode(error, 'offline') || (error !== undefined && isQueued);
+  const conversation =
+    detailQuery.currentData ?? (showsProvisional ? provisional : undefined);
+  if (conversation && (historyQuery.currentData || showsProvisional)) {
     return (
       <ConversationView
-        conversation={detailQuery.currentData}
-        history={historyQuery.currentData}
+        conversation={conversation}
+        history={
+          historyQuery.currentData ?? buildProvisionalHistory(conversation)
+        }
         startsWithOffer={startsWithOffer}
       />
     );
   }
   const isFetching = detailQuery.isFetching || historyQuery.isFetching;
-  const error = detailQuery.error ?? historyQuery.error;
   return (
     <>
-      <StackHeader title={inboxRow && getPublicName(inboxRow.counterpart)} />
+      <StackHeader
+        title={provisional && getPublicName(provisional.counterpart)}
+      />
       {error && !isFetching ? (
         <LoadFailure
           error={error}

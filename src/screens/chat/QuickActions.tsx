@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { Chip } from '../../components/ui/Chip';
 import { Notice } from '../../components/ui/Notice';
 import { tw } from '../../constants/theme';
-import { composerChanged, selectComposerText } from '../../store/chatSlice';
+import { composerChanged, selectComposerText } from '../../store/composerSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectQueuedMessages } from '../../store/messageQueueSlice';
+import { selectIsConversationQueued } from '../../store/messageQueueSlice';
 import type { ChatMenuProps } from './ChatMenu';
 import type { ConversationProps } from './types';
 import { useReservation } from './useConversationAction';
@@ -50,9 +50,7 @@ export function QuickActions({
   const hasWritten = useAppSelector(
     state =>
       selectComposerText(state, conversationId) !== '' ||
-      selectQueuedMessages(state).some(
-        message => message.conversationId === conversationId,
-      ),
+      selectIsConversationQueued(state, conversationId),
   );
   if (role === 'seller') {
     return conversation.canReserve || conversation.isReservedForBuyer ? (

@@ -39,7 +39,7 @@ function usePreview({
   return {
     text: lastMessage
       ? describeMessage(lastMessage, lastMessage.senderId !== counterpart.id)
-      : '',
+      : 'Waiting to send',
     color: unreadCount > 0 ? 'primary' : 'secondary',
   };
 }

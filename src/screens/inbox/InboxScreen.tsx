@@ -1,6 +1,7 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { ProfileButton } from '../../components/account/ProfileButton';
 import { SignUpPrompt } from '../../components/account/SignUpPrompt';
@@ -16,8 +17,11 @@ import {
   type InboxFilter,
   useListConversationsInfiniteQuery,
 } from '../../services/api/chatApi';
+import { selectUnlistedConversationIds } from '../../services/chat/inboxCache';
+import { useAppSelector } from '../../store/hooks';
 import { ConversationRow } from './ConversationRow';
 import { EmptyInbox } from './EmptyInbox';
+import { UnstartedConversations } from './UnstartedConversations';
 
 const ROLE_OPTIONS: Option<InboxFilter['role']>[] = [
   { value: undefined, label: 'All' },
@@ -28,6 +32,10 @@ const ROLE_OPTIONS: Option<InboxFilter['role']>[] = [
 function ConversationList(): ReactElement {
   const [role, setRole] = useState<InboxFilter['role']>();
   const query = useListConversationsInfiniteQuery({ role });
+  const unlistedIds = useAppSelector(
+    state => (role === 'seller' ? [] : selectUnlistedConversationIds(state)),
+    shallowEqual,
+  );
   return (
     <>
       <View style={tw`px-margin pb-2`}>
@@ -44,7 +52,10 @@ function ConversationList(): ReactElement {
         itemsName="conversations"
         renderItem={({ item }) => <ConversationRow conversation={item} />}
         SkeletonComponent={RowSkeleton}
-        emptyState={<EmptyInbox role={role} />}
+        ListHeaderComponent={<UnstartedConversations ids={unlistedIds} />}
+        emptyState={
+          unlistedIds.length > 0 ? <View /> : <EmptyInbox role={role} />
+        }
       />
     </>
   );

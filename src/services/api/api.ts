@@ -15,7 +15,6 @@ export const api = createApi({
   baseQuery: sendRequest,
   keepUnusedDataFor: CACHE_LIFETIME_SECONDS,
   refetchOnMountOrArgChange: FRESHNESS_SECONDS,
-  refetchOnReconnect: true,
   extractRehydrationInfo(action, { reducerPath }) {
     if (action.type === REHYDRATE && action.key === API_CACHE_KEY) {
       return (action.payload as Record<string, never> | undefined)?.[

@@ -1,6 +1,7 @@
 import type { Persistor } from 'redux-persist';
 
-import { composerChanged, conversationViewed } from '../../store/chatSlice';
+import { conversationViewed } from '../../store/chatSlice';
+import { composerChanged } from '../../store/composerSlice';
 import { selectToken } from '../../store/sessionSlice';
 import type { AppStartListening, RootState } from '../../store/types';
 import { chatApi } from '../api/chatApi';
@@ -8,7 +9,6 @@ import { openConnection } from './connection';
 import { upsertInboxRow } from './inboxCache';
 import { listenForDequeuedPhotos } from './messageQueue';
 import { sendQueuedMessages } from './messageSender';
-import { listenForCacheEviction } from './offlineCache';
 import type { ChatSocket } from './socket';
 
 const TYPING_INTERVAL_MS = 3000;
@@ -74,6 +74,5 @@ export function listenForChat(
       }
     },
   });
-  listenForCacheEviction(startListening);
   listenForDequeuedPhotos(startListening);
 }

@@ -39,6 +39,7 @@ export function openConnection(
   // Socket.IO reconnects with backoff, except after the server refused or closed the socket.
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   const scheduleRetry = (): void => {
+    clearTimeout(retryTimer);
     retryTimer = setTimeout(() => socket.connect(), REFUSAL_RETRY_DELAY_MS);
   };
 

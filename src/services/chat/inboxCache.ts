@@ -1,3 +1,4 @@
+import { selectQueuedMessages } from '../../store/messageQueueSlice';
 import type { AppThunk, RootState } from '../../store/types';
 import { chatApi, type InboxFilter } from '../api/chatApi';
 import { flattenPages } from '../api/pagination';
@@ -19,6 +20,12 @@ export function selectInboxRow(
     .map(filter => chatApi.endpoints.listConversations.select(filter)(state))
     .flatMap(result => flattenPages(result.data))
     .find(row => row.id === conversationId);
+}
+
+/** The conversations that have a queued message and no cached Inbox row. */
+export function selectUnlistedConversationIds(state: RootState): string[] {
+  const ids = selectQueuedMessages(state).map(item => item.conversationId);
+  return [...new Set(ids)].filter(id => !selectInboxRow(state, id));
 }
 
 function getActivityTime({ lastMessageAt }: ConversationSummary): number {

@@ -20,7 +20,9 @@ import { refreshConversation } from './catchUp';
 import { receiveMessage } from './serverEvents';
 import type { ChatSocket } from './socket';
 
-const UPLOAD_RETRY_DELAY_MS = 5000;
+const RETRY_DELAY_MS = 5000;
+/** No response, or that of an overloaded server or its proxy. */
+const RETRYABLE_STATUSES = [null, 502, 503, 504];
 
 export type ChatListener = ListenerEffectAPI<
   RootState,
@@ -55,9 +57,10 @@ async function uploadMessagePhoto(
     const { id } = await dispatch(uploadPhoto(uri, { signal }));
     dispatch(queuedMessageChanged({ clientId: message.clientId, imageId: id }));
   } catch (error) {
-    const isOffline = isApiError(error) && error.status === null;
-    if (isOffline || signal.aborted) {
-      await listener.delay(UPLOAD_RETRY_DELAY_MS);
+    const isRetryable =
+      isApiError(error) && RETRYABLE_STATUSES.includes(error.status);
+    if (isRetryable || signal.aborted) {
+      await listener.delay(RETRY_DELAY_MS);
     } else {
       dispatch(markFailed(message, error));
     }
@@ -82,6 +85,8 @@ async function sendMessage(
     }
   } else if ('message' in result) {
     void listener.dispatch(receiveMessage(result.message));
+  } else if (result.error.code === 'service_unavailable') {
+    await listener.delay(RETRY_DELAY_MS);
   } else if (result.error.code === 'authentication_required') {
     listener.dispatch(sessionExpired());
   } else {

@@ -18,6 +18,7 @@ import {
   refreshConversation,
   refreshInboxUnreadCount,
 } from './catchUp';
+import { parseConversationId } from './conversationId';
 import {
   type ConversationSummary,
   selectInboxRow,
@@ -73,7 +74,7 @@ function addToSummary(message: ChatMessage): AppThunk<Promise<void>> {
       void dispatch(refreshConversation(conversationId));
     }
     if (kind === 'listing_reserved' || kind === 'listing_released') {
-      const [listingId] = conversationId.split('_');
+      const { listingId } = parseConversationId(conversationId);
       dispatch(
         listingsApi.util.invalidateTags([
           { type: 'Listing', id: listingId },

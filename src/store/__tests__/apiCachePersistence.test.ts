@@ -6,6 +6,7 @@ import type { PlatformServices } from '../../platform/types';
 import { listingsApi } from '../../services/api/listingsApi';
 import { flattenPages } from '../../services/api/pagination';
 import { searchApi } from '../../services/api/searchApi';
+import { MAX_CACHE_CHARACTER_COUNT } from '../apiCachePersistence';
 import type { AppStore } from '../types';
 
 const PAGE_SIZE = 20;
@@ -95,6 +96,15 @@ it('keeps the feed on screen when newer listings fill the cache', async () => {
   const state = await restartAfter(async store => {
     await browseFeed(store, PAGE_SIZE);
     await openListings(store, 120, 'x'.repeat(5000));
+  });
+
+  expect(selectFeed(state)).toHaveLength(PAGE_SIZE);
+});
+
+it('keeps older entries when a newer one exceeds the size limit', async () => {
+  const state = await restartAfter(async store => {
+    await browseFeed(store, PAGE_SIZE);
+    await openListings(store, 1, 'x'.repeat(MAX_CACHE_CHARACTER_COUNT));
   });
 
   expect(selectFeed(state)).toHaveLength(PAGE_SIZE);

@@ -3,6 +3,8 @@ import { createTestStore } from '../../../test/testStore';
 import { api } from '../../services/api/api';
 import { networkChanged, selectIsOffline } from '../connectivitySlice';
 
+const selectHealth = api.endpoints.getHealth.select();
+
 it('is offline after a request times out', async () => {
   const { store } = await createTestStore();
   server.onGet('/health').timeout();
@@ -42,9 +44,22 @@ it('refetches subscribed queries when the network returns', async () => {
 
   store.dispatch(networkChanged(false));
   store.dispatch(networkChanged(true));
+  await jest.advanceTimersByTimeAsync(1000);
 
-  const result = await store.dispatch(
-    api.util.getRunningQueryThunk('getHealth', undefined),
-  );
-  expect(result?.data).toBe('after');
+  expect(selectHealth(store.getState()).data).toBe('after');
+});
+
+it('keeps an unsubscribed entry without refetching it when the network returns', async () => {
+  const { store } = await createTestStore();
+  server.onGet('/health').reply(200, 'before');
+  const subscription = store.dispatch(api.endpoints.getHealth.initiate());
+  await subscription;
+  subscription.unsubscribe();
+  server.onGet('/health').reply(200, 'after');
+
+  store.dispatch(networkChanged(false));
+  store.dispatch(networkChanged(true));
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(selectHealth(store.getState()).data).toBe('before');
 });

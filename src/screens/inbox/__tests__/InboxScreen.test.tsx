@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildCurrentUser } from '../../../../test/factories/accounts';
 import {
@@ -10,18 +10,25 @@ import { buildListing } from '../../../../test/factories/listings';
 import {
   connectSocket,
   receiveEvent,
+  refuseMessage,
   serveConversation,
 } from '../../../../test/fakeChat';
-import { buildPage, server } from '../../../../test/fakeServer';
-import { pressControl } from '../../../../test/interactions';
+import { buildErrorBody, buildPage, server } from '../../../../test/fakeServer';
+import { advanceTimers, pressControl } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/render';
 import type { Conversation } from '../../../services/api/chatApi';
+import { queueText } from '../../../services/chat/messageQueue';
 
 async function openInbox(conversations: Conversation[]) {
   server.onGet('/conversations').reply(200, buildPage(conversations));
-  await renderScreen('Tabs', { screen: 'Inbox' }, { user: buildCurrentUser() });
+  const { store } = await renderScreen(
+    'Tabs',
+    { screen: 'Inbox' },
+    { user: buildCurrentUser() },
+  );
   await connectSocket();
   server.resetHistory();
+  return store;
 }
 
 function listInboxRequests() {
@@ -47,6 +54,22 @@ it('adds a new conversation', async () => {
   await receiveEvent('message:new', buildMessage(1));
 
   expect(screen.getByRole('link', { name: /Message 1/ })).toBeOnTheScreen();
+});
+
+it('lists a conversation whose first message was refused', async () => {
+  const store = await openInbox([]);
+  serveConversation(
+    buildConversation({ lastSequence: 0, lastMessage: null }),
+    [],
+  );
+  act(() => void store.dispatch(queueText(CONVERSATION_ID, 'Hello')));
+  await advanceTimers();
+
+  await refuseMessage(buildErrorBody('listing_unavailable'));
+
+  expect(
+    screen.getByRole('link', { name: /Message not sent/ }),
+  ).toBeOnTheScreen();
 });
 
 it('clears the unread count when another device reads the conversation', async () => {

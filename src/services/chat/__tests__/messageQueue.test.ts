@@ -108,6 +108,16 @@ describe('the queue', () => {
     expect(listSentTexts()).toEqual(['First', 'Second']);
   });
 
+  it('resends a message that an overloaded server refused before the next one', async () => {
+    await startWithQueue(['First', 'Second']);
+    await connectSocket();
+
+    await refuseMessage(buildErrorBody('service_unavailable'));
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(listSentTexts()).toEqual(['First', 'First']);
+  });
+
   it('refuses a message when it is full', async () => {
     const texts = Array<string>(MAX_QUEUED_MESSAGE_COUNT).fill('Hello');
     const { store } = await startWithQueue(texts);
@@ -156,6 +166,17 @@ describe('a photo', () => {
     ]);
   });
 
+  it('is uploaded again when the server is overloaded', async () => {
+    server.onPost('/images').replyOnce(503);
+    server.onPost('/images').replyOnce(201, buildImage('image-7'));
+    await startWithPhoto();
+
+    await connectSocket();
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(listSentPayloads()).toMatchObject([{ imageId: 'image-7' }]);
+  });
+
   it('is deleted on sign-out', async () => {
     const { store, platform } = await startWithPhoto();
 
@@ -171,6 +192,19 @@ describe('the socket', () => {
     await connectSocket();
 
     await store.dispatch(endSession());
+
+    expect(getSocket().active).toBe(false);
+  });
+
+  it('stays closed after sign-out when retries were pending', async () => {
+    const { store } = await startWithQueue([]);
+    const refusal = { data: buildErrorBody('service_unavailable') };
+    getSocket().disconnect();
+    getSocket().receive('connect_error', refusal);
+    getSocket().receive('connect_error', refusal);
+
+    await store.dispatch(endSession());
+    await jest.advanceTimersByTimeAsync(5000);
 
     expect(getSocket().active).toBe(false);
   });
