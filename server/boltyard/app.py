@@ -23,6 +23,7 @@ from boltyard.features import BLUEPRINTS, SCHEDULE, SOCKET_EVENT_HANDLERS
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 # A 20 MB photo plus its multipart framing.
 MAX_REQUEST_BYTE_COUNT = 21 * 1024 * 1024
+MAX_FORM_PART_COUNT = 10
 
 
 class Application(Flask):
@@ -33,7 +34,7 @@ class Application(Flask):
 
 def create_app(settings: Settings, integrations: Integrations) -> Flask:
     app = Application("boltyard", static_folder=None)
-    app.config.update(MAX_CONTENT_LENGTH=MAX_REQUEST_BYTE_COUNT)
+    app.config.update(MAX_CONTENT_LENGTH=MAX_REQUEST_BYTE_COUNT, MAX_FORM_PARTS=MAX_FORM_PART_COUNT)
     app.extensions.update(settings=settings, integrations=integrations)
 
     init_log_context(app)

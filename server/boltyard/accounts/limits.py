@@ -3,7 +3,8 @@
 from datetime import timedelta
 
 from boltyard.accounts.models import CodePurpose, User
-from boltyard.accounts.throttling import Limit, get_client_address
+from boltyard.accounts.throttling import Limit
+from boltyard.core.rate_limits import get_client_address
 
 RESEND_INTERVAL = timedelta(seconds=30)
 SIGN_IN_WINDOW = timedelta(minutes=15)

@@ -17,9 +17,8 @@ from boltyard.accounts.schemas import (
     SignUpResponse,
 )
 from boltyard.accounts.sessions import get_current_session, get_current_user
-from boltyard.accounts.throttling import get_client_address
 from boltyard.core.access import Access
-from boltyard.core.rate_limits import limiter
+from boltyard.core.rate_limits import get_client_address, limiter
 from boltyard.core.routing import ApiBlueprint
 
 # Refused requests send no code, so these limit probing for registered addresses and numbers.

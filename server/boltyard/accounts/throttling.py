@@ -8,9 +8,7 @@ import math
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
-from ipaddress import IPv6Address, ip_address, ip_network
 
-from flask_limiter.util import get_remote_address
 from sqlalchemy import delete, func, select
 
 from boltyard.accounts.hashing import compute_keyed_hash
@@ -31,14 +29,6 @@ class Limit:
     @property
     def key_hash(self) -> str:
         return compute_keyed_hash(self.window, *self.key)
-
-
-def get_client_address() -> str:
-    """The request's IPv4 address, or its IPv6 /64 prefix, all of which one subscriber controls."""
-    address = ip_address(get_remote_address())
-    if isinstance(address, IPv6Address):
-        return str(address.ipv4_mapped or ip_network((address, 64), strict=False))
-    return str(address)
 
 
 def get_wait_seconds(limit: Limit) -> int:

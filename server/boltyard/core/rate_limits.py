@@ -5,6 +5,7 @@ import math
 import time
 import uuid
 from collections.abc import Iterable
+from ipaddress import IPv6Address, ip_address, ip_network
 
 from flask import Flask
 from flask_limiter import Limiter
@@ -18,12 +19,23 @@ from boltyard.core.settings import Settings
 
 logger = logging.getLogger(__name__)
 
+# Counted separately for each route that declares no limit of its own.
+DEFAULT_RATE_LIMIT = "1200 per minute"
+
+
+def get_client_address() -> str:
+    """The request's IPv4 address, or its IPv6 /64 prefix, all of which one subscriber controls."""
+    address = ip_address(get_remote_address())
+    if isinstance(address, IPv6Address):
+        return str(address.ipv4_mapped or ip_network((address, 64), strict=False))
+    return str(address)
+
 
 def get_user_or_address_key() -> str:
-    return f"user:{current_user.id}" if current_user.is_authenticated else get_remote_address()
+    return f"user:{current_user.id}" if current_user.is_authenticated else get_client_address()
 
 
-limiter = Limiter(key_func=get_user_or_address_key)
+limiter = Limiter(key_func=get_user_or_address_key, default_limits=[DEFAULT_RATE_LIMIT])
 
 
 def init_rate_limits(app: Flask, settings: Settings) -> None:

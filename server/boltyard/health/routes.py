@@ -5,11 +5,14 @@ from sqlalchemy import select
 from boltyard.core.access import Access
 from boltyard.core.database import db
 from boltyard.core.errors import ServiceUnavailableError
+from boltyard.core.rate_limits import limiter
 from boltyard.core.routing import ApiBlueprint
 from boltyard.core.schemas import ResponseModel
 from boltyard.health import service
 
 blueprint = ApiBlueprint("health", __name__)
+# A refused probe would take a healthy process out of the load balancer.
+limiter.exempt(blueprint)
 
 
 class Health(ResponseModel):

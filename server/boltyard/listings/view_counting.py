@@ -6,9 +6,9 @@ from sqlalchemy.dialects.postgresql import insert
 
 from boltyard.accounts.hashing import compute_keyed_hash
 from boltyard.accounts.models import User
-from boltyard.accounts.throttling import get_client_address
 from boltyard.core.clock import get_current_time
 from boltyard.core.database import db
+from boltyard.core.rate_limits import get_client_address
 from boltyard.listings.models import Listing, ListingStatus, ListingView, ListingViewCount
 
 

@@ -13,6 +13,8 @@ from boltyard.media.schemas import ImageDetail, ImageUpload
 from boltyard.media.signed_urls import load_signed_image
 
 UPLOAD_RATE_LIMIT = "300 per hour;1500 per day"
+# A feed page has 20 photos, and the guests of a mobile network share an address.
+PHOTO_RATE_LIMIT = "24000 per minute"
 
 blueprint = ApiBlueprint("media", __name__)
 
@@ -26,6 +28,7 @@ def upload_image(form: ImageUpload) -> ImageDetail:
 @blueprint.add_route(
     "GET", "/images/<uuid:image_id>/<any(large, thumbnail):variant>.jpg", access=Access.PUBLIC
 )
+@limiter.limit(PHOTO_RATE_LIMIT)
 def get_image_file(image_id: uuid.UUID, variant: str) -> Response:
     return service.build_image_response(service.get_public_image(image_id), ImageVariant(variant))
 
