@@ -1,15 +1,15 @@
 import pytest
 from flask_migrate import upgrade
-from sqlalchemy import Engine, event, text
+from sqlalchemy import Engine, event
 
 from boltyard.app import create_app
-from boltyard.core.database import db
 from dev.fakes import create_fake_integrations
 from dev.outbox import Outbox
 from dev.settings import DevSettings
 from dev.storage import create_database_if_absent, delete_redis_keys, drop_database
 from tests.client import ApiClient
 from tests.factories.accounts import UserFactory
+from tests.storage import empty_storage
 
 
 @pytest.fixture(scope="session")
@@ -45,11 +45,7 @@ def app_context(app, settings):
     """Give the test its own session, and empty the database and Redis afterwards."""
     with app.app_context():
         yield
-        db.session.rollback()
-        deletions = (f'DELETE FROM "{table.name}"' for table in reversed(db.metadata.sorted_tables))
-        db.session.execute(text(";".join(deletions)))
-        db.session.commit()
-    delete_redis_keys(settings)
+        empty_storage(settings)
 
 
 @pytest.fixture
