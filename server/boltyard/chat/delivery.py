@@ -67,9 +67,14 @@ def update_members(message: Message) -> None:
     db.session.execute(MEMBERS_UPDATE_STATEMENT, parameters)
 
 
+def emit_message(sender: ConversationMember, message: Message) -> None:
+    payload = ChatMessage.model_validate(message)
+    emit_after_commit("message:new", payload, [sender.user_id, sender.counterpart.user_id])
+
+
 def append_message(sender: ConversationMember, message: Message, is_silent: bool = False) -> None:
     """The caller holds the conversation's lock and commits. `is_silent` omits the notification."""
-    conversation, recipient = sender.conversation, sender.counterpart
+    conversation = sender.conversation
     conversation.last_sequence += 1
     message.conversation_id = conversation.id
     message.sequence = conversation.last_sequence
@@ -78,7 +83,6 @@ def append_message(sender: ConversationMember, message: Message, is_silent: bool
     db.session.add(message)
     db.session.flush()
     update_members(message)
-    payload = ChatMessage.model_validate(message)
-    emit_after_commit("message:new", payload, [sender.user_id, recipient.user_id])
+    emit_message(sender, message)
     if not is_silent:
         notify_recipient(sender, message)

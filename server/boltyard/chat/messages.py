@@ -2,6 +2,7 @@
 
 import uuid
 from collections.abc import Sequence
+from contextlib import suppress
 from http import HTTPStatus
 
 from sqlalchemy import Select, bindparam, func, select
@@ -9,12 +10,12 @@ from sqlalchemy import Select, bindparam, func, select
 from boltyard.accounts.models import User
 from boltyard.chat import limits
 from boltyard.chat.access import MESSAGING_STATEMENT, load_member, lock_member, require_unrestricted
-from boltyard.chat.delivery import append_message, build_notification_target
+from boltyard.chat.delivery import append_message, build_notification_target, emit_message
 from boltyard.chat.models import ConversationMember, Message, MessageKind
 from boltyard.chat.requests import MessageCreation
 from boltyard.chat.schemas import ConversationReadEvent, TypingEvent
 from boltyard.core.database import db
-from boltyard.core.errors import ApiError, NotFoundError
+from boltyard.core.errors import ApiError, NotFoundError, RateLimitError
 from boltyard.core.rate_limits import enforce_rate_limits
 from boltyard.core.sockets import emit_after_commit
 from boltyard.media.models import Image, ImageVisibility
@@ -47,9 +48,18 @@ def authorize_message(sender: ConversationMember) -> None:
     enforce_rate_limits(limits.MESSAGE_LIMITS, "messages", sender.user_id)
 
 
+def repeat_message_event(sender: ConversationMember, message: Message) -> None:
+    """The process that stored `message` may have ended between its commit and its emit."""
+    with suppress(RateLimitError):
+        enforce_rate_limits(limits.MESSAGE_LIMITS, "repeated_messages", sender.user_id)
+        emit_message(sender, message)
+        db.session.commit()
+
+
 def send_message(conversation_id: str, user: User, creation: MessageCreation) -> Message:
     sender = lock_member(conversation_id, user, MESSAGING_STATEMENT)
     if message := find_sent_message(sender, creation.client_id):
+        repeat_message_event(sender, message)
         return message
     authorize_message(sender)
     message = Message(

@@ -18,6 +18,7 @@ from boltyard.core.integrations import (
     get_integrations,
 )
 from boltyard.core.jobs import enqueue_after_commit
+from boltyard.core.transactions import commit_with_retries
 from boltyard.notifications.models import PendingPush, PushToken
 from boltyard.notifications.schemas import NotificationItem, PushData, PushTokenRegistration
 
@@ -108,8 +109,7 @@ def deliver_push(push_id: uuid.UUID) -> None:
         return
     except PermanentDeliveryError as error:
         logger.error("Delivery of push %s was refused: %s", push_id, error)
-    db.session.execute(delete(PendingPush).filter_by(id=push_id))
-    db.session.commit()
+    commit_with_retries(lambda: db.session.execute(delete(PendingPush).filter_by(id=push_id)))
 
 
 @shared_task
