@@ -47,6 +47,20 @@ test('a typed price is applied in minor units with its currency', async () => {
   });
 });
 
+test('a typed price keeps its number in another currency', async () => {
+  await openFilters({});
+  await typeText('Max price', '90,000');
+  await pressControl('Currency: USD');
+  await pressControl(/^JPY/, 'radio');
+
+  await pressControl('Show 1 result');
+
+  expect(getLastParams('/listings')).toMatchObject({
+    maxPriceCents: 90_000,
+    currency: 'JPY',
+  });
+});
+
 test('a mileage is applied with the chosen unit', async () => {
   await openFilters({ category: 'vehicles' });
   await typeText('Max mileage', '150,000');

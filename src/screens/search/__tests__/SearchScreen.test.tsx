@@ -15,6 +15,7 @@ import {
 } from '../../../../test/searchScreen';
 
 beforeEach(() => mockResults());
+afterEach(() => jest.restoreAllMocks());
 
 test('a keyword is searched in the current area', async () => {
   await renderSearch();

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { CurrencyButton } from '../../../components/price/CurrencyButton';
 import { PriceField } from '../../../components/price/PriceField';
 import { Text } from '../../../components/ui/Text';
 import { tw } from '../../../constants/theme';
@@ -56,28 +57,52 @@ function PriceSection({
   criteria,
   onChange,
 }: FilterSectionProps): ReactElement {
-  const { currencyCode } = usePlatform().locale;
+  const { currencyCode, decimalSeparator } = usePlatform().locale;
   const currency = criteria.currency ?? currencyCode;
   const { minPriceCents, maxPriceCents } = criteria;
+  // A typed number stays, unless it is no valid price in the next currency.
+  const changeCurrency = (nextCurrency: string): void => {
+    const convertBound = (bound: Bound): number | undefined => {
+      if (bound == null || Number.isNaN(bound)) {
+        return undefined;
+      }
+      const text = formatPriceInput(bound, { currency, decimalSeparator });
+      return parsePrice(text, { currency: nextCurrency, decimalSeparator })
+        .minorUnits;
+    };
+    onChange({
+      currency: nextCurrency,
+      minPriceCents: convertBound(minPriceCents),
+      maxPriceCents: convertBound(maxPriceCents),
+    });
+  };
   return (
-    <View style={tw`flex-row gap-3`}>
-      <PriceBoundField
-        label="Min price"
-        currency={currency}
-        value={minPriceCents}
-        onChange={amount => onChange({ minPriceCents: amount, currency })}
-      />
-      <PriceBoundField
-        label="Max price"
-        currency={currency}
-        value={maxPriceCents}
-        rangeError={
-          isRangeReversed(minPriceCents, maxPriceCents)
-            ? 'Can’t be below the min price'
-            : undefined
-        }
-        onChange={amount => onChange({ maxPriceCents: amount, currency })}
-      />
+    <View style={tw`gap-3`}>
+      <View style={tw`flex-row gap-3`}>
+        <PriceBoundField
+          label="Min price"
+          currency={currency}
+          value={minPriceCents}
+          onChange={amount => onChange({ minPriceCents: amount, currency })}
+        />
+        <PriceBoundField
+          label="Max price"
+          currency={currency}
+          value={maxPriceCents}
+          rangeError={
+            isRangeReversed(minPriceCents, maxPriceCents)
+              ? 'Can’t be below the min price'
+              : undefined
+          }
+          onChange={amount => onChange({ maxPriceCents: amount, currency })}
+        />
+      </View>
+      <View style={tw`flex-row items-center gap-3`}>
+        <Text variant="caption" color="secondary" style={tw`flex-1`}>
+          A price range or price sort shows listings in this currency only.
+        </Text>
+        <CurrencyButton value={currency} onChange={changeCurrency} />
+      </View>
     </View>
   );
 }
