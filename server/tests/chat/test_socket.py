@@ -2,43 +2,18 @@
 
 import uuid
 from contextlib import ExitStack
-from queue import Queue
 
 import pytest
 import socketio
 from sqlalchemy import text
 
-from benchmarks.common.server import HOST, run_server
+from benchmarks.common.server import run_server
 from boltyard.accounts.models import Role
 from boltyard.core.database import db
 from boltyard.core.sockets import is_origin_allowed
+from tests.chat.sockets import ChatSocket
 from tests.factories.accounts import UserFactory
 from tests.moderation.steps import moderate
-
-TIMEOUT_SECONDS = 60
-EVENT_NAMES = ["message:new", "conversation:read", "typing", "notification:new"]
-
-
-class ChatSocket:
-    def __init__(self):
-        self.client = socketio.Client(reconnection=False, request_timeout=TIMEOUT_SECONDS)
-        self.events = {name: Queue() for name in [*EVENT_NAMES, "disconnect", "connect_error"]}
-        for name, queue in self.events.items():
-            self.client.on(name, queue.put)
-
-    def connect(self, port, token):
-        self.client.connect(
-            f"http://{HOST}:{port}",
-            auth={"token": token},
-            transports=["websocket"],
-            wait_timeout=TIMEOUT_SECONDS,
-        )
-
-    def call(self, event_name, payload):
-        return self.client.call(event_name, payload, timeout=TIMEOUT_SECONDS)
-
-    def receive(self, event_name):
-        return self.events[event_name].get(timeout=TIMEOUT_SECONDS)
 
 
 @pytest.fixture(scope="module")
