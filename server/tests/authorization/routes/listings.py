@@ -1,5 +1,6 @@
 import io
 
+from boltyard.media.service import create_image
 from tests.authorization.table import (
     Route,
     allow_anyone,
@@ -9,7 +10,7 @@ from tests.authorization.table import (
     allow_verified_owner,
 )
 from tests.billing.steps import build_receipt_request
-from tests.factories.media import ImageFactory, encode_photo
+from tests.factories.media import encode_photo
 from tests.listings.payloads import PART_FIELDS
 
 
@@ -18,7 +19,7 @@ def build_upload(_scenario, _user):
 
 
 def build_listing(_scenario, user):
-    image = ImageFactory(uploader_id=user.id, is_attached=False)
+    image = create_image(io.BytesIO(encode_photo()), user.id)
     return PART_FIELDS | {"imageIds": [str(image.id)]}
 
 

@@ -16,7 +16,7 @@ PATHS = [
     "/legal",
     "/legal/terms",
     "/public/listings/{listing[id]}",
-    "/public/conversations/{listing[id]}",
+    "/public/conversations/{buyer.conversation_id}",
     "/.well-known/apple-app-site-association",
     "/.well-known/assetlinks.json",
     "/health",
