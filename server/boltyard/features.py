@@ -6,6 +6,7 @@ Importing an `account_deletion` module connects its signal receivers.
 from datetime import timedelta
 
 from boltyard.accounts import delivery as account_delivery
+from boltyard.accounts import email_notices
 from boltyard.accounts import routes as account_routes
 from boltyard.accounts import settings_routes as account_settings_routes
 from boltyard.accounts import sockets as account_sockets
@@ -81,6 +82,7 @@ SCHEDULE: Schedule = {
     push_delivery.requeue_pending_pushes: timedelta(seconds=30),
     notification_service.delete_expired_notifications: timedelta(hours=6),
     account_delivery.requeue_pending_codes: timedelta(seconds=30),
+    email_notices.requeue_pending_notices: timedelta(minutes=5),
     account_tasks.delete_expired_account_rows: timedelta(minutes=10),
     billing_tasks.requeue_unfinished_purchases: timedelta(minutes=5),
     view_counting.delete_expired_views: timedelta(hours=1),

@@ -4,6 +4,7 @@ A new address or number is only the destination of a code, until `verification` 
 """
 
 from boltyard.accounts.authentication import replace_password
+from boltyard.accounts.contact_bans import require_unbanned
 from boltyard.accounts.hashing import verify_password
 from boltyard.accounts.limits import list_password_confirmation_limits
 from boltyard.accounts.models import CodePurpose, User, UserSession
@@ -50,6 +51,7 @@ def send_email_change_code(user: User, email: str, password: str) -> int:
     confirm_password(user, password)
     require_verified_email(user)
     require_unowned(find_email_owner(email), user, "email", "address")
+    require_unbanned("email", email)
     wait_seconds = issue_verification_code(user, CodePurpose.EMAIL_VERIFICATION, email)
     db.session.commit()
     return wait_seconds
@@ -60,6 +62,7 @@ def send_phone_change_code(user: User, phone: str, password: str) -> int:
     confirm_password(user, password)
     require_verified_email(user)
     require_unowned(find_phone_owner(phone), user, "phone", "number")
+    require_unbanned("phone", phone)
     wait_seconds = issue_verification_code(user, CodePurpose.PHONE_VERIFICATION, phone)
     db.session.commit()
     return wait_seconds

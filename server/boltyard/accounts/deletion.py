@@ -5,6 +5,7 @@ Each feature erases its own data in a receiver of `account_deleted`.
 
 from boltyard.accounts.authentication import authenticate_within_limits
 from boltyard.accounts.codes import discard_codes
+from boltyard.accounts.contact_bans import ban_verified_contacts
 from boltyard.accounts.credentials import confirm_password
 from boltyard.accounts.models import DELETED_DISPLAY_NAME, Role, User, UserSession
 from boltyard.accounts.sessions import end_sessions
@@ -26,6 +27,8 @@ def anonymize_user(user: User) -> None:
 
 def erase_account(user: User) -> None:
     """The caller holds the user's row lock."""
+    if user.is_suspended:
+        ban_verified_contacts(user)
     anonymize_user(user)
     discard_codes(user)
     end_sessions(UserSession.user_id == user.id)
@@ -38,6 +41,8 @@ def delete_account(user: User, password: str) -> None:
     erase_account(user)
 
 
-def delete_account_by_email(email: str, password: str) -> None:
-    """Needs no session, so it also serves a suspended user."""
-    erase_account(authenticate_within_limits(email, password))
+def delete_account_by_email(email: str, password: str) -> User:
+    """Needs no session, so it also serves a suspended user. Returns the anonymized user."""
+    user = authenticate_within_limits(email, password)
+    erase_account(user)
+    return user

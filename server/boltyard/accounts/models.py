@@ -131,3 +131,22 @@ class ThrottleEvent(Entity):
 
     key_hash: Mapped[str] = mapped_column(index=True)
     expires_at: Mapped[datetime]
+
+
+class EmailChangeNotice(Entity):
+    """An unsent message to a user's previous address. The row is deleted when it is sent."""
+
+    __tablename__ = "email_change_notices"
+
+    user_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    destination: Mapped[str]
+    expires_at: Mapped[datetime]
+
+
+class ContactBan(Entity):
+    """The keyed hash of an e-mail address or phone number that no account may verify."""
+
+    __tablename__ = "contact_bans"
+
+    contact_hash: Mapped[str] = mapped_column(index=True)
+    expires_at: Mapped[datetime]

@@ -10,6 +10,7 @@ from http import HTTPStatus
 from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.exc import IntegrityError
 
+from boltyard.accounts.contact_bans import require_unbanned
 from boltyard.accounts.models import User, UserSession
 from boltyard.accounts.sessions import end_sessions
 from boltyard.core.database import db
@@ -58,6 +59,7 @@ def list_users_by_email(email: str, max_count: int) -> Sequence[User]:
 def require_available_email(email: str) -> None:
     if find_email_owner(email):
         raise EmailTakenError
+    require_unbanned("email", email)
 
 
 def require_verified_email(user: User) -> None:

@@ -5,6 +5,8 @@ from http import HTTPStatus
 from sqlalchemy.exc import IntegrityError
 
 from boltyard.accounts.codes import consume_code, discard_codes, issue_code
+from boltyard.accounts.contact_bans import require_unbanned
+from boltyard.accounts.email_notices import add_email_change_notice
 from boltyard.accounts.limits import list_verification_limits
 from boltyard.accounts.models import CodePurpose, User
 from boltyard.accounts.throttling import get_wait_seconds, record_event
@@ -61,7 +63,10 @@ def send_email_code(user: User, corrected_email: str | None) -> int:
 def confirm_email(user: User, code: str) -> None:
     lock_users(User.email == user.email)
     lock_user(user)
-    claim_email(user, consume_code(user, CodePurpose.EMAIL_VERIFICATION, code))
+    proven_email = consume_code(user, CodePurpose.EMAIL_VERIFICATION, code)
+    if user.email_verified:
+        add_email_change_notice(user, user.email)
+    claim_email(user, proven_email)
     # A reset code that went to the previous address ends with it.
     discard_codes(user)
     db.session.commit()
@@ -74,6 +79,7 @@ def send_phone_code(user: User, phone: str) -> int:
         raise AlreadyVerifiedError("phone")
     if find_phone_owner(phone):
         raise PhoneTakenError
+    require_unbanned("phone", phone)
     user.phone = phone
     wait_seconds = issue_verification_code(user, CodePurpose.PHONE_VERIFICATION, phone)
     db.session.commit()
@@ -82,7 +88,9 @@ def send_phone_code(user: User, phone: str) -> int:
 
 def confirm_phone(user: User, code: str) -> None:
     lock_user(user)
-    user.phone = consume_code(user, CodePurpose.PHONE_VERIFICATION, code)
+    proven_phone = consume_code(user, CodePurpose.PHONE_VERIFICATION, code)
+    require_unbanned("phone", proven_phone)
+    user.phone = proven_phone
     user.phone_verified = True
     try:
         db.session.commit()

@@ -1,7 +1,7 @@
 import uuid
 from enum import StrEnum
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, false
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from boltyard.accounts.models import User
@@ -41,13 +41,15 @@ class Review(Entity):
     text: Mapped[str]
     status: Mapped[ReviewStatus] = mapped_column(default=ReviewStatus.VISIBLE)
     hide_reason: Mapped[str | None]
+    # Relisting clears the listing's buyer, which must not remove the mark from their review.
+    was_written_as_buyer: Mapped[bool] = mapped_column(server_default=false())
 
     listing: Mapped[Listing] = relationship(lazy="joined", innerjoin=True)
     author: Mapped[User] = relationship(foreign_keys=author_id, lazy="joined", innerjoin=True)
 
     @property
     def is_by_buyer(self) -> bool:
-        return self.author_id == self.listing.buyer_id
+        return self.was_written_as_buyer or self.author_id == self.listing.buyer_id
 
     @property
     def listing_title(self) -> str | None:

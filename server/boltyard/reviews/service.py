@@ -75,6 +75,7 @@ def create_review(listing_id: uuid.UUID, author: User, creation: ReviewCreation)
     listing = load_listing(listing_id, author)
     require_eligible_author(listing, author)
     review = Review(listing=listing, seller_id=listing.seller_id, author=author, **dict(creation))
+    review.was_written_as_buyer = listing.buyer_id == author.id
     db.session.add(review)
     add_to_rating(review)
     db.session.flush()

@@ -38,5 +38,5 @@ def get_deletion_page() -> Response:
 
 @blueprint.add_route("POST", "/public/delete-account", access=Access.PUBLIC)
 def submit_deletion_page(form: SignInRequest) -> Response:
-    delete_account_by_email(form.email, form.password)
-    return render_page("account_deleted.html")
+    user = delete_account_by_email(form.email, form.password)
+    return render_page("account_deleted.html", was_suspended=user.is_suspended)

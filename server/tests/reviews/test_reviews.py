@@ -91,6 +91,16 @@ def test_only_the_recorded_buyer_is_marked(create_client, client, user):
     assert (buyer_review["isByBuyer"], other_review["isByBuyer"]) == (True, False)
 
 
+def test_relisting_keeps_the_buyer_mark(create_client, client, user):
+    listing = ListingFactory(status=ListingStatus.SOLD, buyer_id=user.id)
+    write_review(client, listing)
+
+    response = create_client(listing.seller).post(f"/listings/{listing.id}/relist")
+
+    [review] = client.get(f"/listings/{listing.id}/reviews").json["items"]
+    assert (response.json["status"], review["isByBuyer"]) == ("active", True)
+
+
 def test_the_seller_is_notified(create_client, client, listing):
     write_review(client, listing, stars=4)
 

@@ -6,7 +6,7 @@
 {% block content %}
 <form class="form" method="post">
   <h1>{{ self.title() }}</h1>
-  <p>This can’t be undone. It works for a suspended account too.</p>
+  <p>This can’t be undone. It works for a suspended account too, whose e-mail address and number then can’t be used on Boltyard for a year.</p>
   <ul>
     <li>Your name, photo, e-mail address and phone number are erased.</li>
     <li>Your listings are deleted, and any featured time or credit is lost.</li>
