@@ -11,7 +11,7 @@ import {
   signInDemoUser,
   test,
 } from '../e2e/support';
-import { addBanner } from '../e2e/support/banners';
+import { addBanner, scrollToAd } from '../e2e/support/banners';
 import { API_URL } from '../e2e/support/settings';
 
 const DESKTOP_VIEWPORT = { width: 1280, height: 860 };
@@ -23,21 +23,6 @@ async function captureWebPage(page: Page, path: string, name: string) {
   await page.setViewportSize(DESKTOP_VIEWPORT);
   await captureScreen(page, `web-${name}-desktop`);
   await page.setViewportSize(phoneViewport);
-}
-
-async function scrollToAd(page: Page) {
-  await page.getByRole('radio', { name: 'Worldwide' }).click();
-  await page.getByRole('link').first().hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 200);
-    await expect(page.getByTestId('ad-card').first()).toBeAttached({
-      timeout: 300,
-    });
-  }).toPass({ intervals: [0] });
-  await page
-    .getByTestId('ad-card')
-    .first()
-    .evaluate(element => element.scrollIntoView({ block: 'center' }));
 }
 
 test('placeholder ad', async ({ page }) => {

@@ -7,10 +7,12 @@ import type { SentCode } from '../../components/account/sentCode';
 import { useShowToast } from '../../components/ui/Toast';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useConfirmPasswordResetMutation } from '../../services/api/accountsApi';
+import { hasErrorCode } from '../../services/api/errors';
 import { openSession } from '../../store/accountThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { CodeDescription } from '../../components/account/CodeDescription';
 import { StepLayout } from '../../components/account/StepLayout';
+import { SuspensionHelp } from './SuspensionHelp';
 
 export type NewPasswordFormProps = {
   sentCode: SentCode;
@@ -25,7 +27,7 @@ export function NewPasswordForm({
 }: NewPasswordFormProps): ReactElement {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
-  const [confirmReset] = useConfirmPasswordResetMutation();
+  const [confirmReset, { error }] = useConfirmPasswordResetMutation();
   const form = useForm({ defaultValues: { code: '', password: '' } });
   const submit = useFormSubmit(form, async values => {
     const session = await confirmReset({
@@ -67,6 +69,7 @@ export function NewPasswordForm({
         isNew
         onSubmitEditing={submit}
       />
+      {hasErrorCode(error, 'account_suspended') && <SuspensionHelp />}
     </StepLayout>
   );
 }

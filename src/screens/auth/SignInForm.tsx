@@ -7,10 +7,12 @@ import { useShowToast } from '../../components/ui/Toast';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useSignInMutation } from '../../services/api/accountsApi';
 import type { Schemas } from '../../services/api/types';
+import { hasErrorCode } from '../../services/api/errors';
 import { openSession } from '../../store/accountThunks';
 import { useAppDispatch } from '../../store/hooks';
 import { FormSwitch } from './FormSwitch';
 import { StepLayout } from '../../components/account/StepLayout';
+import { SuspensionHelp } from './SuspensionHelp';
 
 export type SignInFormProps = {
   initialEmail: string;
@@ -25,7 +27,7 @@ export function SignInForm({
 }: SignInFormProps): ReactElement {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
-  const [signIn] = useSignInMutation();
+  const [signIn, { error }] = useSignInMutation();
   const form = useForm<Schemas['SignInRequest']>({
     defaultValues: { email: initialEmail, password: '' },
   });
@@ -59,11 +61,15 @@ export function SignInForm({
         }
         onSubmitEditing={submit}
       />
-      <FormSwitch
-        question="New to Boltyard?"
-        label="Sign up"
-        onPress={() => onOpenSignUp(form.getValues('email'))}
-      />
+      {hasErrorCode(error, 'account_suspended') ? (
+        <SuspensionHelp />
+      ) : (
+        <FormSwitch
+          question="New to Boltyard?"
+          label="Sign up"
+          onPress={() => onOpenSignUp(form.getValues('email'))}
+        />
+      )}
     </StepLayout>
   );
 }

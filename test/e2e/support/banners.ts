@@ -1,3 +1,4 @@
+import { expect, type Page } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
@@ -16,4 +17,19 @@ export function addBanner(options: Record<string, string>) {
       MEDIA_URL: path.join(SERVER_DIRECTORY, 'var', 'e2e', 'media'),
     },
   });
+}
+
+export async function scrollToAd(page: Page) {
+  await page.getByRole('radio', { name: 'Worldwide' }).click();
+  await page.getByRole('link').first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 200);
+    await expect(page.getByTestId('ad-card').first()).toBeAttached({
+      timeout: 300,
+    });
+  }).toPass({ intervals: [0] });
+  await page
+    .getByTestId('ad-card')
+    .first()
+    .evaluate(element => element.scrollIntoView({ block: 'center' }));
 }
