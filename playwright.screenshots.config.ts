@@ -13,5 +13,10 @@ export default defineConfig<TestOptions>({
   projects: [
     { name: '390x844', use: { viewport: { width: 390, height: 844 } } },
     { name: '320x568', use: { viewport: { width: 320, height: 568 } } },
+    {
+      name: 'large-text',
+      testMatch: 'mainScreens.ts',
+      use: { viewport: { width: 360, height: 740 }, fontScale: 1.3 },
+    },
   ],
 });

@@ -1,6 +1,7 @@
 import { test as base, expect, type Page } from '@playwright/test';
 
 import { ConsoleMonitor } from './ConsoleMonitor';
+import { applyFontScale } from './fontScale';
 import { type AppOptions, openApp } from './preview';
 import { API_URL } from './settings';
 
@@ -10,6 +11,8 @@ const RESET_TIMEOUT_MS = 240_000;
 export type TestOptions = {
   /** `test.use({ withDemoData: true })` starts from the seed, not from empty. */
   withDemoData: boolean;
+  /** The phone's text size setting, where 1 is the default. */
+  fontScale: number;
 };
 
 type Fixtures = {
@@ -21,6 +24,12 @@ type Fixtures = {
 
 export const test = base.extend<TestOptions & Fixtures>({
   withDemoData: [false, { option: true }],
+  fontScale: [1, { option: true }],
+
+  page: async ({ page, fontScale }, provide) => {
+    await applyFontScale(page, fontScale);
+    await provide(page);
+  },
 
   serverState: [
     async ({ withDemoData }, provide) => {

@@ -1,0 +1,89 @@
+import path from 'node:path';
+
+import {
+  captureScreen,
+  expect,
+  openApp,
+  PHOTO_PATHS,
+  signInDemoUser,
+  test,
+} from '../e2e/support';
+import {
+  addGalleryPhotos,
+  chooseCategory,
+  getTextbox,
+  openSellForm,
+} from '../e2e/support/listingForm';
+import { getButton, getCards, submitKeyword } from '../e2e/support/search';
+import { openTab } from '../e2e/support/selling';
+
+const WHEEL_PHOTO_PATHS = [1, 2].map(number =>
+  path.join(
+    path.dirname(PHOTO_PATHS[0]),
+    `bronze-six-spoke-wheels-${number}.jpg`,
+  ),
+);
+
+test('browse and listing', async ({ page }) => {
+  await openApp(page, { user: await signInDemoUser('buyer') });
+  await page.getByText('Fits your car').first().waitFor();
+  await captureScreen(page, 'main-browse');
+
+  await getCards(page, '3-piece mesh').click();
+  await expect(page.getByText(/^Verified/)).toBeAttached();
+  await captureScreen(page, 'main-listing');
+  await getButton(page, 'Report this listing').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'main-listing-end');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Profile').click();
+  await page.getByRole('switch').first().waitFor();
+  await captureScreen(page, 'main-profile');
+});
+
+test('search', async ({ page }) => {
+  await openApp(page, { user: await signInDemoUser('buyer') });
+  await page.getByRole('radio', { name: 'Local' }).click();
+  await openTab(page, 'Search');
+  await submitKeyword(page, 'wheels');
+  await page.getByRole('heading', { name: /\d results/ }).waitFor();
+  await captureScreen(page, 'main-search');
+
+  await page.getByRole('radio', { name: 'Map' }).click();
+  await getButton(page, /^Listing, /)
+    .first()
+    .dispatchEvent('click');
+  await expect(getCards(page)).toBeVisible();
+  await captureScreen(page, 'main-map');
+
+  await getButton(page, /^Filters/).click();
+  await getButton(page, /^Show \d/).hover();
+  await captureScreen(page, 'main-filters');
+});
+
+test('listings and conversations of a seller', async ({ page }) => {
+  await openApp(page, { user: await signInDemoUser('seller') });
+  await openTab(page, 'My Listings');
+  await page.getByText(/^Featured until/).waitFor();
+  await captureScreen(page, 'main-my-listings');
+
+  await openTab(page, 'Inbox');
+  const conversation = page.getByRole('link', { name: /Offered/ }).first();
+  await conversation.waitFor();
+  await captureScreen(page, 'main-inbox');
+
+  await conversation.click();
+  await getButton(page, 'Counter').waitFor();
+  await captureScreen(page, 'main-chat');
+});
+
+test('sell', async ({ page }) => {
+  await openSellForm(page, { user: await signInDemoUser('seller') });
+  await addGalleryPhotos(page, WHEEL_PHOTO_PATHS);
+  await getTextbox(page, 'Title').fill('Bronze 6-spoke forged set');
+  await chooseCategory(page, 'Wheels');
+  await page.getByRole('radio', { name: '1-piece' }).click();
+  await page.getByText('Cover', { exact: true }).scrollIntoViewIfNeeded();
+  await page.getByText('Draft saved').waitFor();
+  await captureScreen(page, 'main-sell');
+});
