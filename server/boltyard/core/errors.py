@@ -74,7 +74,11 @@ OUTAGE_ERRORS = (OperationalError, PoolTimeoutError, RedisError, StorageUnavaila
 
 
 def convert_outage_error(error: BaseException) -> ServiceUnavailableError:
-    logger.error("A backing service is unavailable", exc_info=error)
+    if isinstance(error, PoolTimeoutError):
+        # A traceback for each waiting request would add to the overload.
+        logger.error("The database connection pool is exhausted")
+    else:
+        logger.error("A backing service is unavailable", exc_info=error)
     return ServiceUnavailableError("A backing service is unavailable or overloaded; retry later")
 
 
