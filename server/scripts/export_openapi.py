@@ -22,6 +22,8 @@ SOCKET_MODELS: list[tuple[type[BaseModel], JsonSchemaMode]] = [
     (ConversationReadEvent, "serialization"),
     (TypingEvent, "serialization"),
 ]
+# The blueprints that answer some errors with a web page.
+PAGE_TAGS = ["web", "deletion_page"]
 
 
 def build_socket_schemas() -> dict[str, Any]:
@@ -38,6 +40,8 @@ def build_document() -> dict[str, Any]:
             # SpecTree documents the error format for 422 alone; every error status has it.
             responses = operation["responses"]
             responses["default"] = responses.pop("422") | {"description": "Error"}
+            if operation["tags"][0] in PAGE_TAGS:
+                responses["default"]["content"]["text/html"] = {}
     components = document["components"]
     components["schemas"] = build_socket_schemas() | components["schemas"]
     return document

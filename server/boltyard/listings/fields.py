@@ -70,7 +70,9 @@ VehicleMileage = Annotated[
     Field(ge=0, le=2_000_000),
     replace_error_message("Enter a whole number from 0 to 2,000,000"),
 ]
-Currency = Annotated[SingleLineText, AfterValidator(normalize_currency)]
+Currency = Annotated[
+    SingleLineText, Field(json_schema_extra={"maxLength": 3}), AfterValidator(normalize_currency)
+]
 YoutubeUrl = Annotated[SingleLineText, Field(max_length=500), AfterValidator(check_youtube_url)]
 Tag = Annotated[
     SingleLineText,

@@ -14,7 +14,7 @@ from boltyard.core.errors import ApiError
 from boltyard.media.models import ImageVariant
 
 MAX_FILE_BYTE_COUNT = 20 * 1024 * 1024
-# Only a JPEG decodes at a reduced size; the other formats take up to 12 bytes a pixel.
+# Only a baseline JPEG decodes at a reduced size; other files take up to 12 bytes a pixel.
 MAX_JPEG_PIXEL_COUNT = 100_000_000
 MAX_OTHER_PIXEL_COUNT = 25_000_000
 MAX_THUMBNAIL_BYTE_COUNT = 25_000
@@ -52,7 +52,8 @@ def check_byte_count(stream: IO[bytes]) -> None:
 
 def check_pixel_count(photo: Image.Image) -> None:
     pixel_count = photo.width * photo.height
-    max_count = MAX_JPEG_PIXEL_COUNT if isinstance(photo, JpegImageFile) else MAX_OTHER_PIXEL_COUNT
+    is_reducible = isinstance(photo, JpegImageFile) and not photo.info.get("progressive")
+    max_count = MAX_JPEG_PIXEL_COUNT if is_reducible else MAX_OTHER_PIXEL_COUNT
     if pixel_count > max_count:
         raise ImageTooLargeError(f"file has {pixel_count} pixels; the limit is {max_count}")
 

@@ -162,11 +162,15 @@ def split_at_commas(value: Any) -> Any:
     return value.split(",") if isinstance(value, str) else value
 
 
+# A UUID has 36 characters.
+IdListText = Annotated[str, Field(max_length=PAGE_SIZE * 37 - 1)]
+
+
 class ListingCardsQuery(RequestModel):
     ids: Annotated[
         list[uuid.UUID],
         Field(max_length=PAGE_SIZE, description="Listing ids, separated by commas."),
-        BeforeValidator(split_at_commas, json_schema_input_type=str),
+        BeforeValidator(split_at_commas, json_schema_input_type=IdListText),
     ]
 
 
