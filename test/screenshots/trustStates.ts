@@ -48,11 +48,21 @@ test('seller while loading and failed', async ({ page, consoleMonitor }) => {
   await captureScreen(page, 'seller-error');
 });
 
-test('reviews while failed and offline', async ({ page, consoleMonitor }) => {
+test('reviews in each state', async ({ page, consoleMonitor }) => {
   consoleMonitor.allowFailedRequests();
   const { buyer, listing } = await createNegotiation();
-  await page.route(/\/reviews/, route => route.fulfill({ status: 500 }));
+  await postReview(await createUser(), listing.id, 'One bracket was cracked.');
+  const reviewsRoute = new Promise<Route>(
+    resolve => void page.route(`**/listings/${listing.id}/reviews*`, resolve),
+  );
   await openApp(page, { user: buyer, path: `/listings/${listing.id}` });
+  const route = await reviewsRoute;
+  await page
+    .getByRole('button', { name: 'Report this listing' })
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'reviews-loading');
+
+  await route.fulfill({ status: 500 });
   await page.getByRole('button', { name: 'Retry' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'reviews-error');
 
