@@ -1,51 +1,72 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
+import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
 import { StatusBar } from 'react-native';
 
 import { AppProviders } from './AppProviders';
-import { createLinking } from './navigation/linking';
-import { NAVIGATION_THEME } from './navigation/navigationTheme';
-import { RootNavigator } from './navigation/RootNavigator';
+import { AppNavigation } from './navigation/AppNavigation';
 import type { PlatformServices } from './platform/types';
+import { CrashScreen } from './screens/crash/CrashScreen';
 import { createHttpClient } from './services/api/httpClient';
 import { createSocketFactory } from './services/chat/socket';
 import { createStore } from './store/createStore';
 import type { AppStore } from './store/types';
+
+/** Storage may never answer, and redux-persist does not report a reducer that throws on load. */
+const LOAD_TIMEOUT_MS = 10_000;
 
 export type AppProps = { platform: PlatformServices };
 
 /** Null while the stored state loads, during which the splash screen stays visible. */
 function useLoadedStore(platform: PlatformServices): AppStore | null {
   const [store, setStore] = useState<AppStore | null>(null);
+  const { showBoundary } = useErrorBoundary();
   useEffect(() => {
+    const timeout = setTimeout(() => {
+      showBoundary(new Error(`createStore exceeded ${LOAD_TIMEOUT_MS} ms`));
+    }, LOAD_TIMEOUT_MS);
     const loading = createStore({
       platform,
       httpClient: createHttpClient(platform.apiUrl),
       createSocket: createSocketFactory(platform.apiUrl),
-    });
-    void loading.then(handle => setStore(handle.store));
-    return () => void loading.then(handle => handle.dispose());
-  }, [platform]);
+    })
+      .then(handle => {
+        setStore(handle.store);
+        return handle;
+      }, showBoundary)
+      .finally(() => clearTimeout(timeout));
+    return () => void loading.then(handle => handle?.dispose());
+  }, [platform, showBoundary]);
   return store;
 }
 
-export function App({ platform }: AppProps): ReactElement | null {
+function AppContent({ platform }: AppProps): ReactElement | null {
   const store = useLoadedStore(platform);
-  const linking = useMemo(() => createLinking(platform.apiUrl), [platform]);
-  if (!store) {
-    return null;
-  }
   return (
-    <AppProviders platform={platform} store={store}>
+    store && (
+      <AppProviders platform={platform} store={store}>
+        <AppNavigation />
+      </AppProviders>
+    )
+  );
+}
+
+export function App({ platform }: AppProps): ReactElement {
+  return (
+    <>
       <StatusBar barStyle="light-content" />
-      <NavigationContainer
-        linking={linking}
-        theme={NAVIGATION_THEME}
-        documentTitle={{ enabled: false }}
-        onReady={platform.hideSplashScreen}
+      <ErrorBoundary
+        fallbackRender={({ resetErrorBoundary }) => (
+          <CrashScreen
+            title="Boltyard didn’t start"
+            message="If it happens again, free up some storage and restart your phone."
+            actionLabel="Try again"
+            onAction={resetErrorBoundary}
+            hideSplashScreen={platform.hideSplashScreen}
+          />
+        )}
       >
-        <RootNavigator />
-      </NavigationContainer>
-    </AppProviders>
+        <AppContent platform={platform} />
+      </ErrorBoundary>
+    </>
   );
 }
