@@ -1,6 +1,7 @@
 import type { Reducer } from '@reduxjs/toolkit';
 import { QueryStatus } from '@reduxjs/toolkit/query';
 import { createTransform, persistReducer } from 'redux-persist';
+import * as v from 'valibot';
 
 import type { KeyValueStorage } from '../platform/types';
 import { api, API_CACHE_KEY } from '../services/api/api';
@@ -13,6 +14,15 @@ const CACHE_VERSION = 1;
 export const MAX_CACHE_CHARACTER_COUNT = 500_000;
 const MAX_STORED_PAGE_COUNT = 2;
 const WRITE_INTERVAL_MS = 500;
+
+const storedCacheSchema = v.object({
+  _persist: v.object({ version: v.literal(CACHE_VERSION) }),
+  api: v.object({
+    queries: v.record(v.string(), v.object({ endpointName: v.string() })),
+    mutations: v.object({}),
+    provided: v.object({ tags: v.object({}), keys: v.object({}) }),
+  }),
+});
 
 type ApiState = ReturnType<typeof api.reducer>;
 type CacheEntry = NonNullable<ApiState['queries'][string]>;
@@ -111,9 +121,7 @@ export function persistApiCache<State>(
       // The API's own reducer merges the stored entries, through extractRehydrationInfo.
       stateReconciler: false,
       migrate: state =>
-        Promise.resolve(
-          state?._persist.version === CACHE_VERSION ? state : undefined,
-        ),
+        Promise.resolve(v.is(storedCacheSchema, state) ? state : undefined),
     },
     rootReducer,
   );

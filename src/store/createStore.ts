@@ -4,6 +4,7 @@ import { type Persistor, persistStore } from 'redux-persist';
 import { api } from '../services/api/api';
 import { listenForChat } from '../services/chat/chatListeners';
 import { networkChanged } from './connectivitySlice';
+import { refreshOnForeground } from './foregroundRefresh';
 import { startListeners } from './listeners';
 import { createRootReducer } from './reducers';
 import { restoreSession } from './sessionThunks';
@@ -17,7 +18,7 @@ import type {
 export type StoreHandle = {
   store: AppStore;
   persistor: Persistor;
-  /** Cancels the listeners and the network subscription. */
+  /** Cancels the listeners and the subscriptions to the phone's state. */
   dispose: () => void;
 };
 
@@ -57,8 +58,10 @@ export async function createStore(
   const unsubscribe = dependencies.platform.network.subscribe(isConnected => {
     store.dispatch(networkChanged(isConnected));
   });
+  const stopRefreshing = refreshOnForeground(store.dispatch);
   const dispose = (): void => {
     unsubscribe();
+    stopRefreshing();
     listeners.clearListeners();
   };
   return { store, persistor, dispose };

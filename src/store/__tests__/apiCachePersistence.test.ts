@@ -7,6 +7,10 @@ import { listingsApi } from '../../services/api/listingsApi';
 import { flattenPages } from '../../services/api/pagination';
 import { searchApi } from '../../services/api/searchApi';
 import { MAX_CACHE_CHARACTER_COUNT } from '../apiCachePersistence';
+import { MAX_UNUSED_ENTRY_COUNT } from '../cacheEviction';
+import { draftSaved } from '../draftSlice';
+import { createEmptyFormValues } from '../listingFormValues';
+import { messageQueued } from '../messageQueueSlice';
 import type { AppStore } from '../types';
 
 const PAGE_SIZE = 20;
@@ -110,11 +114,68 @@ it('keeps older entries when a newer one exceeds the size limit', async () => {
   expect(selectFeed(state)).toHaveLength(PAGE_SIZE);
 });
 
-it('starts with an empty cache when the stored value is truncated', async () => {
+it('keeps the draft and the message queue after 600 opened listings', async () => {
   const platform = createFakePlatform();
-  await platform.storage.setItem(CACHE_STORAGE_KEY, '{"api":"{');
+  const draft = { ...createEmptyFormValues(platform.locale), title: 'Hardtop' };
+  const message = {
+    clientId: 'client-1',
+    conversationId: 'listing-1_user-1',
+    text: 'Still for sale?',
+    photoName: null,
+    imageId: null,
+    failureReason: null,
+    createdAt: Date.now(),
+  };
 
-  const { store } = await createTestStore(platform);
+  const state = await restartAfter(async store => {
+    store.dispatch(draftSaved(draft));
+    store.dispatch(messageQueued(message));
+    await openListings(store, 600, 'x'.repeat(5000));
+  }, platform);
 
-  expect(store.getState().api.queries).toEqual({});
+  expect(state.draft.values).toEqual(draft);
+  expect(state.messageQueue.messages).toEqual([message]);
 });
+
+it('holds only the latest of 600 opened listings in memory', async () => {
+  const { store } = await createTestStore();
+
+  await openListings(store, 600, 'Used');
+
+  const cachedIds = listingsApi.util.selectCachedArgsForQuery(
+    store.getState() as never,
+    'getListing',
+  );
+  const expectedListings = buildListings(600).slice(-MAX_UNUSED_ENTRY_COUNT);
+  expect(cachedIds).toEqual(expectedListings.map(({ id }) => id));
+});
+
+it('never evicts a listing that is on screen', async () => {
+  const { store } = await createTestStore();
+  server.onGet('/listings/visible').reply(200, { id: 'visible' });
+  await store.dispatch(getListing.initiate('visible'));
+
+  await openListings(store, 2 * MAX_UNUSED_ENTRY_COUNT, 'Used');
+
+  expect(getListing.select('visible')(store.getState() as never).data).toEqual({
+    id: 'visible',
+  });
+});
+
+it.each([
+  ['truncated', '{"api":"{'],
+  [
+    'of another shape',
+    JSON.stringify({ api: '{}', _persist: '{"version":1}' }),
+  ],
+])(
+  'starts with an empty cache when the stored value is %s',
+  async (_name, storedText) => {
+    const platform = createFakePlatform();
+    await platform.storage.setItem(CACHE_STORAGE_KEY, storedText);
+
+    const { store } = await createTestStore(platform);
+
+    expect(store.getState().api.queries).toEqual({});
+  },
+);
