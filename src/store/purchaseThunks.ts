@@ -20,12 +20,26 @@ type PurchaseThunk = AppThunk<Promise<PurchaseOutcome>>;
 const { applyFeatureCredit, createFeaturePurchase, submitReceipt } =
   billingApi.endpoints;
 
-/** Only a granted transaction is finished. Any other stays with the store, and is submitted again. */
+/**
+ * The App Store sells no product that has an unfinished transaction, so a rejected one is finished.
+ * Google Play refunds an unfinished one after three days, which finishing would prevent.
+ */
+function shouldFinishRejected(
+  { store }: StoreTransaction,
+  error: unknown,
+): boolean {
+  return store === 'app_store' && hasErrorCode(error, 'purchase_rejected');
+}
+
+/** A transaction that is not finished stays with the store, and is submitted again. */
 function completeTransaction(transaction: StoreTransaction): PurchaseThunk {
   return async (dispatch, _getState, { platform }) => {
     const { data, error } = await dispatch(submitReceipt.initiate(transaction));
-    if (data?.status === 'verified') {
+    const isVerified = data?.status === 'verified';
+    if (isVerified || shouldFinishRejected(transaction, error)) {
       await platform.billing.finish(transaction).catch(() => undefined);
+    }
+    if (isVerified) {
       return { status: 'verified', purchase: data };
     }
     const isRejected =

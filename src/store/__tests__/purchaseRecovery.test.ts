@@ -1,6 +1,10 @@
 import { buildPurchase } from '../../../test/factories/selling';
 import { createFakePlatform } from '../../../test/fakePlatform';
-import { listRequestBodies, server } from '../../../test/fakeServer';
+import {
+  buildErrorBody,
+  listRequestBodies,
+  server,
+} from '../../../test/fakeServer';
 import { createTestStore } from '../../../test/testStore';
 import type { PlatformServices } from '../../platform/types';
 import { networkChanged } from '../connectivitySlice';
@@ -77,6 +81,26 @@ it('leaves another account’s transaction with the store', async () => {
 
   expect(await platform.billing.listUnfinished()).toHaveLength(1);
 });
+
+it.each([
+  ['app_store', 1],
+  ['google_play', 0],
+] as const)(
+  'finishes a rejected %s transaction %i times',
+  async (store, expectedCount) => {
+    server.onPost(RECEIPT_URL).reply(422, buildErrorBody('purchase_rejected'));
+    jest
+      .spyOn(platform.billing, 'listUnfinished')
+      .mockResolvedValue([
+        { purchaseId: 'purchase-1', store, transactionId: '42' },
+      ]);
+    const finish = jest.spyOn(platform.billing, 'finish');
+
+    await createSignedInStore();
+
+    expect(finish).toHaveBeenCalledTimes(expectedCount);
+  },
+);
 
 it('submits nothing for a guest', async () => {
   await takePayment();
