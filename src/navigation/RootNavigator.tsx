@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useFavoriteSynchronization } from '../components/favorite/useFavoriteSynchronization';
 import { useSessionExpiryToast } from '../hooks/useSessionExpiryToast';
@@ -33,9 +34,10 @@ export function RootNavigator(): ReactElement {
   useSessionExpiryToast();
   usePushTaps();
   useFavoriteSynchronization();
+  const animation = useReducedMotion() ? 'fade' : 'default';
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="EditListing" component={EditListingScreen} />
       <Stack.Screen name="ListingDetail" component={ListingDetailScreen} />
