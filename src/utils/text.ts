@@ -1,5 +1,8 @@
+/** In Hermes, toLocaleString constructs a formatter on each call, which is slow. */
+const NUMBER_FORMATTER = new Intl.NumberFormat();
+
 export function formatNumber(value: number): string {
-  return value.toLocaleString();
+  return NUMBER_FORMATTER.format(value);
 }
 
 /** "1 view", "1,204 views". */
