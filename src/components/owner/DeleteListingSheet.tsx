@@ -36,6 +36,7 @@ export function DeleteListingSheet({
       title="Delete this listing?"
       message={`“${listing.title}” is removed for good. Your chats about it stay in your Inbox.`}
       confirmLabel="Delete listing"
+      offlineLabel="Connect to delete"
       isLoading={isLoading}
       error={error && getErrorMessage(error)}
       onConfirm={() => void confirmDeletion()}

@@ -44,6 +44,7 @@ export function MarkSoldSheet({
       title="Mark as sold?"
       message={`“${listing.title}” leaves Browse and Search. You can relist it any time.`}
       confirmLabel="Mark as sold"
+      offlineLabel="Connect to mark as sold"
       confirmVariant="primary"
       isLoading={isSubmitting}
       error={errorMessage}

@@ -48,6 +48,7 @@ function DeletionSheet({ sheet, review }: DeletionSheetProps): ReactElement {
       title="Delete your review?"
       message={`Your text and ${formatCount(review.stars, 'star')} for “${review.listingTitle ?? 'this listing'}” are removed for good.`}
       confirmLabel="Delete review"
+      offlineLabel="Connect to delete"
       isLoading={isLoading}
       error={error ? getErrorMessage(error) : undefined}
       onConfirm={() => void confirmDeletion()}

@@ -1,5 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
+import { selectIsOffline } from '../../store/connectivitySlice';
+import { useAppSelector } from '../../store/hooks';
 import { Button, type ButtonVariant } from './Button';
 import { ErrorText } from './ErrorText';
 import { Sheet } from './Sheet';
@@ -12,6 +14,8 @@ export type ConfirmSheetProps = PropsWithChildren<{
   /** Names the object and the consequence. */
   message: string;
   confirmLabel: string;
+  /** For a confirmation that needs the server: replaces `confirmLabel` offline, on a disabled button. */
+  offlineLabel?: string;
   confirmVariant?: ButtonVariant;
   onConfirm: () => void;
   isLoading?: boolean;
@@ -23,12 +27,15 @@ export function ConfirmSheet({
   title,
   message,
   confirmLabel,
+  offlineLabel,
   confirmVariant = 'danger',
   onConfirm,
   isLoading,
   error,
   children,
 }: ConfirmSheetProps): ReactElement {
+  const isOffline = useAppSelector(selectIsOffline);
+  const isDisabled = isOffline && offlineLabel !== undefined;
   return (
     <Sheet
       sheet={sheet}
@@ -36,7 +43,8 @@ export function ConfirmSheet({
       footer={
         <>
           <Button
-            label={confirmLabel}
+            label={isDisabled ? offlineLabel : confirmLabel}
+            isDisabled={isDisabled}
             variant={confirmVariant}
             isLoading={isLoading}
             onPress={onConfirm}

@@ -77,6 +77,7 @@ export function ChatMenu({
         title={`Block ${name}?`}
         message="Neither of you will be able to send the other messages or offers, about any listing. You can unblock them later."
         confirmLabel="Block"
+        offlineLabel="Connect to block"
         onConfirm={() => {
           blockSheet.close();
           block.setEnabled(true);

@@ -7,6 +7,7 @@ import { Chip } from '../../components/ui/Chip';
 import { Notice } from '../../components/ui/Notice';
 import { tw } from '../../constants/theme';
 import { composerChanged, selectComposerText } from '../../store/composerSlice';
+import { selectIsOffline } from '../../store/connectivitySlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsConversationQueued } from '../../store/messageQueueSlice';
 import type { ChatMenuProps } from './ChatMenu';
@@ -22,6 +23,8 @@ const SUGGESTED_MESSAGES = [
 function ReservationNotice({ conversation }: ConversationProps): ReactElement {
   const { isReservedForBuyer } = conversation;
   const { isPending, setEnabled } = useReservation(conversation);
+  const isOffline = useAppSelector(selectIsOffline);
+  const label = isReservedForBuyer ? 'Release' : 'Reserve';
   return (
     <Notice
       icon={BookmarkCheck}
@@ -32,8 +35,8 @@ function ReservationNotice({ conversation }: ConversationProps): ReactElement {
           : 'You agreed on a price. Hold it for this buyer?'
       }
       action={{
-        label: isReservedForBuyer ? 'Release' : 'Reserve',
-        isDisabled: isPending,
+        label: isOffline ? `Connect to ${label.toLowerCase()}` : label,
+        isDisabled: isOffline || isPending,
         onPress: () => setEnabled(!isReservedForBuyer),
       }}
     />

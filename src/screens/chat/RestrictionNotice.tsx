@@ -7,6 +7,8 @@ import {
   FALLBACK_ERROR_MESSAGE,
 } from '../../services/api/errorMessages';
 import type { Schemas } from '../../services/api/types';
+import { selectIsOffline } from '../../store/connectivitySlice';
+import { useAppSelector } from '../../store/hooks';
 import type { ConversationProps } from './types';
 import { useBlock } from './useConversationAction';
 
@@ -20,9 +22,10 @@ export function RestrictionNotice({
   restriction,
 }: RestrictionNoticeProps): ReactElement {
   const block = useBlock(conversation);
+  const isOffline = useAppSelector(selectIsOffline);
   const unblockAction = {
-    label: 'Unblock',
-    isDisabled: block.isPending,
+    label: isOffline ? 'Connect to unblock' : 'Unblock',
+    isDisabled: isOffline || block.isPending,
     onPress: () => block.setEnabled(false),
   };
   return (

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import { Button } from '../../components/ui/Button';
-import { ErrorText } from '../../components/ui/ErrorText';
+import { OnlineSubmitButton } from '../../components/ui/OnlineSubmitButton';
 import { Sheet } from '../../components/ui/Sheet';
 import type { SheetController } from '../../components/ui/useSheet';
 import { VehicleFields } from '../../components/vehicle/VehicleFields';
@@ -62,10 +61,13 @@ export function AddVehicleSheet({
       sheet={sheet}
       title="Add a car"
       footer={
-        <>
-          <ErrorText message={errors.root?.message} />
-          <Button label="Save car" isLoading={isSubmitting} onPress={submit} />
-        </>
+        <OnlineSubmitButton
+          label="Save car"
+          offlineLabel="Connect to save"
+          error={errors.root?.message}
+          isLoading={isSubmitting}
+          onPress={submit}
+        />
       }
     >
       <VehicleFields

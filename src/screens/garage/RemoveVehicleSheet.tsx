@@ -32,6 +32,7 @@ export function RemoveVehicleSheet({
       title="Remove this car?"
       message={`Parts that fit your ${formatVehicle(vehicle)} will no longer be marked.`}
       confirmLabel="Remove car"
+      offlineLabel="Connect to remove"
       isLoading={isLoading}
       error={error && getErrorMessage(error)}
       onConfirm={() => void remove()}

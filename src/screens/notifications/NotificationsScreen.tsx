@@ -15,6 +15,7 @@ import {
   useMarkAllNotificationsReadMutation,
 } from '../../services/api/notificationsApi';
 import { flattenPages } from '../../services/api/pagination';
+import { selectIsOffline } from '../../store/connectivitySlice';
 import { useAppSelector } from '../../store/hooks';
 import { selectUserId } from '../../store/sessionSlice';
 import { NotificationRow } from './NotificationRow';
@@ -24,6 +25,7 @@ const DESCRIPTION =
 
 function MarkAllReadButton(): ReactElement {
   const [markAllRead, { isLoading }] = useMarkAllNotificationsReadMutation();
+  const isOffline = useAppSelector(selectIsOffline);
   const showToast = useShowToast();
   const submit = async (): Promise<void> => {
     const { error } = await markAllRead();
@@ -34,7 +36,7 @@ function MarkAllReadButton(): ReactElement {
   return (
     <TextButton
       label="Mark all read"
-      isDisabled={isLoading}
+      isDisabled={isOffline || isLoading}
       onPress={() => void submit()}
     />
   );
@@ -45,7 +47,7 @@ export function NotificationsScreen(): ReactElement {
   const query = useListNotificationsInfiniteQuery(undefined, { skip: isGuest });
   const hasUnread = flattenPages(query.currentData).some(item => !item.isRead);
   return (
-    <Screen>
+    <Screen offlineDetail={hasUnread ? 'Connect to mark as read' : undefined}>
       <StackHeader title="Notifications">
         {hasUnread && <MarkAllReadButton />}
       </StackHeader>
