@@ -1,24 +1,36 @@
 """Native threads for the calls that would block gevent's event loop, and with it every socket."""
 
+import os
+import sys
 from collections.abc import Callable
-from functools import cached_property
+from functools import cached_property, partial
 from typing import ParamSpec, TypeVar
 
 from gevent import monkey
 from gevent.threadpool import ThreadPool
-from gevent.util import wrap_errors
 
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
 
 
 class BoundedThreadPool:
-    def __init__(self, thread_count: int) -> None:
+    def __init__(self, thread_count: int, niceness: int = 0) -> None:
         self.thread_count = thread_count
+        self.niceness = niceness
 
     @cached_property
     def threads(self) -> ThreadPool:
         return ThreadPool(self.thread_count)
+
+    def call_in_thread(self, function: Callable[[], Result]) -> Result | Exception:
+        """Return an exception, because gevent prints each one that leaves the thread."""
+        # On other systems, niceness applies to the whole process.
+        if sys.platform == "linux":
+            os.nice(max(0, self.niceness - os.nice(0)))
+        try:
+            return function()
+        except Exception as error:
+            return error
 
     def run(
         self,
@@ -32,9 +44,8 @@ class BoundedThreadPool:
         """
         if not monkey.is_module_patched("socket"):
             return function(*args, **kwargs)
-        # gevent would print the traceback of every exception that leaves the thread.
         outcome: Result | Exception = self.threads.apply(
-            wrap_errors(Exception, function), args, kwargs
+            self.call_in_thread, (partial(function, *args, **kwargs),)
         )
         if isinstance(outcome, Exception):
             raise outcome
@@ -42,6 +53,7 @@ class BoundedThreadPool:
 
 
 # Also bounds memory: a photo at the pixel limit takes 400 MB to decode, a password hash 32 MB.
-cpu_pool = BoundedThreadPool(2)
+# The niceness gives the event loop priority when no core is free.
+cpu_pool = BoundedThreadPool(2, niceness=10)
 # Separate, so that a slow bucket does not delay sign-in.
 storage_pool = BoundedThreadPool(16)
