@@ -1,6 +1,6 @@
 import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import * as v from 'valibot';
+import * as s from 'superstruct';
 
 import { usePlatform } from '../platform/PlatformContext';
 import { notificationsApi } from '../services/api/notificationsApi';
@@ -24,10 +24,10 @@ const TARGET_OPENERS: Record<
 };
 
 /** An id becomes part of an API path. */
-const idSchema = v.pipe(v.string(), v.regex(/^[\w-]+$/));
-const pushDataSchema = v.object({
+const idSchema = s.pattern(s.string(), /^[\w-]+$/);
+const pushDataSchema = s.type({
   notificationId: idSchema,
-  targetType: v.picklist(Object.keys(TARGET_OPENERS) as TargetType[]),
+  targetType: s.enums(Object.keys(TARGET_OPENERS) as TargetType[]),
   targetId: idSchema,
 });
 
@@ -46,7 +46,7 @@ export function usePushTaps(): void {
   useEffect(
     () =>
       push?.subscribeToTaps(data => {
-        if (v.is(pushDataSchema, data)) {
+        if (s.is(data, pushDataSchema)) {
           const { notificationId, targetType: type, targetId: id } = data;
           openNotificationTarget(navigation, { type, id });
           void dispatch(

@@ -3,32 +3,32 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import * as v from 'valibot';
+import * as s from 'superstruct';
 
 import { roundCoordinates } from '../utils/geo';
 
 export const RADIUS_OPTIONS_KM = [10, 25, 50, 100, 250];
 
-const placeSchema = v.object({
-  lat: v.number(),
-  lng: v.number(),
+const placeSchema = s.object({
+  lat: s.number(),
+  lng: s.number(),
   /** Null until the server has named a device position. */
-  placeName: v.nullable(v.string()),
-  source: v.picklist(['device', 'typed']),
+  placeName: s.nullable(s.string()),
+  source: s.enums(['device', 'typed']),
 });
 
-export const storedAreaSchema = v.object({
+export const storedAreaSchema = s.object({
   /** Null until the first launch has checked the location permission. */
-  scope: v.nullable(v.picklist(['local', 'worldwide'])),
+  scope: s.nullable(s.enums(['local', 'worldwide'])),
   /** Kept in the worldwide scope too, as the origin of distances. */
-  place: v.nullable(placeSchema),
-  radiusKm: v.picklist(RADIUS_OPTIONS_KM),
+  place: s.nullable(placeSchema),
+  radiusKm: s.enums(RADIUS_OPTIONS_KM),
 });
 
-export type AreaPlace = v.InferOutput<typeof placeSchema>;
+export type AreaPlace = s.Infer<typeof placeSchema>;
 export type LocationFailure = 'denied' | 'unavailable';
 
-type AreaState = v.InferOutput<typeof storedAreaSchema> & {
+type AreaState = s.Infer<typeof storedAreaSchema> & {
   /** The user has chosen Local, and the position is not known yet. */
   isLocating: boolean;
   locationFailure: LocationFailure | null;

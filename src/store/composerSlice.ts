@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import * as v from 'valibot';
+import * as s from 'superstruct';
 
 import { MAX_MESSAGE_LENGTH } from '../constants/limits';
 import { privateDataCleared } from './sessionSlice';
@@ -8,19 +8,19 @@ import { privateDataCleared } from './sessionSlice';
 export const MAX_COMPOSER_TEXT_COUNT = 20;
 const MAX_COMPOSER_TEXT_LENGTH = 5 * MAX_MESSAGE_LENGTH;
 
-const composerTextSchema = v.object({
-  conversationId: v.string(),
-  text: v.string(),
+const composerTextSchema = s.object({
+  conversationId: s.string(),
+  text: s.string(),
 });
 
-export const storedComposerSchema = v.object({
+export const storedComposerSchema = s.object({
   /** The most recently edited first. None is empty. */
-  texts: v.array(composerTextSchema),
+  texts: s.array(composerTextSchema),
 });
 
-type ComposerText = v.InferOutput<typeof composerTextSchema>;
+type ComposerText = s.Infer<typeof composerTextSchema>;
 
-const initialState: v.InferOutput<typeof storedComposerSchema> = { texts: [] };
+const initialState: s.Infer<typeof storedComposerSchema> = { texts: [] };
 
 export const composerSlice = createSlice({
   name: 'composer',

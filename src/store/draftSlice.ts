@@ -1,16 +1,16 @@
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
-import * as v from 'valibot';
+import * as s from 'superstruct';
 
 import { listingFormSchema, type ListingFormValues } from './listingFormValues';
 import { privateDataCleared } from './sessionSlice';
 
-export const storedDraftSchema = v.object({
-  values: v.nullable(listingFormSchema),
+export const storedDraftSchema = s.object({
+  values: s.nullable(listingFormSchema),
   /** Stays the same for the life of a draft, so that a repeated submit creates one listing. */
-  idempotencyKey: v.nullable(v.string()),
+  idempotencyKey: s.nullable(s.string()),
 });
 
-type DraftState = v.InferOutput<typeof storedDraftSchema> & {
+type DraftState = s.Infer<typeof storedDraftSchema> & {
   /** Rises when anything but the Sell form replaces the draft, so that the form loads it again. */
   revision: number;
 };
@@ -32,7 +32,7 @@ export const draftSlice = createSlice({
     draftSaved: {
       // Parsing copies the values: the store freezes its state, and the form mutates its own.
       prepare: (values: ListingFormValues) => ({
-        payload: { values: v.parse(listingFormSchema, values), key: nanoid() },
+        payload: { values: s.mask(values, listingFormSchema), key: nanoid() },
       }),
       reducer(
         state,

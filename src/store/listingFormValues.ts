@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as s from 'superstruct';
 
 import {
   CATEGORY_LABELS,
@@ -12,76 +12,84 @@ import { getDefaultMileageUnit } from '../utils/mileage';
 
 function createKeySchema<Key extends string>(
   labels: Record<Key, string>,
-): v.PicklistSchema<Key[], undefined> {
-  return v.picklist(Object.keys(labels) as Key[]);
+): s.Struct<Key, unknown> {
+  return s.enums(Object.keys(labels) as Key[]);
 }
 
-const textSchema = v.optional(v.string(), '');
-const flagSchema = v.optional(v.boolean(), false);
-const inchesSchema = v.nullish(v.number(), null);
+function createNullableSchema<Value, Shape>(
+  schema: s.Struct<Value, Shape>,
+): s.Struct<Value | null, Shape> {
+  return s.defaulted(s.nullable(schema), null);
+}
 
-const fitmentSchema = v.object({
-  make: v.string(),
-  model: v.string(),
-  firstYear: v.nullable(v.number()),
-  lastYear: v.nullable(v.number()),
+const textSchema = s.defaulted(s.string(), '');
+const flagSchema = s.defaulted(s.boolean(), false);
+const inchesSchema = createNullableSchema(s.number());
+
+const fitmentSchema = s.object({
+  make: s.string(),
+  model: s.string(),
+  firstYear: s.nullable(s.number()),
+  lastYear: s.nullable(s.number()),
 });
 
-const photoSchema = v.object({
+const photoSchema = s.object({
   /** The name of a local file, or the id of an image that the listing already has. */
-  id: v.string(),
+  id: s.string(),
   /** Null for a local file. */
-  url: v.nullable(v.string()),
+  url: s.nullable(s.string()),
 });
 
 /** The listing form as typed. Give a new field a default, so that stored drafts still load. */
-export const listingFormSchema = v.object({
-  photos: v.optional(v.array(photoSchema), () => []),
+export const listingFormSchema = s.object({
+  photos: s.defaulted(s.array(photoSchema), () => []),
   title: textSchema,
-  category: v.nullish(createKeySchema(CATEGORY_LABELS), null),
-  wheelPieces: v.nullish(createKeySchema(WHEEL_PIECES_LABELS), null),
+  category: createNullableSchema(createKeySchema(CATEGORY_LABELS)),
+  wheelPieces: createNullableSchema(createKeySchema(WHEEL_PIECES_LABELS)),
   wheelDiameter: inchesSchema,
   wheelWidth: inchesSchema,
   wheelOffset: textSchema,
   wheelQuantity: textSchema,
-  boltPatterns: v.optional(v.array(v.string()), () => []),
-  condition: v.nullish(createKeySchema(CONDITION_LABELS), null),
+  boltPatterns: s.defaulted(s.array(s.string()), () => []),
+  condition: createNullableSchema(createKeySchema(CONDITION_LABELS)),
   brand: textSchema,
   partNumber: textSchema,
   willShip: flagSchema,
   isUniversal: flagSchema,
-  fitments: v.optional(v.array(fitmentSchema), () => []),
+  fitments: s.defaulted(s.array(fitmentSchema), () => []),
   /** The vehicle listing from which this part comes. */
-  donor: v.nullish(v.object({ id: v.string(), title: v.string() }), null),
+  donor: createNullableSchema(s.object({ id: s.string(), title: s.string() })),
   vehicleYear: textSchema,
   vehicleMake: textSchema,
   vehicleModel: textSchema,
   vehicleMileage: textSchema,
-  mileageUnit: v.picklist(['km', 'mi']),
-  transmission: v.nullish(createKeySchema(TRANSMISSION_LABELS), null),
+  mileageUnit: s.enums(['km', 'mi']),
+  transmission: createNullableSchema(createKeySchema(TRANSMISSION_LABELS)),
   isPartOut: flagSchema,
-  priceType: v.optional(createKeySchema(PRICE_TYPE_LABELS), 'fixed'),
+  priceType: s.defaulted(createKeySchema(PRICE_TYPE_LABELS), 'fixed'),
   price: textSchema,
-  currency: v.string(),
+  currency: s.string(),
   description: textSchema,
-  tags: v.optional(v.array(v.string()), () => []),
+  tags: s.defaulted(s.array(s.string()), () => []),
   /** Text that is not a chip yet. It counts as a tag on submit. */
   tagInput: textSchema,
   youtubeUrl: textSchema,
-  place: v.nullish(
-    v.object({ placeName: v.string(), lat: v.number(), lng: v.number() }),
-    null,
+  place: createNullableSchema(
+    s.object({ placeName: s.string(), lat: s.number(), lng: s.number() }),
   ),
 });
 
-export type ListingFormValues = v.InferOutput<typeof listingFormSchema>;
-export type ListingPhoto = v.InferOutput<typeof photoSchema>;
+export type ListingFormValues = s.Infer<typeof listingFormSchema>;
+export type ListingPhoto = s.Infer<typeof photoSchema>;
 
 export function createEmptyFormValues(locale: Locale): ListingFormValues {
-  return v.parse(listingFormSchema, {
-    currency: locale.currencyCode,
-    mileageUnit: getDefaultMileageUnit(locale.countryCode),
-  });
+  return s.create(
+    {
+      currency: locale.currencyCode,
+      mileageUnit: getDefaultMileageUnit(locale.countryCode),
+    },
+    listingFormSchema,
+  );
 }
 
 export function listLocalPhotoNames(photos: ListingPhoto[]): string[] {

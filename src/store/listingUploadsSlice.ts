@@ -1,11 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import * as v from 'valibot';
+import * as s from 'superstruct';
 
 import { privateDataCleared } from './sessionSlice';
 
 /** Both records are keyed by the name of a photo's local file. */
-export const storedListingUploadsSchema = v.object({
-  imageIds: v.record(v.string(), v.string()),
+export const storedListingUploadsSchema = s.object({
+  imageIds: s.record(s.string(), s.string()),
 });
 
 export type UploadFailure = { message: string; canRetry: boolean };
@@ -15,7 +15,7 @@ export type Upload =
   | { status: 'uploading'; progress: number }
   | ({ status: 'failed' } & UploadFailure);
 
-type ListingUploadsState = v.InferOutput<typeof storedListingUploadsSchema> & {
+type ListingUploadsState = s.Infer<typeof storedListingUploadsSchema> & {
   /** A finished upload moves from here to `imageIds`. */
   unfinished: Record<string, Upload | undefined>;
 };

@@ -1,36 +1,36 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import * as v from 'valibot';
+import * as s from 'superstruct';
 
 import { privateDataCleared } from './sessionSlice';
 
 /** Messages of the greatest length then take at most 800 KB; Android fails to read a value near 2 MB. */
 export const MAX_QUEUED_MESSAGE_COUNT = 100;
 
-const queuedMessageSchema = v.object({
+const queuedMessageSchema = s.object({
   /** The server stores one message for each client id, so a resend is safe. */
-  clientId: v.string(),
-  conversationId: v.string(),
-  text: v.nullable(v.string()),
+  clientId: s.string(),
+  conversationId: s.string(),
+  text: s.nullable(s.string()),
   /** The file in `photoFiles`. */
-  photoName: v.nullable(v.string()),
+  photoName: s.nullable(s.string()),
   /** Set once the photo is uploaded. */
-  imageId: v.nullable(v.string()),
+  imageId: s.nullable(s.string()),
   /** User text. A message that has one waits for Retry or Delete. */
-  failureReason: v.nullable(v.string()),
-  createdAt: v.number(),
+  failureReason: s.nullable(s.string()),
+  createdAt: s.number(),
 });
 
-export const storedMessageQueueSchema = v.object({
+export const storedMessageQueueSchema = s.object({
   /** In sending order. */
-  messages: v.array(queuedMessageSchema),
+  messages: s.array(queuedMessageSchema),
 });
 
-export type QueuedMessage = v.InferOutput<typeof queuedMessageSchema>;
+export type QueuedMessage = s.Infer<typeof queuedMessageSchema>;
 
 type QueuedMessageChange = Pick<QueuedMessage, 'clientId'> &
   Partial<Pick<QueuedMessage, 'imageId' | 'failureReason'>>;
 
-const initialState: v.InferOutput<typeof storedMessageQueueSchema> = {
+const initialState: s.Infer<typeof storedMessageQueueSchema> = {
   messages: [],
 };
 

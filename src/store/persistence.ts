@@ -4,23 +4,23 @@ import {
   type MigrationManifest,
   persistReducer,
 } from 'redux-persist';
-import * as v from 'valibot';
+import * as s from 'superstruct';
 
 import type { KeyValueStorage } from '../platform/types';
 
-export type SlicePersistence = {
+export type SlicePersistence<Stored> = {
   /** Lists the stored properties, and validates them on load. */
-  schema: v.ObjectSchema<v.ObjectEntries, undefined>;
+  schema: s.Struct<Stored, object>;
   /** Raise it, and add a migration under the new number, when the stored shape changes. */
   version: number;
   migrations?: MigrationManifest;
 };
 
 /** Stores a slice under its own key. A value that fails validation gives way to the initial state. */
-export function persistSlice<State>(
+export function persistSlice<State, Stored extends object>(
   slice: { name: string; reducer: Reducer<State> },
   storage: KeyValueStorage,
-  { schema, version, migrations = {} }: SlicePersistence,
+  { schema, version, migrations = {} }: SlicePersistence<Stored>,
 ): Reducer<State> {
   const migrate = createMigrate(migrations);
   const reducer = persistReducer(
@@ -28,14 +28,17 @@ export function persistSlice<State>(
       key: slice.name,
       storage,
       version,
-      whitelist: Object.keys(schema.entries),
+      whitelist: Object.keys(schema.schema),
       // After its default timeout, redux-persist would overwrite the stored value with the initial state.
       timeout: 0,
       migrate: async (storedState, currentVersion) => {
         const state = await migrate(storedState, currentVersion);
-        const result = v.safeParse(schema, state);
-        return state && result.success
-          ? { ...state, ...result.output }
+        const [error, values] = s.validate(state, schema, {
+          coerce: true,
+          mask: true,
+        });
+        return state && !error
+          ? { ...values, _persist: state._persist }
           : undefined;
       },
     },

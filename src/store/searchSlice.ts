@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import * as v from 'valibot';
+import * as s from 'superstruct';
 
 import type { ListingSearch } from '../services/api/searchApi';
 import type { AreaQuery } from './areaSlice';
@@ -10,15 +10,12 @@ export const MAX_RECENT_QUERY_COUNT = 8;
 /** The keyword, filters and sort of a search. The area slice supplies the rest of the request. */
 export type SearchCriteria = Omit<ListingSearch, keyof AreaQuery>;
 
-export const storedSearchSchema = v.object({
+export const storedSearchSchema = s.object({
   /** Newest first. */
-  recentQueries: v.pipe(
-    v.array(v.string()),
-    v.maxLength(MAX_RECENT_QUERY_COUNT),
-  ),
+  recentQueries: s.size(s.array(s.string()), 0, MAX_RECENT_QUERY_COUNT),
 });
 
-type SearchState = v.InferOutput<typeof storedSearchSchema> & {
+type SearchState = s.Infer<typeof storedSearchSchema> & {
   /** Null before the first search. */
   criteria: SearchCriteria | null;
 };

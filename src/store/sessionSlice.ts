@@ -3,15 +3,15 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import * as v from 'valibot';
+import * as s from 'superstruct';
 
 /** The token is stored in the keychain, never with this slice. */
-export const storedSessionSchema = v.object({
+export const storedSessionSchema = s.object({
   /** The owner of the private data on this phone. It outlasts an expired session. */
-  userId: v.nullable(v.string()),
+  userId: s.nullable(s.string()),
 });
 
-type SessionState = v.InferOutput<typeof storedSessionSchema> & {
+type SessionState = s.Infer<typeof storedSessionSchema> & {
   token: string | null;
 };
 
