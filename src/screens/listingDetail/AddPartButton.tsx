@@ -10,7 +10,6 @@ import { selectHasDraft } from '../../store/draftSlice';
 import { prefillDraft } from '../../store/draftThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { ListingFormValues } from '../../store/listingFormValues';
-import type { ListingDetailProps } from './types';
 
 function buildPartValues(
   vehicle: Schemas['ListingDetail'],
@@ -30,19 +29,27 @@ function buildPartValues(
   };
 }
 
-export function AddPartButton({ listing }: ListingDetailProps): ReactElement {
+export type AddPartButtonProps = {
+  label: string;
+  vehicle: Schemas['ListingDetail'];
+};
+
+export function AddPartButton({
+  label,
+  vehicle,
+}: AddPartButtonProps): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const hasDraft = useAppSelector(selectHasDraft);
   const sheet = useSheet();
   const openSell = (): void => {
-    dispatch(prefillDraft(buildPartValues(listing)));
+    dispatch(prefillDraft(buildPartValues(vehicle)));
     navigation.navigate('Tabs', { screen: 'Sell' }, { pop: true });
   };
   return (
     <>
       <Button
-        label="Add a part"
+        label={label}
         icon={Plus}
         variant="secondary"
         onPress={hasDraft ? sheet.open : openSell}

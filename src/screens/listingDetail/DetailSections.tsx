@@ -6,6 +6,7 @@ import { ReportListingButton } from './ReportListingButton';
 import { ReviewsSection } from './ReviewsSection';
 import { DonorCard } from './DonorCard';
 import { FitmentList } from './FitmentList';
+import { NextPartButton } from './NextPartButton';
 import { PartOutSection } from './PartOutSection';
 import { SellerCard } from './SellerCard';
 import { TagList } from './TagList';
@@ -17,6 +18,7 @@ export function DetailSections({ listing }: ListingDetailProps): ReactElement {
   return (
     <>
       {listing.isPartOut && <PartOutSection listing={listing} />}
+      <NextPartButton listing={listing} />
       {listing.description !== '' && (
         <Text selectable>{listing.description}</Text>
       )}

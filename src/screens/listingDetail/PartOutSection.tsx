@@ -79,7 +79,7 @@ export function PartOutSection({ listing }: ListingDetailProps): ReactElement {
             : 'No parts are listed yet. Ask the seller for the one you need.'
         }
       />
-      {isOwner && <AddPartButton listing={listing} />}
+      {isOwner && <AddPartButton label="Add a part" vehicle={listing} />}
     </View>
   );
 }

@@ -77,6 +77,31 @@ it('fills a new part with the vehicle’s fitment and location', async () => {
   });
 });
 
+it('starts the donor’s next part from the seller’s own part', async () => {
+  const donor = buildListing({ ...DONOR, id: 'donor-1', sellerId: USER.id });
+  server.onGet('/listings/donor-1').reply(200, donor);
+  const { store } = await renderDetail({
+    sellerId: USER.id,
+    publicDonor: donor,
+  });
+
+  await pressControl('Add another part');
+
+  expect(selectDraftValues(store.getState())).toMatchObject({
+    donor: { id: 'donor-1' },
+    fitments: [{ model: '240SX' }],
+  });
+});
+
+it('offers no next part to a buyer', async () => {
+  const donor = buildListing({ ...DONOR, id: 'donor-1' });
+  server.onGet('/listings/donor-1').reply(200, donor);
+
+  await renderDetail({ publicDonor: donor });
+
+  expect(screen.queryByText('Add another part')).not.toBeOnTheScreen();
+});
+
 it('refuses reversed years in a new part’s fitment', async () => {
   await renderDetail({ ...DONOR, sellerId: USER.id });
   await pressControl('Add a part');
