@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { getErrorMessage } from '../../services/api/errors';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { useAnnouncement } from './useAnnouncement';
 
 export type ErrorStateProps = {
   title: string;
@@ -16,12 +17,14 @@ export function ErrorState({
   error,
   onRetry,
 }: ErrorStateProps): ReactElement {
+  const message = getErrorMessage(error);
+  useAnnouncement(`${title}. ${message}`);
   return (
     <EmptyState
       icon={TriangleAlert}
       tone="danger"
       title={title}
-      message={getErrorMessage(error)}
+      message={message}
     >
       <Button label="Retry" variant="secondary" onPress={onRetry} />
     </EmptyState>

@@ -15,13 +15,15 @@ import {
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { tw } from '../../constants/theme';
+import { colors, tw } from '../../constants/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 import { useAnnouncement } from './useAnnouncement';
 
 const TOAST_DURATION_MS = 4000;
+/** Leaves a screen reader's user time to reach the action. */
+const ACTION_TOAST_DURATION_MS = 8000;
 /** Clears the tab bar with its raised button. */
 const MIN_BOTTOM_OFFSET = 108;
 const BAR_GAP = 12;
@@ -81,8 +83,8 @@ function Toast({ content, clearances, onDismiss }: ToastProps): ReactElement {
       role="status"
       pointerEvents={action ? 'box-none' : 'none'}
       style={[
-        tw`absolute inset-x-margin min-h-13 flex-row items-center gap-2.5 rounded-card border border-border-strong bg-surface-elevated px-4 py-2.5`,
-        { bottom },
+        tw`absolute inset-x-margin min-h-13 flex-row items-center gap-2.5 rounded-card border border-border-strong bg-surface-selected px-4 py-2.5`,
+        { bottom, boxShadow: `0 6px 24px ${colors.background}` },
       ]}
     >
       <Icon
@@ -110,7 +112,10 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [clearances, setClearances] = useState<Clearance[]>([]);
   useEffect(() => {
     if (content) {
-      const timer = setTimeout(() => setContent(null), TOAST_DURATION_MS);
+      const duration = content.action
+        ? ACTION_TOAST_DURATION_MS
+        : TOAST_DURATION_MS;
+      const timer = setTimeout(() => setContent(null), duration);
       return () => clearTimeout(timer);
     }
   }, [content]);
