@@ -5,8 +5,8 @@ export const CATEGORY_LABELS: Record<Schemas['Category'], string> = {
   wheels: 'Wheels',
   vehicles: 'Vehicles',
   oem_jdm: 'OEM JDM',
-  aftermarket: 'Aftermarket',
   oem: 'OEM',
+  aftermarket: 'Aftermarket',
   custom: 'Custom',
   car_audio: 'Car audio',
 };

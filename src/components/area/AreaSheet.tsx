@@ -1,17 +1,20 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { tw } from '../../constants/theme';
 import { RADIUS_OPTIONS_KM, radiusSelected } from '../../store/areaSlice';
 import { useAppDispatch } from '../../store/hooks';
 import { formatDistance } from '../../utils/geo';
 import { Button } from '../ui/Button';
-import { Chip } from '../ui/Chip';
 import { Field } from '../ui/Field';
 import { PickerField } from '../ui/PickerField';
+import { SegmentedControl } from '../ui/SegmentedControl';
 import { Sheet } from '../ui/Sheet';
 import type { SheetController } from '../ui/useSheet';
+
+const RADIUS_OPTIONS = RADIUS_OPTIONS_KM.map(value => ({
+  value,
+  label: formatDistance(value),
+}));
 
 export type AreaSheetProps = {
   sheet: SheetController;
@@ -42,21 +45,12 @@ export function AreaSheet({
         onPress={onChangePlace}
       />
       <Field label="Radius">
-        <View
-          role="radiogroup"
-          aria-label="Radius"
-          style={tw`flex-row flex-wrap gap-x-1 gap-y-2.5`}
-        >
-          {RADIUS_OPTIONS_KM.map(optionKm => (
-            <Chip
-              key={optionKm}
-              role="radio"
-              label={formatDistance(optionKm)}
-              isSelected={optionKm === radiusKm}
-              onPress={() => dispatch(radiusSelected(optionKm))}
-            />
-          ))}
-        </View>
+        <SegmentedControl
+          label="Radius"
+          options={RADIUS_OPTIONS}
+          value={radiusKm}
+          onChange={optionKm => dispatch(radiusSelected(optionKm))}
+        />
       </Field>
     </Sheet>
   );

@@ -57,7 +57,10 @@ export const FeaturedListingCard = memo(function FeaturedListingCard({
           <View style={tw`flex-row flex-wrap items-center gap-x-2`}>
             <ListingPrice listing={listing} variant="priceMedium" />
             <ListingBadge listing={listing} />
-            <PlaceLine listing={listing} style={tw`flex-1 justify-end`} />
+            <PlaceLine
+              listing={listing}
+              style={tw`min-w-22 flex-1 justify-end`}
+            />
           </View>
         </View>
       </ListingLink>

@@ -29,6 +29,8 @@ export function SegmentedControl<Value>({
     <View
       role="radiogroup"
       aria-label={label}
+      // The options' hit slop must lie within that of their parent.
+      hitSlop={{ top: 4, bottom: 4 }}
       style={[
         tw`flex-row rounded-full border bg-surface p-[3px]`,
         hasError ? tw`border-danger` : tw`border-border`,
@@ -46,7 +48,7 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={[
               tw`flex-row items-center justify-center gap-1.5 rounded-full`,
-              isCompact ? tw`min-h-7 px-3` : tw`min-h-9 shrink grow px-2`,
+              isCompact ? tw`min-h-7 px-3` : tw`min-h-9 shrink grow px-0.5`,
               isSelected && tw`bg-surface-selected`,
             ]}
           >

@@ -32,20 +32,20 @@ export function BuyerActionBar({
     });
   return (
     <ActionBar>
-      <View style={tw`flex-row gap-2`}>
+      <View style={tw`flex-row flex-wrap gap-2`}>
         {listing.priceType === 'negotiable' && (
           <Button
             label="Make Offer"
             variant="secondary"
             onPress={() => openChat(true)}
-            style={tw`shrink grow px-3`}
+            style={tw`grow px-2.5`}
           />
         )}
         <Button
           label="Message Seller"
           icon={MessageCircle}
           onPress={() => openChat(false)}
-          style={tw`shrink grow-2 px-3`}
+          style={tw`grow-2 px-2.5`}
         />
       </View>
     </ActionBar>

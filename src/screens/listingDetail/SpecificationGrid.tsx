@@ -7,24 +7,17 @@ import { Text } from '../../components/ui/Text';
 import { tw } from '../../constants/theme';
 import { listSpecifications } from './specifications';
 
-const COLUMN_COUNT = 3;
-
-/** The cells of a single line share its width; otherwise the last cell fills the last line. */
+/** Three cells share a line. A cell widens for long or enlarged text instead of breaking a word. */
 export function SpecificationGrid({ listing }: ListingCardProps): ReactElement {
-  const specifications = listSpecifications(listing);
-  const isSingleLine = specifications.length <= COLUMN_COUNT;
   return (
     <Card style={tw`border-border-strong`}>
       {/* The negative margins clip the borders of the outermost cells. */}
       <View style={tw`-mb-px -mr-px flex-row flex-wrap`}>
-        {specifications.map(({ label, value }, index) => (
+        {listSpecifications(listing).map(({ label, value }) => (
           <View
             key={label}
             accessible
-            style={[
-              tw`w-[33.3%] gap-1 border-b border-r border-border py-2.5 pl-3`,
-              (isSingleLine || index === specifications.length - 1) && tw`grow`,
-            ]}
+            style={tw`min-w-[33.3%] max-w-full grow gap-1 border-b border-r border-border py-2.5 pl-3 pr-1.5`}
           >
             <Text variant="label" color="tertiary">
               {label}

@@ -13,11 +13,12 @@ import { formatOffset, formatWheelSize } from '../../utils/wheels';
 
 export type Specification = { label: string; value: string };
 
-/** The category and those of its fields that the seller has filled in. */
+/** The fields that the seller has filled in, and the category unless they imply it. */
 export function listSpecifications(
   listing: Schemas['ListingCard'] & Partial<Schemas['ListingDetail']>,
 ): Specification[] {
   const { transmission, wheelOffset, condition } = listing;
+  const isCategoryImplied = ['vehicles', 'wheels'].includes(listing.category);
   const valueByLabel = {
     Year: listing.vehicleYear?.toString(),
     Make: listing.vehicleMake,
@@ -31,7 +32,7 @@ export function listSpecifications(
     Quantity: listing.wheelQuantity?.toString(),
     Condition: condition && CONDITION_LABELS[condition],
     Brand: listing.brand,
-    Category: CATEGORY_LABELS[listing.category],
+    Category: !isCategoryImplied && CATEGORY_LABELS[listing.category],
     Shipping: listing.willShip && 'Will ship',
     'Part number': listing.partNumber,
   };

@@ -1,5 +1,5 @@
 export const FALLBACK_ERROR_MESSAGE =
-  'Something went wrong on our side. Please try again.';
+  'Something went wrong on our side. Try again.';
 
 export const ALREADY_REVIEWED_MESSAGE = 'You’ve already reviewed this listing.';
 
