@@ -45,11 +45,12 @@ test('search', async ({ page }) => {
   await openApp(page, { user: await signInDemoUser('buyer') });
   await page.getByRole('radio', { name: 'Local' }).click();
   await openTab(page, 'Search');
-  await submitKeyword(page, 'wheels');
+  await submitKeyword(page, '');
   await page.getByRole('heading', { name: /\d results/ }).waitFor();
   await captureScreen(page, 'main-search');
 
   await page.getByRole('radio', { name: 'Map' }).click();
+  await getButton(page, 'Zoom in').click();
   await getButton(page, /^Listing, /)
     .first()
     .dispatchEvent('click');
@@ -84,6 +85,6 @@ test('sell', async ({ page }) => {
   await chooseCategory(page, 'Wheels');
   await page.getByRole('radio', { name: '1-piece' }).click();
   await page.getByText('Cover', { exact: true }).scrollIntoViewIfNeeded();
-  await page.getByText('Draft saved').waitFor();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
   await captureScreen(page, 'main-sell');
 });
