@@ -40,8 +40,8 @@ EVENTS = [
 
 
 @pytest.fixture(scope="module")
-def port(app, settings):  # noqa: ARG001
-    with run_server(settings) as port:
+def port(app):
+    with run_server(app.extensions["settings"]) as port:
         yield port
 
 
