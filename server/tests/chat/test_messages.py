@@ -154,3 +154,9 @@ def test_photo_is_served_to_nobody_else(buyer, outsider, guest_client):
     assert outsider.client.get(image["thumbnailUrl"]).status_code == 404
     assert guest_client.get(image["url"]).status_code == 401
     assert guest_client.get(upload["url"]).status_code == 404
+
+
+def test_message_costs_eleven_statements(buyer, count_queries):
+    buyer.send()
+
+    assert count_queries(buyer.send) == 11
