@@ -1,17 +1,17 @@
 """The other member keeps each conversation, read-only, under the anonymized name."""
 
 from sqlalchemy import delete, select
+from sqlalchemy.orm import selectinload
 
 from boltyard.accounts.models import User
 from boltyard.accounts.signals import account_deleted
-from boltyard.chat.access import lock_member
-from boltyard.chat.delivery import build_notification_target, build_notification_title
-from boltyard.chat.models import Block, Conversation, ConversationMember, OfferStatus
-from boltyard.chat.offers import close_offer, find_latest_offer
+from boltyard.chat.delivery import build_notification_title
+from boltyard.chat.models import Block, Conversation, ConversationMember
+from boltyard.chat.offers import close_open_offers
 from boltyard.chat.reservations import end_reservation
 from boltyard.core.database import db
 from boltyard.listings.models import Listing
-from boltyard.notifications.account_deletion import replace_titles
+from boltyard.notifications.account_deletion import TitleChange, replace_titles
 
 
 def release_reserved_listings(buyer: User) -> None:
@@ -23,23 +23,36 @@ def release_reserved_listings(buyer: User) -> None:
         end_reservation(listing)
 
 
-def leave_conversation(conversation_id: str, user: User) -> None:
-    member = lock_member(conversation_id, user)
-    target = build_notification_target(conversation_id)
-    replace_titles(member.counterpart.user_id, target, build_notification_title(member))
-    # The offers about the user's own listings close when those listings are deleted.
-    if member.conversation.buyer_id == user.id:
-        offer = find_latest_offer(member.conversation)
-        if offer and offer.status is OfferStatus.OPEN:
-            close_offer(member.counterpart, offer)
+def lock_members(user: User) -> list[ConversationMember]:
+    """Lock the user's conversations and return the user's side of each."""
+    is_member = (Conversation.buyer_id == user.id) | (Conversation.seller_id == user.id)
+    statement = (
+        select(Conversation)
+        .where(is_member)
+        .order_by(Conversation.id)
+        .with_for_update(key_share=True)
+        .options(
+            selectinload(Conversation.members).joinedload(ConversationMember.conversation),
+            selectinload(Conversation.listing),
+        )
+    )
+    conversations = db.session.scalars(statement).all()
+    return [
+        member for each in conversations for member in each.members if member.user_id == user.id
+    ]
 
 
 @account_deleted.connect
 def leave_conversations(_sender: object, user: User) -> None:
     release_reserved_listings(user)
-    conversation_ids = select(ConversationMember.conversation_id).filter_by(user_id=user.id)
-    for conversation_id in sorted(db.session.scalars(conversation_ids)):
-        leave_conversation(conversation_id, user)
+    replace_titles(
+        TitleChange(
+            member.counterpart.user_id, member.conversation_id, build_notification_title(member)
+        )
+        for member in lock_members(user)
+    )
+    # The offers about the user's own listings close when those listings are deleted.
+    close_open_offers(Conversation.buyer_id == user.id)
 
 
 @account_deleted.connect

@@ -4,7 +4,7 @@ import uuid
 from collections.abc import Iterable
 from http import HTTPStatus
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select, true
 
 from boltyard.accounts.models import User
 from boltyard.chat.access import find_send_restriction, lock_member, parse_conversation_id
@@ -23,7 +23,7 @@ from boltyard.chat.schemas import SendRestriction
 from boltyard.core.database import db
 from boltyard.core.errors import ApiError, NotFoundError
 from boltyard.listings.models import Listing, ListingStatus, PriceType
-from boltyard.listings.signals import listing_status_changed, listing_updated
+from boltyard.listings.signals import listing_status_changed, listing_updated, listings_deleted
 
 MESSAGE_KINDS = {
     OfferStatus.ACCEPTED: MessageKind.OFFER_ACCEPTED,
@@ -141,15 +141,26 @@ def close_offer(seller: ConversationMember, offer: Offer) -> None:
     append_seller_event(seller, Message(kind=MESSAGE_KINDS[offer.status], offer=offer))
 
 
-def list_open_offers(listing: Listing) -> Iterable[Offer]:
+def list_open_offers(condition: ColumnElement[bool]) -> Iterable[Offer]:
+    """`condition` selects the conversations."""
     statement = select(Offer).filter_by(status=OfferStatus.OPEN).join(Conversation)
-    return db.session.scalars(statement.filter_by(listing_id=listing.id)).all()
+    return db.session.scalars(statement.where(condition).order_by(Conversation.id)).all()
+
+
+def close_open_offers(condition: ColumnElement[bool]) -> None:
+    for offer in list_open_offers(condition):
+        listing = db.session.get_one(Conversation, offer.conversation_id).listing
+        close_offer(lock_member(offer.conversation_id, listing.seller), offer)
 
 
 @listing_status_changed.connect
 @listing_updated.connect
 def close_invalid_offers(listing: Listing, **_arguments: object) -> None:
     """The sender of the signal holds the listing's lock, so no offer changes meanwhile."""
-    for offer in list_open_offers(listing):
-        if not is_negotiable(listing) or offer.currency != listing.currency:
-            close_offer(lock_member(offer.conversation_id, listing.seller), offer)
+    is_invalid = Offer.currency != listing.currency if is_negotiable(listing) else true()
+    close_open_offers((Conversation.listing_id == listing.id) & is_invalid)
+
+
+@listings_deleted.connect
+def close_offers_of_deleted_listings(_sender: object, listing_ids: list[uuid.UUID]) -> None:
+    close_open_offers(Conversation.listing_id.in_(listing_ids))

@@ -14,7 +14,7 @@ from boltyard.favorites.models import Favorite
 from boltyard.favorites.schemas import FavoritePage
 from boltyard.listings.cards import load_cards
 from boltyard.listings.models import Listing, ListingStatus
-from boltyard.listings.signals import listing_status_changed
+from boltyard.listings.signals import listings_deleted
 
 MAX_FAVORITE_COUNT = 500
 
@@ -62,10 +62,9 @@ def remove_favorite(user_id: uuid.UUID, listing_id: uuid.UUID) -> None:
     db.session.commit()
 
 
-@listing_status_changed.connect
-def delete_favorites_of_deleted_listing(listing: Listing, **_details: object) -> None:
-    if listing.status is ListingStatus.DELETED:
-        db.session.execute(delete(Favorite).filter_by(listing_id=listing.id))
+@listings_deleted.connect
+def delete_favorites_of_listings(_sender: object, listing_ids: list[uuid.UUID]) -> None:
+    db.session.execute(delete(Favorite).where(Favorite.listing_id.in_(listing_ids)))
 
 
 @account_deleted.connect

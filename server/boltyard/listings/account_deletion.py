@@ -1,4 +1,5 @@
 from sqlalchemy import select
+from sqlalchemy.orm import selectinload
 
 from boltyard.accounts.models import User
 from boltyard.accounts.signals import account_deleted
@@ -13,10 +14,11 @@ from boltyard.listings.signals import listing_published
 def delete_seller_listings(_sender: object, user: User) -> None:
     """Conversations keep a listing's title. Its description may hold contact details."""
     statement = select(Listing).filter_by(seller_id=user.id).order_by(Listing.id).with_for_update()
-    for listing in db.session.scalars(statement.execution_options(populate_existing=True)).all():
+    statement = statement.options(selectinload(Listing.listing_images))
+    listings = db.session.scalars(statement.execution_options(populate_existing=True)).all()
+    for listing in listings:
         listing.description = ""
-        if listing.status is not ListingStatus.DELETED:
-            mark_deleted(listing)
+    mark_deleted([listing for listing in listings if listing.status is not ListingStatus.DELETED])
 
 
 @listing_published.connect

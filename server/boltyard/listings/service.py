@@ -1,4 +1,5 @@
 import uuid
+from collections.abc import Sequence
 from datetime import timedelta
 from enum import Enum, auto
 from http import HTTPStatus
@@ -13,8 +14,8 @@ from boltyard.core.errors import ApiError, NotFoundError
 from boltyard.listings.content import merge_changes, write_content
 from boltyard.listings.models import Listing, ListingStatus
 from boltyard.listings.requests import ListingChanges, ListingContent, ListingCreation
-from boltyard.listings.signals import listing_published, listing_updated
-from boltyard.listings.status import StatusAction, apply_status_action
+from boltyard.listings.signals import listing_published, listing_updated, listings_deleted
+from boltyard.listings.status import StatusAction, apply_status_action, set_next_status
 from boltyard.media import service as media_service
 
 # Conversations about a deleted listing show its cover for this long.
@@ -103,14 +104,17 @@ def change_status(listing: Listing, action: StatusAction) -> Listing:
     return listing
 
 
-def mark_deleted(listing: Listing) -> None:
-    """The caller holds the listing's row lock and commits."""
-    apply_status_action(listing, StatusAction.DELETE)
-    # A draft that still holds the key publishes a new listing.
-    listing.idempotency_key = None
-    media_service.expire_images(listing.images, DELETED_IMAGE_RETENTION)
+def mark_deleted(listings: Sequence[Listing]) -> None:
+    """The caller holds the listings' row locks and commits."""
+    for listing in listings:
+        set_next_status(listing, StatusAction.DELETE)
+        # A draft that still holds the key publishes a new listing.
+        listing.idempotency_key = None
+        media_service.expire_images(listing.images, DELETED_IMAGE_RETENTION)
+    db.session.flush()
+    listings_deleted.send(listing_ids=[listing.id for listing in listings])
 
 
 def delete_listing(listing: Listing) -> None:
-    mark_deleted(listing)
+    mark_deleted([listing])
     db.session.commit()

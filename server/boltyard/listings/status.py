@@ -33,16 +33,20 @@ STATUS_TRANSITIONS = {
 }
 
 
-def apply_status_action(listing: Listing, action: StatusAction) -> None:
-    """The caller holds the listing's row lock and commits."""
-    previous_status = listing.status
-    if (action, previous_status) not in STATUS_TRANSITIONS:
-        message = f"Action {action} does not apply to a listing with status {previous_status}"
+def set_next_status(listing: Listing, action: StatusAction) -> None:
+    if (action, listing.status) not in STATUS_TRANSITIONS:
+        message = f"Action {action} does not apply to a listing with status {listing.status}"
         raise ApiError(HTTPStatus.CONFLICT, "invalid_status_transition", message)
-    listing.status = STATUS_TRANSITIONS[action, previous_status]
+    listing.status = STATUS_TRANSITIONS[action, listing.status]
     if listing.status is ListingStatus.ACTIVE:
         listing.buyer_id = None
     listing.reserved_for_user_id = None
     listing.updated_at = get_current_time()
+
+
+def apply_status_action(listing: Listing, action: StatusAction) -> None:
+    """For every action but DELETE. The caller holds the listing's row lock and commits."""
+    previous_status = listing.status
+    set_next_status(listing, action)
     db.session.flush()
     listing_status_changed.send(listing, previous_status=previous_status)

@@ -1,5 +1,6 @@
 """A moderator's decisions. Each one resolves the target's open reports and enters the history."""
 
+import uuid
 from http import HTTPStatus
 
 from sqlalchemy import func, select, update
@@ -8,8 +9,7 @@ from boltyard.accounts.models import User
 from boltyard.accounts.signals import account_deleted
 from boltyard.core.database import db
 from boltyard.core.errors import ApiError
-from boltyard.listings.models import Listing, ListingStatus
-from boltyard.listings.signals import listing_status_changed
+from boltyard.listings.signals import listings_deleted
 from boltyard.moderation.models import (
     ModerationAction,
     ModerationActionType,
@@ -99,10 +99,14 @@ def apply_action(moderator: User, request: ModerationRequest) -> None:
     db.session.commit()
 
 
-@listing_status_changed.connect
-def end_hide_of_deleted_listing(listing: Listing, previous_status: ListingStatus) -> None:
-    if previous_status is ListingStatus.HIDDEN and listing.status is ListingStatus.DELETED:
-        end_action_in_effect(TargetKey(ReportTargetType.LISTING, listing.id))
+@listings_deleted.connect
+def end_hides_of_deleted_listings(_sender: object, listing_ids: list[uuid.UUID]) -> None:
+    statement = update(ModerationAction).where(
+        ModerationAction.target_type == ReportTargetType.LISTING,
+        ModerationAction.target_id.in_(listing_ids),
+        ModerationAction.is_in_effect,
+    )
+    db.session.execute(statement.values(is_in_effect=False))
 
 
 @account_deleted.connect

@@ -97,7 +97,7 @@ class Report(TargetedEntity):
     )
 
     reporter_id: Mapped[uuid.UUID | None] = mapped_column(
-        ForeignKey("users.id", ondelete="CASCADE")
+        ForeignKey("users.id", ondelete="CASCADE"), index=True
     )
     reason: Mapped[ReportReason]
     note: Mapped[str] = mapped_column(default="")
@@ -125,7 +125,7 @@ class ModerationAction(TargetedEntity):
         CheckConstraint(f"char_length(reason) <= {MAX_REASON_LENGTH}", name="reason_length"),
     )
 
-    moderator_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("users.id"))
+    moderator_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("users.id"), index=True)
     type: Mapped[ModerationActionType]
     reason: Mapped[str]
     # True for a Hide or suspension that can still be reversed.
