@@ -143,6 +143,20 @@ test('seller', async ({ page }) => {
   await captureWithText(page, 'You blocked this user', 'chat-blocked');
 });
 
+test('sale', async ({ page }) => {
+  const { seller, buyer, conversationId, path } = await createNegotiation();
+  await postMessage(buyer, conversationId, { text: 'I’ll take it.' });
+  await openApp(page, { user: seller, path });
+  await clickButton(page, 'More options');
+  await clickButton(page, 'Mark Sold');
+  await page.getByRole('button', { name: 'Cancel' }).click({ trial: true });
+  await captureScreen(page, 'chat-sale');
+  await clickButton(page, 'Mark as sold');
+  await expect(page.getByText('Marked as sold')).toBeVisible();
+  await openApp(page, { user: buyer, path });
+  await captureWithText(page, 'Write Review', 'chat-review-prompt');
+});
+
 test.describe('with demo data', () => {
   test.use({ withDemoData: true });
 

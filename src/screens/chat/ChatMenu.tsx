@@ -2,6 +2,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -15,6 +16,7 @@ import { Sheet } from '../../components/ui/Sheet';
 import { useSheet } from '../../components/ui/useSheet';
 import { selectIsOffline } from '../../store/connectivitySlice';
 import { useAppSelector } from '../../store/hooks';
+import { SaleSheet } from './SaleSheet';
 import type { ConversationProps } from './types';
 import { useBlock } from './useConversationAction';
 
@@ -26,11 +28,14 @@ export function ChatMenu({
 }: ChatMenuProps): ReactElement {
   const menu = useSheet();
   const blockSheet = useSheet();
+  const saleSheet = useSheet();
   const report = useReportSheet();
   const block = useBlock(conversation);
   const isOffline = useAppSelector(selectIsOffline);
   const name = getPublicName(conversation.counterpart);
   const isBlocked = conversation.sendRestriction === 'recipient_blocked';
+  const canMarkSold =
+    conversation.role === 'seller' && conversation.listing.status === 'active';
   const onlineOnly = {
     isDisabled: isOffline,
     description: isOffline ? 'Needs a connection' : undefined,
@@ -55,6 +60,14 @@ export function ChatMenu({
               {...onlineOnly}
             />
           )}
+          {canMarkSold && (
+            <OptionRow
+              label="Mark Sold"
+              icon={Tag}
+              onPress={() => menu.closeThen(saleSheet.open)}
+              {...onlineOnly}
+            />
+          )}
           <OptionRow
             label={isBlocked ? 'Unblock User' : 'Block User'}
             icon={Ban}
@@ -71,6 +84,7 @@ export function ChatMenu({
           />
         </View>
       </Sheet>
+      <SaleSheet sheet={saleSheet} conversation={conversation} />
       <ReportSheet controller={report} />
       <ConfirmSheet
         sheet={blockSheet}

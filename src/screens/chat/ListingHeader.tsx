@@ -25,7 +25,10 @@ export function ListingHeader({
     <ListingLink
       listing={listing}
       disabled={!canOpen}
-      style={[CARD_STYLE, tw`mx-margin flex-row items-center gap-3 p-2 pr-3`]}
+      style={[
+        CARD_STYLE,
+        tw`mx-margin mb-1 flex-row items-center gap-3 p-2 pr-3`,
+      ]}
     >
       <Photo uri={listing.thumbnailUrl} style={tw`size-12 rounded-xl`} />
       <View style={tw`flex-1`}>

@@ -11,6 +11,7 @@ import { selectIsOffline } from '../../store/connectivitySlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsConversationQueued } from '../../store/messageQueueSlice';
 import type { ChatMenuProps } from './ChatMenu';
+import { ReviewPrompt } from './ReviewPrompt';
 import type { ConversationProps } from './types';
 import { useReservation } from './useConversationAction';
 
@@ -43,7 +44,7 @@ function ReservationNotice({ conversation }: ConversationProps): ReactElement {
   );
 }
 
-/** Above the composer: first messages for a new conversation, or the seller's reservation. */
+/** Above the composer: the buyer's first messages or review, or the seller's reservation. */
 export function QuickActions({
   conversation,
   onMakeOffer,
@@ -59,6 +60,9 @@ export function QuickActions({
     return conversation.canReserve || conversation.isReservedForBuyer ? (
       <ReservationNotice conversation={conversation} />
     ) : null;
+  }
+  if (conversation.listing.status === 'sold') {
+    return <ReviewPrompt listing={conversation.listing} />;
   }
   if (lastSequence > 0 || hasWritten) {
     return null;
