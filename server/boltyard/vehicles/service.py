@@ -1,4 +1,7 @@
-"""A user's saved vehicles. A user who has any has exactly one selected."""
+"""A user's saved vehicles. A user who has any has exactly one selected.
+
+Each change locks the user's row, so that the limit and the single selection hold.
+"""
 
 import uuid
 from http import HTTPStatus
@@ -7,6 +10,7 @@ from sqlalchemy import delete, select, update
 
 from boltyard.accounts.models import User
 from boltyard.accounts.signals import account_deleted
+from boltyard.accounts.users import lock_user
 from boltyard.core.database import db
 from boltyard.core.errors import ApiError, NotFoundError
 from boltyard.vehicles.catalog import resolve_names
@@ -22,13 +26,8 @@ def list_vehicles(user: User) -> list[SavedVehicle]:
     return list(db.session.scalars(statement.order_by(SavedVehicle.created_at, SavedVehicle.id)))
 
 
-def lock_vehicles(user: User) -> None:
-    """Serialize the user's changes, so that the limit and the single selection hold."""
-    db.session.execute(select(User.id).filter_by(id=user.id).with_for_update(key_share=True))
-
-
 def load_vehicle(vehicle_id: uuid.UUID, user: User) -> SavedVehicle:
-    lock_vehicles(user)
+    lock_user(user)
     vehicle = db.session.get(SavedVehicle, vehicle_id)
     if vehicle is None or vehicle.user_id != user.id:
         raise NotFoundError("SavedVehicle", vehicle_id)
@@ -46,7 +45,7 @@ def find_duplicate(vehicle: SavedVehicle) -> SavedVehicle | None:
 
 def save_vehicle(user: User, creation: SavedVehicleCreation) -> None:
     """Add the vehicle unless it is already saved, and select it."""
-    lock_vehicles(user)
+    lock_user(user)
     [(make, model)] = resolve_names([(creation.make, creation.model)])
     vehicle = SavedVehicle(user_id=user.id, year=creation.year, make=make, model=model)
     duplicate = find_duplicate(vehicle)

@@ -1,8 +1,12 @@
 import pytest
 
 from boltyard.accounts.signals import account_deleted
+from boltyard.core.clock import get_current_time
 from boltyard.core.database import db
+from boltyard.core.errors import ApiError
+from boltyard.vehicles import service
 from boltyard.vehicles.models import SavedVehicle
+from boltyard.vehicles.requests import SavedVehicleCreation
 from tests.client import get_error_code, get_field_errors
 from tests.factories.accounts import UserFactory
 from tests.vehicles.steps import save_vehicle
@@ -80,3 +84,10 @@ def test_account_deletion_erases_the_vehicles(client, user):
     account_deleted.send(user=user)
 
     assert db.session.query(SavedVehicle).count() == 0
+
+
+def test_request_that_races_with_account_deletion_saves_no_vehicle():
+    user = UserFactory(deleted_at=get_current_time())
+
+    with pytest.raises(ApiError, match="was deleted"):
+        service.save_vehicle(user, SavedVehicleCreation(year=1995, make="Nissan", model="240SX"))
