@@ -56,3 +56,13 @@ def test_part_of_a_deleted_vehicle_stays_editable_without_its_link(client, donor
     response = client.patch(f"/listings/{part['id']}", json={"title": "Another title"})
 
     assert response.json["publicDonor"] is None
+
+
+def test_part_edited_while_its_vehicle_is_not_parted_out_keeps_its_link(client, donor):
+    part = publish_listing(client, donorListingId=str(donor.id))
+    client.patch(f"/listings/{donor.id}", json={"isPartOut": False})
+    client.patch(f"/listings/{part['id']}", json={"title": "Another title"})
+
+    client.patch(f"/listings/{donor.id}", json={"isPartOut": True})
+
+    assert list_item_ids(get_json(client, f"/listings/{donor.id}/parts")) == [part["id"]]
