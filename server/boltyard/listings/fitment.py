@@ -9,17 +9,18 @@ from boltyard.listings.attribute_fields import FitmentEntry
 from boltyard.listings.models import Listing, ListingFitment
 from boltyard.vehicles.catalog import resolve_names
 from boltyard.vehicles.models import SavedVehicle
-from boltyard.vehicles.names import NameExpression, is_same_name
+from boltyard.vehicles.names import NameExpression, build_series_key, is_same_name
 
 
 def build_fit_condition(
     year: SQLColumnExpression[int], make: NameExpression, model: NameExpression
 ) -> ColumnElement[bool]:
-    """The model must be equal: a part for a Corolla does not fit a Corolla Cross."""
+    """A part for a Corolla does not fit a Corolla Cross, but one for a 3 Series fits a 328i."""
+    model_keys = [func.normalize_name(model), build_series_key(make, model)]
     has_entry = exists().where(
         ListingFitment.listing_id == Listing.id,
         is_same_name(ListingFitment.make, make),
-        is_same_name(ListingFitment.model, model),
+        func.normalize_name(ListingFitment.model).in_(model_keys),
         func.coalesce(ListingFitment.first_year, year) <= year,
         func.coalesce(ListingFitment.last_year, year) >= year,
     )

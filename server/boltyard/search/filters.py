@@ -17,7 +17,7 @@ from boltyard.listings.models import Listing, MileageUnit
 from boltyard.search.criteria import Condition, Criteria
 from boltyard.search.models import IS_ACTIVE, IS_FREE
 from boltyard.search.requests import ListingFilters
-from boltyard.vehicles.names import is_same_name
+from boltyard.vehicles.names import build_series_key, is_same_name
 
 KM_PER_MILE = 1.609344
 
@@ -59,6 +59,7 @@ FILTER_CONDITIONS: dict[str, Condition] = {
         [
             func.normalize_name(Listing.vehicle_model),
             func.normalize_name(func.split_part(Listing.vehicle_model, " ", 1)),
+            build_series_key(Listing.vehicle_make, Listing.vehicle_model),
         ]
     ),
     "max_mileage": convert_to_km(Listing.vehicle_mileage, Listing.mileage_unit)
