@@ -17,16 +17,19 @@ import { selectIsOffline } from '../../store/connectivitySlice';
 import { useAppSelector } from '../../store/hooks';
 import { formatNumber, joinParts } from '../../utils/text';
 import { formatArea, formatFilterSummary } from '../search/savedSearches';
-import type { SavedSearchActions } from './useSavedSearchActions';
 
 export type SavedSearchCardProps = {
   search: SavedSearch;
-  actions: SavedSearchActions;
+  onOpen: () => void;
+  onToggleMuted: () => void;
+  onDelete: () => void;
 };
 
 export function SavedSearchCard({
   search,
-  actions,
+  onOpen,
+  onToggleMuted,
+  onDelete,
 }: SavedSearchCardProps): ReactElement {
   const { name, filters, area, isMuted, newMatchCount } = search;
   const isOffline = useAppSelector(selectIsOffline);
@@ -35,7 +38,7 @@ export function SavedSearchCard({
     <Card style={tw`mx-margin mb-3 flex-row items-center pr-1`}>
       <Touchable
         role="link"
-        onPress={() => actions.openSearch(search)}
+        onPress={onOpen}
         style={tw`min-h-20 flex-1 justify-center gap-1 py-3 pl-4 pr-1`}
       >
         <View style={tw`flex-row items-center gap-2`}>
@@ -74,7 +77,7 @@ export function SavedSearchCard({
         variant="plain"
         color={isMuted ? 'tertiary' : 'accent'}
         isDisabled={isOffline}
-        onPress={() => actions.toggleMuted(search)}
+        onPress={onToggleMuted}
       />
       <IconButton
         label={`Delete ${name}`}
@@ -82,7 +85,7 @@ export function SavedSearchCard({
         variant="plain"
         color="secondary"
         isDisabled={isOffline}
-        onPress={() => actions.deleteSearch(search)}
+        onPress={onDelete}
       />
     </Card>
   );

@@ -5,13 +5,18 @@ import { type ReactElement, useEffect, useEffectEvent } from 'react';
 
 import { useBottomInset } from '../../components/layout/useBottomInset';
 import { Button } from '../../components/ui/Button';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ErrorState } from '../../components/ui/ErrorState';
 import { Skeleton, SkeletonBlock } from '../../components/ui/Skeleton';
 import { useShowToast } from '../../components/ui/Toast';
+import { useItemSheet } from '../../components/ui/useItemSheet';
 import { tw } from '../../constants/theme';
 import type { RootScreenProps } from '../../navigation/types';
-import { useListSavedSearchesQuery } from '../../services/api/savedSearchesApi';
+import {
+  type SavedSearch,
+  useListSavedSearchesQuery,
+} from '../../services/api/savedSearchesApi';
 import { SavedSearchCard } from './SavedSearchCard';
 import { useSavedSearchActions } from './useSavedSearchActions';
 
@@ -54,6 +59,7 @@ export function SavedSearchList({
   const navigation =
     useNavigation<RootScreenProps<'SavedSearches'>['navigation']>();
   const actions = useSavedSearchActions();
+  const deletion = useItemSheet<SavedSearch>();
   const showToast = useShowToast();
   const bottomInset = useBottomInset();
   const { data, error, isFetching, isSuccess, refetch } =
@@ -89,16 +95,35 @@ export function SavedSearchList({
   if (data.items.length === 0) {
     return <EmptySavedSearches />;
   }
+  const { sheet, item: searchToDelete } = deletion;
   return (
-    <FlashList
-      data={data.items}
-      renderItem={({ item }) => (
-        <SavedSearchCard search={item} actions={actions} />
+    <>
+      <FlashList
+        data={data.items}
+        renderItem={({ item }) => (
+          <SavedSearchCard
+            search={item}
+            onOpen={() => actions.openSearch(item)}
+            onToggleMuted={() => actions.toggleMuted(item)}
+            onDelete={() => deletion.open(item)}
+          />
+        )}
+        keyExtractor={search => search.id}
+        // By default, a new search would arrive above the viewport.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom: bottomInset }}
+      />
+      {searchToDelete && (
+        <ConfirmSheet
+          sheet={sheet}
+          title="Delete this search?"
+          message={`You’ll stop hearing about new matches for “${searchToDelete.name}”.`}
+          confirmLabel="Delete search"
+          onConfirm={() =>
+            sheet.closeThen(() => actions.deleteSearch(searchToDelete))
+          }
+        />
       )}
-      keyExtractor={search => search.id}
-      // By default, a restored search would arrive above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingBottom: bottomInset }}
-    />
+    </>
   );
 }

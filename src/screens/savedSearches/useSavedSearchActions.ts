@@ -5,7 +5,6 @@ import {
   type SavedSearch,
   useDeleteSavedSearchMutation,
   useOpenSavedSearchMutation,
-  useSaveSearchMutation,
   useUpdateSavedSearchMutation,
 } from '../../services/api/savedSearchesApi';
 import { searchApi } from '../../services/api/searchApi';
@@ -50,24 +49,12 @@ export function useSavedSearchActions(): SavedSearchActions {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
   const showResults = useOpenSearch();
-  const [saveSearch] = useSaveSearchMutation();
   const [updateSearch] = useUpdateSavedSearchMutation();
   const [markOpened] = useOpenSavedSearchMutation();
   const [deleteSearch] = useDeleteSavedSearchMutation();
 
   const showError = (error: unknown): void =>
     showToast({ message: getErrorMessage(error), isError: true });
-  const offerUndo = ({ name, filters, area, isMuted }: SavedSearch): void =>
-    showToast({
-      message: 'Saved search deleted',
-      action: {
-        label: 'Undo',
-        onPress: () =>
-          void saveSearch({ name, filters, area, isMuted })
-            .unwrap()
-            .catch(showError),
-      },
-    });
 
   return {
     openSearch({ id, filters, area }) {
@@ -80,10 +67,10 @@ export function useSavedSearchActions(): SavedSearchActions {
     toggleMuted({ id, isMuted }) {
       updateSearch({ id, isMuted: !isMuted }).unwrap().catch(showError);
     },
-    deleteSearch(search) {
-      deleteSearch(search.id)
+    deleteSearch({ id }) {
+      deleteSearch(id)
         .unwrap()
-        .then(() => offerUndo(search), showError);
+        .then(() => showToast({ message: 'Saved search deleted' }), showError);
     },
   };
 }
