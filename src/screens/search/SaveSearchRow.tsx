@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Notice } from '../../components/ui/Notice';
 import { useShowToast } from '../../components/ui/Toast';
+import { useSheet } from '../../components/ui/useSheet';
 import { useVerifiedAction } from '../../hooks/useVerifiedAction';
 import { getErrorMessage } from '../../services/api/errors';
 import {
@@ -23,6 +24,7 @@ import {
   SAVED_SEARCH_BENEFIT,
   type SearchDefinition,
 } from './savedSearches';
+import { SpellingSheet } from './SpellingSheet';
 
 function useSearchDefinition(criteria: SearchCriteria): SearchDefinition {
   const { scope, place, radiusKm } = useAppSelector(selectArea);
@@ -36,17 +38,18 @@ function useSearchDefinition(criteria: SearchCriteria): SearchDefinition {
 
 export type SaveSearchRowProps = {
   criteria: SearchCriteria;
-  /** The results are for a corrected keyword, whereas alerts use the typed one. */
-  isCorrected: boolean;
+  /** The keyword that the results are for, if it differs from the typed one. */
+  correctedQuery: string | null | undefined;
 };
 
 /** Mount it anew for each search: it remembers which search it has saved. */
 export function SaveSearchRow({
   criteria,
-  isCorrected,
+  correctedQuery,
 }: SaveSearchRowProps): ReactElement {
   const navigation = useNavigation();
   const showToast = useShowToast();
+  const spellingSheet = useSheet();
   const runVerified = useVerifiedAction(SAVED_SEARCH_BENEFIT);
   const isVerified = useAppSelector(selectIsVerified);
   const isOffline = useAppSelector(selectIsOffline);
@@ -60,9 +63,13 @@ export function SaveSearchRow({
   );
 
   const openSavedSearches = (): void => navigation.navigate('SavedSearches');
-  const submitSearch = async (): Promise<void> => {
-    const name = formatSearchName(criteria);
-    const { data: saved, error } = await saveSearch({ ...definition, name });
+  const submitSearch = async (q: SearchCriteria['q']): Promise<void> => {
+    const filters = omitUnsetFilters({ ...definition.filters, q });
+    const { data: saved, error } = await saveSearch({
+      ...definition,
+      filters,
+      name: formatSearchName(filters),
+    });
     setSavedId(saved?.id);
     showToast(
       saved
@@ -70,6 +77,8 @@ export function SaveSearchRow({
         : { message: getErrorMessage(error), isError: true },
     );
   };
+  const saveWithQuery = (q: SearchCriteria['q']): void =>
+    runVerified(() => void submitSearch(q));
 
   if (savedSearch) {
     return (
@@ -81,18 +90,31 @@ export function SaveSearchRow({
       />
     );
   }
-  const subject = isCorrected ? `“${criteria.q}”` : 'new matches';
   return (
-    <Notice
-      icon={Bookmark}
-      message={
-        isOffline ? 'Connect to save this search' : `Get alerts for ${subject}`
-      }
-      action={{
-        label: isLoading ? 'Saving…' : 'Save search',
-        isDisabled: isOffline || isLoading,
-        onPress: () => runVerified(() => void submitSearch()),
-      }}
-    />
+    <>
+      <Notice
+        icon={Bookmark}
+        message={
+          isOffline
+            ? 'Connect to save this search'
+            : 'Get alerts for new matches'
+        }
+        action={{
+          label: isLoading ? 'Saving…' : 'Save search',
+          isDisabled: isOffline || isLoading,
+          onPress: correctedQuery
+            ? spellingSheet.open
+            : () => saveWithQuery(criteria.q),
+        }}
+      />
+      {criteria.q && correctedQuery ? (
+        <SpellingSheet
+          sheet={spellingSheet}
+          typedQuery={criteria.q}
+          correctedQuery={correctedQuery}
+          onSelect={saveWithQuery}
+        />
+      ) : null}
+    </>
   );
 }

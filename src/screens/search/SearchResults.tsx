@@ -88,7 +88,7 @@ export function SearchResults({ criteria }: SearchResultsProps): ReactElement {
             <View style={tw`px-margin pb-3`}>
               <SaveSearchRow
                 criteria={criteria}
-                isCorrected={Boolean(correctedQuery)}
+                correctedQuery={correctedQuery}
               />
             </View>
           }

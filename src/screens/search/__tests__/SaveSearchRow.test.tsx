@@ -46,6 +46,23 @@ it('saves the keyword, filters and area, without the sort', async () => {
   ]);
 });
 
+it.each([
+  ['Save as corrected', 'coilovers'],
+  ['Save as I typed it', 'coilovrs'],
+])('saves the spelling chosen with "%s"', async (label, q) => {
+  mockResults({ correctedQuery: 'coilovers' });
+  server.onGet(URL).reply(200, { items: [] });
+  server.onPost(URL).reply(200, buildSavedSearch());
+  await renderSearch({ q: 'coilovrs' }, { user: buildCurrentUser() });
+  await pressControl('Save search');
+
+  await pressControl(label);
+
+  expect(listRequestBodies('post', URL)).toEqual([
+    { name: q, filters: { q }, area: AREA },
+  ]);
+});
+
 it('recognizes a search that is already saved', async () => {
   await renderResults([buildSavedSearch({ area: AREA })]);
 
