@@ -35,10 +35,12 @@ export function VehicleFields({
   const [isVinShown, setIsVinShown] = useState(false);
 
   const fillDecoded = ({ year, make, model }: Schemas['DecodedVin']): void => {
+    const isOtherMake =
+      !!make && make.toLowerCase() !== value.make.trim().toLowerCase();
     onChange({
       year: String(year ?? value.year),
       make: make ?? value.make,
-      model: model ?? value.model,
+      model: model ?? (isOtherMake ? '' : value.model),
     });
     setSuggestedYears([]);
     setIsVinShown(model === null);

@@ -81,6 +81,20 @@ it('saves a decoded vehicle without its VIN', async () => {
   expect(listRequestBodies('post', '/me/vehicles')).toEqual([accord]);
 });
 
+it('clears the model when a VIN gives only another make', async () => {
+  server
+    .onPost('/vehicles/vin-decoding')
+    .reply(200, { year: null, make: 'Porsche', model: null });
+  await openAddSheet();
+  await enterText('Make', 'Nissan');
+  await enterText('Model', '240SX');
+  await pressControl('Fill in from a VIN');
+
+  await pressControl('Fill in');
+
+  expect(screen.getByLabelText('Model')).toHaveDisplayValue('');
+});
+
 it('shows why a VIN is malformed', async () => {
   server
     .onPost('/vehicles/vin-decoding')
