@@ -18,8 +18,12 @@ async function waitForFontsAndImages(page: Page) {
   );
 }
 
+/** react-native-web removes the role of a modal that another covers, but leaves aria-modal. */
+const COVERED_MODAL_SELECTOR = '[aria-modal]:not([role])';
+
 async function listAccessibilityViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
+    .exclude(COVERED_MODAL_SELECTOR)
     .options({ iframes: false, resultTypes: ['violations'] })
     .setLegacyMode()
     .analyze();
