@@ -1,9 +1,11 @@
+import re
 import runpy
 import subprocess
 import sys
 
 import pytest
 from flask import Flask, request
+from pydantic_settings import BaseSettings
 from socketio import Server, WSGIApp
 
 from boltyard.accounts.jasmin import JasminSmsSender
@@ -15,6 +17,7 @@ from boltyard.notifications.gorush import GorushPushSender
 from dev.settings import SERVER_DIRECTORY
 from tests.billing.keys import APP_STORE_KEY, GOOGLE_PLAY_KEY, encode_pem
 
+CONFIGURATION_PAGE_PATH = SERVER_DIRECTORY.parent / "docs" / "configuration.md"
 # The required variables and both stores. Starting the entry opens no connection.
 ENVIRONMENT = {
     "DATABASE_URL": "postgresql:///boltyard",
@@ -42,7 +45,7 @@ ENVIRONMENT = {
 
 
 @pytest.fixture(autouse=True)
-def environment(monkeypatch):
+def set_environment(monkeypatch):
     """A second real application would rebind the extensions that the other tests share."""
     monkeypatch.setattr("boltyard.app.create_app", create_bare_app)
     monkeypatch.setattr("boltyard.core.log_format.configure_logging", lambda _level: None)
@@ -144,10 +147,19 @@ def test_a_trailing_slash_of_the_public_url_is_removed(monkeypatch):
     assert load_entry().extensions["settings"].public_url == "https://boltyard.example"
 
 
-def test_an_unsupported_media_url_is_named(monkeypatch):
-    monkeypatch.setenv("MEDIA_URL", "gs://bucket")
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("MEDIA_URL", "gs://bucket"),
+        ("DATABASE_URL", "host=localhost dbname=boltyard"),
+        ("REDIS_URL", "localhost:6379"),
+        ("JASMIN_PASSWORD", "x" * 17),
+    ],
+)
+def test_an_unsupported_value_is_named(monkeypatch, name, value):
+    monkeypatch.setenv(name, value)
 
-    with pytest.raises(SystemExit, match="MEDIA_URL"):
+    with pytest.raises(SystemExit, match=name):
         load_entry()
 
 
@@ -172,3 +184,23 @@ def test_a_partly_configured_social_network_names_its_missing_variable(monkeypat
 
     with pytest.raises(SystemExit, match="FACEBOOK_PAGE_TOKEN"):
         load_entry()
+
+
+def list_concrete_classes(base):
+    """Return the product's subclasses of `base` that no other class of the product extends."""
+    subclasses = [cls for cls in base.__subclasses__() if cls.__module__.startswith("boltyard.")]
+    return [cls for subclass in subclasses for cls in list_concrete_classes(subclass)] or [base]
+
+
+def test_the_configuration_page_lists_exactly_the_variables():
+    load_entry()
+    expected_names = {
+        f"{settings_type.model_config['env_prefix']}{field_name.upper()}"
+        for settings_type in list_concrete_classes(BaseSettings)
+        for field_name in settings_type.model_fields
+    }
+
+    first_cells = re.findall(r"^\|([^|]+)\|", CONFIGURATION_PAGE_PATH.read_text(), re.MULTILINE)
+    documented_names = set(re.findall(r"`(?!AWS_)([A-Z0-9_]+)`", "".join(first_cells)))
+
+    assert documented_names == expected_names

@@ -3,10 +3,16 @@
 from dataclasses import dataclass
 
 import httpx
-from pydantic import HttpUrl, PositiveFloat, SecretStr
+from pydantic import Field, HttpUrl, PositiveFloat, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from boltyard.core.http_client import has_retryable_status, join_url, send_post_request
 from boltyard.core.integrations import PermanentDeliveryError, RetryableDeliveryError
+
+# The HTTP API refuses every request whose username or password is longer.
+MAX_CREDENTIAL_LENGTH = 16
+# These share the statuses 403 and 412 with permanent errors, so only their text identifies them.
+RETRYABLE_ERRORS = ("User throughput exceeded", "Failover route has no bound connectors")
 
 
 class JasminSettings(BaseSettings):
@@ -14,8 +20,8 @@ class JasminSettings(BaseSettings):
 
     # The HTTP API's base address, without /send.
     url: HttpUrl
-    username: str
-    password: SecretStr
+    username: str = Field(max_length=MAX_CREDENTIAL_LENGTH)
+    password: SecretStr = Field(max_length=MAX_CREDENTIAL_LENGTH)
     timeout_seconds: PositiveFloat = 10
 
 
@@ -29,19 +35,18 @@ class JasminSmsSender:
         if response.is_success and response.text.startswith("Success"):
             return
         message = f"Jasmin replied {response.status_code}"
-        if response.is_server_error or response.status_code == httpx.codes.TOO_MANY_REQUESTS:
+        if has_retryable_status(response) or any(
+            text in response.text for text in RETRYABLE_ERRORS
+        ):
             raise RetryableDeliveryError(message)
         raise PermanentDeliveryError(message)
 
     def post_message(self, phone: str, body: str) -> httpx.Response:
-        url = f"{str(self.settings.url).rstrip('/')}/send"
+        url = join_url(self.settings.url, "/send")
         form = {
             "username": self.settings.username,
             "password": self.settings.password.get_secret_value(),
             "to": phone,
             "content": body,
         }
-        try:
-            return httpx.post(url, data=form, timeout=self.settings.timeout_seconds)
-        except httpx.TransportError as error:
-            raise RetryableDeliveryError(f"The Jasmin request failed: {error!r}") from error
+        return send_post_request(url, self.settings.timeout_seconds, data=form)

@@ -2,6 +2,7 @@
 
 import smtplib
 import ssl
+from contextlib import suppress
 from dataclasses import dataclass
 from typing import Literal
 
@@ -35,6 +36,13 @@ class VerifiedConnection(Connection):
     def __init__(self, settings: SmtpSettings) -> None:
         super().__init__(current_app.extensions["mail"])
         self.settings = settings
+
+    def __exit__(self, *_exception_info: object) -> None:
+        """A failed QUIT must not repeat an accepted message or hide the reply to a refused one."""
+        if self.host is not None:
+            with suppress(OSError):
+                self.host.quit()
+            self.host.close()
 
     def configure_host(self) -> smtplib.SMTP:
         host = self.open_encrypted_host()

@@ -6,6 +6,7 @@ from http import HTTPStatus
 
 import httpx
 import jwt
+from pydantic import ValidationError
 from pydantic_settings import SettingsConfigDict
 
 from boltyard.billing.store_client import (
@@ -15,10 +16,16 @@ from boltyard.billing.store_client import (
     send_request,
     sign_token,
 )
-from boltyard.core.receipts import InvalidReceiptError, PaidTransaction, Receipt
+from boltyard.core.http_client import parse_body
+from boltyard.core.receipts import (
+    InvalidReceiptError,
+    PaidTransaction,
+    Receipt,
+    UnconfirmedReceiptError,
+)
 
-INVALID_TRANSACTION_ID_CODE = 4000006
-TRANSACTION_ID_NOT_FOUND_CODE = 4040010
+# InvalidTransactionIdError and TransactionIdNotFoundError.
+UNKNOWN_TRANSACTION_ERROR_CODES = {4000006, 4040010}
 
 
 class AppStoreSettings(StoreSettings):
@@ -49,11 +56,8 @@ class TransactionInfo(StoreReply):
 
 
 def is_unknown_transaction(response: httpx.Response) -> bool:
-    try:
-        error_code = ErrorReply.model_validate_json(response.content).error_code
-    except ValueError:
-        return False
-    return error_code in {INVALID_TRANSACTION_ID_CODE, TRANSACTION_ID_NOT_FOUND_CODE}
+    reply = parse_body(response, ErrorReply)
+    return reply is not None and reply.error_code in UNKNOWN_TRANSACTION_ERROR_CODES
 
 
 def decode_transaction(response: httpx.Response) -> TransactionInfo:
@@ -61,7 +65,11 @@ def decode_transaction(response: httpx.Response) -> TransactionInfo:
     if is_unknown_transaction(response):
         raise InvalidReceiptError("The App Store has no such transaction")
     token = parse_reply(response, TransactionReply).signed_transaction_info
-    return TransactionInfo.model_validate(jwt.decode(token, options={"verify_signature": False}))
+    try:
+        claims = jwt.decode(token, options={"verify_signature": False})
+        return TransactionInfo.model_validate(claims)
+    except (jwt.InvalidTokenError, ValidationError) as error:
+        raise UnconfirmedReceiptError("signedTransactionInfo is not a transaction") from error
 
 
 @dataclass(frozen=True)

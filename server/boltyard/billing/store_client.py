@@ -11,6 +11,7 @@ from pydantic.alias_generators import to_camel
 from pydantic_settings import BaseSettings
 
 from boltyard.core.clock import get_current_time
+from boltyard.core.http_client import parse_body
 from boltyard.core.receipts import UnconfirmedReceiptError
 
 TOKEN_LIFETIME = timedelta(minutes=5)
@@ -63,7 +64,7 @@ def require_success(response: httpx.Response) -> None:
 
 def parse_reply(response: httpx.Response, reply_type: type[Reply]) -> Reply:
     require_success(response)
-    try:
-        return reply_type.model_validate_json(response.content)
-    except ValueError as error:
-        raise UnconfirmedReceiptError(f"The reply is not a {reply_type.__name__}") from error
+    reply = parse_body(response, reply_type)
+    if reply is None:
+        raise UnconfirmedReceiptError(f"The reply is not a {reply_type.__name__}")
+    return reply

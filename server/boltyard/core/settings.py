@@ -9,12 +9,12 @@ from sqlalchemy import URL, make_url
 
 
 class Settings(BaseSettings):
-    database_url: str
+    database_url: str = Field(pattern=r"^postgres(ql)?://")
     # Connections of one process.
     database_pool_size: PositiveInt = 15
     # 0 disables it. Migrations and the worker are exempt.
     statement_timeout_seconds: NonNegativeInt = 10
-    redis_url: str
+    redis_url: str = Field(pattern=r"^rediss?://")
     secret_key: SecretStr = Field(min_length=32)
     # Origin of this server as phones and browsers address it.
     public_url: str = Field(pattern=r"^https?://[^/]+/?$")

@@ -4,9 +4,10 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 
 import httpx
-from pydantic import BaseModel, Field, HttpUrl, ValidationError
+from pydantic import BaseModel, Field, HttpUrl
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from boltyard.core.http_client import has_retryable_status, join_url, parse_body, send_post_request
 from boltyard.core.integrations import (
     DeviceToken,
     PermanentDeliveryError,
@@ -41,20 +42,22 @@ class GorushLogEntry(BaseModel):
 
 
 class GorushReply(BaseModel):
+    counts: int
     logs: list[GorushLogEntry] | None = None
 
 
 def read_delivery_error(response: httpx.Response) -> str:
     """Return the provider's error text, which is empty after a successful delivery."""
     message = f"Gorush replied {response.status_code}"
-    if response.is_server_error or response.status_code == httpx.codes.TOO_MANY_REQUESTS:
+    if has_retryable_status(response):
         raise RetryableDeliveryError(message)
     if not response.is_success:
         raise PermanentDeliveryError(message)
-    try:
-        reply = GorushReply.model_validate_json(response.content)
-    except ValidationError as error:
-        raise PermanentDeliveryError(f"{message} with an unexpected body") from error
+    reply = parse_body(response, GorushReply)
+    if reply is None:
+        raise PermanentDeliveryError(f"{message} with an unexpected body")
+    if reply.counts == 0:
+        raise PermanentDeliveryError("Gorush sent nothing: the token's platform is not enabled")
     return next((entry.error for entry in reply.logs or [] if entry.error), "")
 
 
@@ -92,10 +95,6 @@ class GorushPushSender:
         if token.platform is PushPlatform.IOS:
             # On Android, `topic` would address an FCM topic instead of the token.
             notification |= {"topic": self.settings.ios_bundle_id, "sound": "default"}
-        url = f"{str(self.settings.url).rstrip('/')}/api/push"
-        try:
-            return httpx.post(
-                url, json={"notifications": [notification]}, timeout=self.settings.timeout_seconds
-            )
-        except httpx.TransportError as error:
-            raise RetryableDeliveryError(f"The Gorush request failed: {error!r}") from error
+        url = join_url(self.settings.url, "/api/push")
+        body = {"notifications": [notification]}
+        return send_post_request(url, self.settings.timeout_seconds, json=body)

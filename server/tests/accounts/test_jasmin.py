@@ -33,11 +33,13 @@ def test_the_message_is_posted_as_a_form(httpserver):
         (403, 'Error "Authentication failure for username:boltyard"', PermanentDeliveryError),
         (412, 'Error "No route found"', PermanentDeliveryError),
         (200, "<html>Another service</html>", PermanentDeliveryError),
+        (403, 'Error "User throughput exceeded"', RetryableDeliveryError),
+        (412, 'Error "Failover route has no bound connectors"', RetryableDeliveryError),
         (429, "Too Many Requests", RetryableDeliveryError),
         (500, 'Error "Cannot send submit_sm"', RetryableDeliveryError),
     ],
 )
-def test_a_failure_is_classified_by_its_status(httpserver, status, body, expected_error):
+def test_a_failure_is_classified_by_its_reply(httpserver, status, body, expected_error):
     httpserver.expect_request("/send").respond_with_data(body, status)
 
     with pytest.raises(expected_error, match=str(status)):

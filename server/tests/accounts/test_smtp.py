@@ -22,6 +22,7 @@ class RecordingHandler:
         self.messages = []
         self.recipient_reply = "250 OK"
         self.data_reply = "250 OK"
+        self.is_quit_dropped = False
 
     async def handle_RCPT(self, _server, _session, envelope, address, _options):  # noqa: N802
         envelope.rcpt_tos.append(address)
@@ -30,6 +31,11 @@ class RecordingHandler:
     async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
         return self.data_reply
+
+    async def handle_QUIT(self, server, _session, _envelope):  # noqa: N802
+        if self.is_quit_dropped:
+            server.transport.abort()
+        return "221 Bye"
 
 
 def authenticate_client(_server, _session, _envelope, _mechanism, credentials):
@@ -42,21 +48,21 @@ def find_free_port():
 
 
 @pytest.fixture
-def authority(monkeypatch):
+def certificate_authority(monkeypatch):
     """A certificate authority that the default TLS context trusts."""
-    authority = trustme.CA()
-    with authority.cert_pem.tempfile() as path:
+    certificate_authority = trustme.CA()
+    with certificate_authority.cert_pem.tempfile() as path:
         monkeypatch.setenv("SSL_CERT_FILE", path)
-        yield authority
+        yield certificate_authority
 
 
 @pytest.fixture(params=["starttls", "tls"])
-def encryption(request):
+def encryption_mode(request):
     return request.param
 
 
 @pytest.fixture
-def start_server(request, encryption):
+def start_server(request, encryption_mode):
     def start_controller(certificate):
         context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
         certificate.configure_cert(context)
@@ -65,8 +71,8 @@ def start_server(request, encryption):
             hostname=HOST,
             port=find_free_port(),
             authenticator=authenticate_client,
-            auth_require_tls=encryption == "starttls",
-            **{"tls_context" if encryption == "starttls" else "ssl_context": context},
+            auth_require_tls=encryption_mode == "starttls",
+            **{"tls_context" if encryption_mode == "starttls" else "ssl_context": context},
         )
         controller.start()
         request.addfinalizer(controller.stop)
@@ -76,15 +82,15 @@ def start_server(request, encryption):
 
 
 @pytest.fixture
-def server(start_server, authority):
-    return start_server(authority.issue_cert(HOST))
+def smtp_server(start_server, certificate_authority):
+    return start_server(certificate_authority.issue_cert(HOST))
 
 
 @pytest.fixture
-def send_email(encryption):
+def send_email(encryption_mode):
     def send_to_port(port, **overrides):
         values = {"username": "boltyard", "password": "secret", "sender": SENDER} | overrides
-        settings = SmtpSettings(host=HOST, port=port, encryption=encryption, **values)
+        settings = SmtpSettings(host=HOST, port=port, encryption=encryption_mode, **values)
         app = Flask(__name__)
         Mail(app)
         with app.app_context():
@@ -93,12 +99,20 @@ def send_email(encryption):
     return send_to_port
 
 
-def test_the_message_is_delivered(server, send_email):
-    send_email(server.port)
+def test_the_message_is_delivered(smtp_server, send_email):
+    send_email(smtp_server.port)
 
-    [message] = server.handler.messages
+    [message] = smtp_server.handler.messages
     assert (message["From"], message["To"], message["Subject"]) == (SENDER, EMAIL, "Your code")
     assert message.get_content().strip() == "Grüße"
+
+
+def test_a_disconnect_after_the_acceptance_is_no_failure(smtp_server, send_email):
+    smtp_server.handler.is_quit_dropped = True
+
+    send_email(smtp_server.port)
+
+    assert len(smtp_server.handler.messages) == 1
 
 
 @pytest.mark.parametrize("reply_name", ["recipient_reply", "data_reply"])
@@ -107,31 +121,33 @@ def test_the_message_is_delivered(server, send_email):
     [("451 Try later", RetryableDeliveryError), ("550 Refused", PermanentDeliveryError)],
 )
 def test_a_failure_is_classified_by_its_reply(
-    server, send_email, reply_name, reply, expected_error
+    smtp_server, send_email, reply_name, reply, expected_error
 ):
-    setattr(server.handler, reply_name, reply)
+    setattr(smtp_server.handler, reply_name, reply)
 
     with pytest.raises(expected_error, match=reply[:3]):
-        send_email(server.port)
+        send_email(smtp_server.port)
 
 
-def test_an_incorrect_password_is_permanent(server, send_email):
+def test_an_incorrect_password_is_permanent(smtp_server, send_email):
     with pytest.raises(PermanentDeliveryError, match="535"):
-        send_email(server.port, password="incorrect")
+        send_email(smtp_server.port, password="incorrect")
 
 
 def test_an_untrusted_certificate_is_rejected(start_server, send_email):
-    server = start_server(trustme.CA().issue_cert(HOST))
+    smtp_server = start_server(trustme.CA().issue_cert(HOST))
 
     with pytest.raises(RetryableDeliveryError, match="CERTIFICATE_VERIFY_FAILED"):
-        send_email(server.port)
+        send_email(smtp_server.port)
 
 
-def test_a_certificate_for_another_host_is_rejected(start_server, authority, send_email):
-    server = start_server(authority.issue_cert("other.example"))
+def test_a_certificate_for_another_host_is_rejected(
+    start_server, certificate_authority, send_email
+):
+    smtp_server = start_server(certificate_authority.issue_cert("other.example"))
 
     with pytest.raises(RetryableDeliveryError, match="mismatch"):
-        send_email(server.port)
+        send_email(smtp_server.port)
 
 
 def test_a_timeout_is_retryable(send_email):

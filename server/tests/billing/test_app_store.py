@@ -130,3 +130,11 @@ def test_a_timeout_is_retryable(verify_receipt):
         pytest.raises(UnconfirmedReceiptError, match="Timeout"),
     ):
         verify_receipt(url=f"http://127.0.0.1:{listener.getsockname()[1]}", timeout_seconds=0.05)
+
+
+@pytest.mark.parametrize("reply", [{"signedTransactionInfo": ""}, build_reply(productId=None)])
+def test_a_malformed_transaction_is_retryable(httpserver, verify_receipt, reply):
+    httpserver.expect_request(PRODUCTION_PATH).respond_with_json(reply)
+
+    with pytest.raises(UnconfirmedReceiptError, match="signedTransactionInfo"):
+        verify_receipt()

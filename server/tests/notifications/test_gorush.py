@@ -17,7 +17,7 @@ SUCCESS_REPLY = {"counts": 1, "logs": [], "success": "ok"}
 
 
 @pytest.fixture
-def send(httpserver):
+def send_push(httpserver):
     sender = GorushPushSender(GorushSettings(url=httpserver.url_for("/")))
     return lambda *tokens: sender.send(tokens, "Dani", "Hello", {"targetId": "1"})
 
@@ -34,24 +34,26 @@ def build_failure_reply(error_text):
         (ANDROID_TOKEN, {"platform": 2}),
     ],
 )
-def test_push_is_posted_in_the_format_of_its_platform(httpserver, send, token, expected_fields):
+def test_push_is_posted_in_the_format_of_its_platform(
+    httpserver, send_push, token, expected_fields
+):
     content = {"title": "Dani", "message": "Hello", "data": {"targetId": "1"}}
     body = {"notifications": [{"tokens": [token.value], **content, **expected_fields}]}
     httpserver.expect_request("/api/push", "POST", json=body).respond_with_json(SUCCESS_REPLY)
 
-    assert send(token) == []
+    assert send_push(token) == []
 
 
 @pytest.mark.parametrize(
     "error_text", ["BadDeviceToken", "Unregistered", "Requested entity was not found."]
 )
-def test_only_the_invalid_token_is_returned(httpserver, send, error_text):
+def test_only_the_invalid_token_is_returned(httpserver, send_push, error_text):
     httpserver.expect_ordered_request("/api/push").respond_with_json(SUCCESS_REPLY)
     httpserver.expect_ordered_request("/api/push").respond_with_json(
         build_failure_reply(error_text)
     )
 
-    assert send(IOS_TOKEN, ANDROID_TOKEN) == [ANDROID_TOKEN]
+    assert send_push(IOS_TOKEN, ANDROID_TOKEN) == [ANDROID_TOKEN]
 
 
 @pytest.mark.parametrize(
@@ -63,18 +65,19 @@ def test_only_the_invalid_token_is_returned(httpserver, send, error_text):
         (200, build_failure_reply("max capacity reached"), RetryableDeliveryError),
         (400, {"code": 400, "message": "Missing notifications field."}, PermanentDeliveryError),
         (200, build_failure_reply("PayloadTooLarge"), PermanentDeliveryError),
+        (200, SUCCESS_REPLY | {"counts": 0}, PermanentDeliveryError),
         (200, "not a Gorush reply", PermanentDeliveryError),
     ],
 )
-def test_failure_is_classified(httpserver, send, status, reply, expected_error):
+def test_failure_is_classified(httpserver, send_push, status, reply, expected_error):
     httpserver.expect_request("/api/push").respond_with_json(reply, status)
 
     with pytest.raises(expected_error):
-        send(IOS_TOKEN)
+        send_push(IOS_TOKEN)
 
 
-def test_timeout_is_retryable(send, monkeypatch):
-    monkeypatch.setattr(httpx, "post", Mock(side_effect=httpx.ReadTimeout("Timed out")))
+def test_timeout_is_retryable(send_push, monkeypatch):
+    monkeypatch.setattr(httpx.Client, "post", Mock(side_effect=httpx.ReadTimeout("Timed out")))
 
     with pytest.raises(RetryableDeliveryError):
-        send(IOS_TOKEN)
+        send_push(IOS_TOKEN)

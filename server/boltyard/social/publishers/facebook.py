@@ -4,13 +4,9 @@ import httpx
 from pydantic import BaseModel, HttpUrl, SecretStr
 from pydantic_settings import SettingsConfigDict
 
+from boltyard.core.http_client import parse_body
 from boltyard.core.integrations import SocialPost
-from boltyard.social.publishers.base import (
-    CreatedPost,
-    HttpPublisher,
-    PublisherSettings,
-    parse_body,
-)
+from boltyard.social.publishers.base import CreatedPost, HttpPublisher, PublisherSettings
 
 # Outages, rate limits and temporary blocks. The HTTP status does not identify them.
 RETRYABLE_ERROR_CODES = {1, 2, 4, 17, 32, 341, 368, 613, 80001}

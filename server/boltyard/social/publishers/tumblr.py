@@ -4,8 +4,9 @@ import httpx
 from pydantic import BaseModel, HttpUrl
 from pydantic_settings import SettingsConfigDict
 
+from boltyard.core.http_client import parse_body
 from boltyard.core.integrations import SocialPost
-from boltyard.social.publishers.base import CreatedPost, HttpPublisher, parse_body
+from boltyard.social.publishers.base import CreatedPost, HttpPublisher
 from boltyard.social.publishers.oauth1 import OAuth1Settings, build_oauth1_headers
 
 TAGS = "boltyard,cars,car parts"
