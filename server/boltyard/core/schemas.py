@@ -15,6 +15,8 @@ from pydantic import (
 from pydantic.alias_generators import to_camel
 
 LONE_SURROGATE_PATTERN = re.compile(r"[\ud800-\udfff]")
+# Consecutive combining marks, as in Unicode's stream-safe format. NFC sorts them in quadratic time.
+MAX_MARK_COUNT = 30
 
 
 class RequestModel(BaseModel):
@@ -50,6 +52,11 @@ def replace_error_message(message: str) -> WrapValidator:
     return WrapValidator(validate)
 
 
+def has_excess_marks(text: str) -> bool:
+    categories = "".join(unicodedata.category(character)[0] for character in text)
+    return "M" * (MAX_MARK_COUNT + 1) in categories
+
+
 def normalize_multiline_text(value: Any) -> Any:
     """Compose to NFC, trim, unify line breaks, and reject what PostgreSQL cannot store."""
     if not isinstance(value, str):
@@ -58,6 +65,8 @@ def normalize_multiline_text(value: Any) -> Any:
         raise ValueError("Text must not contain the NUL character")
     if LONE_SURROGATE_PATTERN.search(value):
         raise ValueError("Text must not contain an incomplete character")
+    if not value.isascii() and has_excess_marks(value):
+        raise ValueError(f"Use at most {MAX_MARK_COUNT} accents on one letter")
     return "\n".join(unicodedata.normalize("NFC", value).strip().splitlines())
 
 

@@ -39,3 +39,10 @@ def test_form_with_too_many_parts_is_refused(client):
     files = [(io.BytesIO(b"a"), "a.jpg") for _ in range(MAX_FORM_PART_COUNT + 1)]
 
     assert client.post("/images", data={"file": files}).status_code == 413
+
+
+@pytest.mark.parametrize(("mark_count", "expected_status"), [(30, 200), (31, 422)])
+def test_combining_marks_on_one_letter_are_limited(client, mark_count, expected_status):
+    response = client.patch("/me", json={"displayName": "Mo" + "\u0316" * mark_count})
+
+    assert response.status_code == expected_status
