@@ -79,8 +79,10 @@ for (const { name, apiPath, openScreen } of SCREEN_CASES) {
     await getButton(page, 'Retry').waitFor();
     await captureScreen(page, `${name}-error`);
 
+    await page.unrouteAll();
     await page.context().setOffline(true);
-    await page.getByRole('status').getByText('Offline').waitFor();
-    await captureScreen(page, `${name}-error-offline`);
+    await getButton(page, 'Retry').click();
+    await page.getByText(/^You’re offline/).waitFor();
+    await captureScreen(page, `${name}-offline-uncached`);
   });
 }

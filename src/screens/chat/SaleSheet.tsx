@@ -4,6 +4,7 @@ import { getPublicName } from '../../components/account/publicName';
 import { FeaturedWarning } from '../../components/owner/FeaturedWarning';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import type { SheetController } from '../../components/ui/useSheet';
+import { useGetListingQuery } from '../../services/api/listingsApi';
 import { useMarkListingSoldMutation } from '../../services/api/myListingsApi';
 import type { ConversationProps } from './types';
 import { useConversationAction } from './useConversationAction';
@@ -16,6 +17,10 @@ export function SaleSheet({
   conversation: { id, listing, buyerId, counterpart },
 }: SaleSheetProps): ReactElement {
   const [markListingSold] = useMarkListingSoldMutation();
+  // A card lacks `featuredUntil`.
+  const { currentData: detail } = useGetListingQuery(listing.id, {
+    skip: !sheet.isOpen || !listing.isFeatured,
+  });
   const { run } = useConversationAction(id);
   const confirmSale = (): void => {
     sheet.close();
@@ -34,7 +39,7 @@ export function SaleSheet({
       confirmVariant="primary"
       onConfirm={confirmSale}
     >
-      <FeaturedWarning listing={listing} />
+      {detail && <FeaturedWarning listing={detail} />}
     </ConfirmSheet>
   );
 }

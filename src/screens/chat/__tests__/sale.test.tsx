@@ -40,6 +40,21 @@ it('marks the listing as sold to the conversation’s buyer', async () => {
   expect(listRequestBodies('post', SALE_URL)).toEqual([{ buyerId: 'buyer-1' }]);
 });
 
+it('warns that the sale ends a featured period', async () => {
+  const listing = buildListing({
+    isFeatured: true,
+    featuredUntil: '2030-01-15T12:00:00Z',
+  });
+  server.onGet('/listings/listing-1').reply(200, listing);
+  await openChat({ role: 'seller', listing });
+
+  await pressControl('More options');
+  await pressControl('Mark Sold');
+  await advanceTimers();
+
+  expect(screen.getByText(/featured until Jan 15/)).toBeOnTheScreen();
+});
+
 it('leads a buyer from a sold listing’s chat to the review form', async () => {
   server.onGet(REVIEWS_URL).reply(200, buildReviewPage([]));
   const { navigation } = await openChat({ listing: SOLD_LISTING });
