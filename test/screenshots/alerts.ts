@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import {
   captureScreen,
+  captureSheet,
   createListing,
   createUser,
   expect,
@@ -81,13 +82,17 @@ test('saved searches', async ({ page, consoleMonitor }) => {
   await getButton(page, /^Saved searches/).click();
   await captureText(page, /\d new/, 'saved-searches');
   await getButton(page, 'Delete sr20det').click();
-  await captureText(page, 'Undo', 'saved-searches-deleted');
+  await captureSheet(page, 'saved-searches-delete');
+  await getButton(page, 'Delete search').click();
+  await captureText(page, 'Saved search deleted', 'saved-searches-deleted');
 
   await getCards(page, 'Wheels').click();
   await captureText(page, /Alerts are on/, 'saved-searches-opened');
-  await submitKeyword(page, 'forged');
-  await captureText(page, 'Save search', 'saved-searches-row');
+  await submitKeyword(page, 'forgd');
+  await captureText(page, /Showing results for/, 'saved-searches-row');
   await getButton(page, 'Save search').click();
+  await captureSheet(page, 'saved-searches-spelling');
+  await getButton(page, 'Save as corrected').click();
   await getButton(page, 'Manage').click();
 
   consoleMonitor.allowFailedRequests();

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import {
   captureScreen,
+  captureSheet,
   createUser,
   openApp,
   signInDemoUser,
@@ -19,12 +20,6 @@ import {
   submitKeyword,
 } from '../e2e/support/search';
 import { openGarage, waitForSheetToClose } from '../e2e/support/vehicles';
-
-/** Hovering waits until the sheet has stopped moving. */
-async function captureSheet(page: Page, name: string) {
-  await page.getByRole('dialog').last().getByRole('heading').hover();
-  await captureScreen(page, name);
-}
 
 async function scrollToTop(page: Page, text: string) {
   await page
@@ -88,6 +83,8 @@ test('wheel filters', async ({ page }) => {
     .getByRole('checkbox', { name: 'Wheels' })
     .click();
   await getButton(page, /^Bolt pattern:/).click();
+  await page.getByRole('radio', { name: '5×114.3' }).waitFor();
+  await captureSheet(page, 'fitment-bolt-pattern');
   await page.getByRole('radio', { name: '5×114.3' }).click();
   await getTextbox(page, 'Min offset').fill('10');
   await getButton(page, /^Show \d/).waitFor();

@@ -49,3 +49,9 @@ export async function captureScreen(page: Page, name: string) {
     .soft(await listAccessibilityViolations(page), `axe violations on ${name}`)
     .toEqual([]);
 }
+
+/** Hovering waits until the topmost sheet has stopped moving. */
+export async function captureSheet(page: Page, name: string) {
+  await page.getByRole('dialog').last().getByRole('heading').hover();
+  await captureScreen(page, name);
+}

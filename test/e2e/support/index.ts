@@ -1,7 +1,7 @@
 export { expect } from '@playwright/test';
 
 export { createApiClient, listOutboxMessages, waitForCode } from './api';
-export { captureScreen } from './captureScreen';
+export { captureScreen, captureSheet } from './captureScreen';
 export { test } from './fixtures';
 export { createListing, PHOTO_PATHS, uploadPhoto } from './listings';
 export { choosePhotos, openApp } from './preview';
