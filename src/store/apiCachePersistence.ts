@@ -1,7 +1,7 @@
 import type { Reducer } from '@reduxjs/toolkit';
 import { QueryStatus } from '@reduxjs/toolkit/query';
 import { createTransform, persistReducer } from 'redux-persist';
-import * as v from 'valibot';
+import * as s from 'superstruct';
 
 import type { KeyValueStorage } from '../platform/types';
 import { api, API_CACHE_KEY } from '../services/api/api';
@@ -15,12 +15,12 @@ export const MAX_CACHE_CHARACTER_COUNT = 500_000;
 const MAX_STORED_PAGE_COUNT = 2;
 const WRITE_INTERVAL_MS = 500;
 
-const storedCacheSchema = v.object({
-  _persist: v.object({ version: v.literal(CACHE_VERSION) }),
-  api: v.object({
-    queries: v.record(v.string(), v.object({ endpointName: v.string() })),
-    mutations: v.object({}),
-    provided: v.object({ tags: v.object({}), keys: v.object({}) }),
+const storedCacheSchema = s.type({
+  _persist: s.type({ version: s.literal(CACHE_VERSION) }),
+  api: s.type({
+    queries: s.record(s.string(), s.type({ endpointName: s.string() })),
+    mutations: s.type({}),
+    provided: s.type({ tags: s.type({}), keys: s.type({}) }),
   }),
 });
 
@@ -121,7 +121,7 @@ export function persistApiCache<State>(
       // The API's own reducer merges the stored entries, through extractRehydrationInfo.
       stateReconciler: false,
       migrate: state =>
-        Promise.resolve(v.is(storedCacheSchema, state) ? state : undefined),
+        Promise.resolve(s.is(state, storedCacheSchema) ? state : undefined),
     },
     rootReducer,
   );
