@@ -1,5 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import {
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+} from 'react';
 import { type ScrollViewProps, View } from 'react-native';
 import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
 
@@ -63,23 +69,27 @@ export function MessageList({
     }
   }, [lastQueuedKey]);
 
-  const renderItem = ({ item }: { item: TimelineItem }): ReactElement => (
-    <View style={tw`px-margin pb-2`}>
-      {item.startsDay && (
-        <Text variant="label" color="tertiary" style={tw`py-3 text-center`}>
-          {formatDay(item.message.createdAt)}
-        </Text>
-      )}
-      {item.type === 'queued' ? (
-        <QueuedMessageRow message={item.message} />
-      ) : (
-        <SentMessageRow
-          item={item}
-          conversation={conversation}
-          onCounter={onCounter}
-        />
-      )}
-    </View>
+  // FlashList renders every mounted row again when this function changes.
+  const renderItem = useCallback(
+    ({ item }: { item: TimelineItem }): ReactElement => (
+      <View style={tw`px-margin pb-2`}>
+        {item.startsDay && (
+          <Text variant="label" color="tertiary" style={tw`py-3 text-center`}>
+            {formatDay(item.message.createdAt)}
+          </Text>
+        )}
+        {item.type === 'queued' ? (
+          <QueuedMessageRow message={item.message} />
+        ) : (
+          <SentMessageRow
+            item={item}
+            conversation={conversation}
+            onCounter={onCounter}
+          />
+        )}
+      </View>
+    ),
+    [conversation, onCounter],
   );
 
   return (

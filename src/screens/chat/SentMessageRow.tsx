@@ -35,11 +35,13 @@ export function SentMessageRow({
   conversation,
   onCounter,
 }: SentMessageRowProps): ReactElement {
-  const time = formatTime(message.createdAt);
   if (!BUBBLE_KINDS.includes(message.kind)) {
     return (
       <Text variant="secondary" color="secondary" style={tw`py-1 text-center`}>
-        {joinParts(describeMessage(message, isOwn), time)}
+        {joinParts(
+          describeMessage(message, isOwn),
+          formatTime(message.createdAt),
+        )}
       </Text>
     );
   }
@@ -59,7 +61,10 @@ export function SentMessageRow({
       {footer && (
         <MessageFooter
           {...FOOTERS[footer]}
-          label={joinParts(FOOTERS[footer].label, time)}
+          label={joinParts(
+            FOOTERS[footer].label,
+            formatTime(message.createdAt),
+          )}
         />
       )}
     </View>
