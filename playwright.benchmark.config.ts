@@ -1,0 +1,10 @@
+import { defineConfig } from '@playwright/test';
+
+import e2eConfig from './playwright.config';
+
+export default defineConfig({
+  ...e2eConfig,
+  testDir: 'test/benchmarks',
+  testMatch: 'screens.ts',
+  timeout: 600_000,
+});
