@@ -1,10 +1,10 @@
-import type { PushService } from '../../src/platform/push';
+import type { PushAdapter } from '../../src/platform/push';
 
 const TOKEN_KEY = 'preview.pushToken';
 const TAP_EVENT_NAME = 'preview.pushTap';
 
 /** The pushes appear in the server's outbox. A CustomEvent whose detail is a push's data stands for a tap. */
-export const push: PushService = {
+export const push: PushAdapter = {
   getToken() {
     const token =
       localStorage.getItem(TOKEN_KEY) ??

@@ -17,7 +17,7 @@ import type { AppStore } from '../store/types';
 
 const user = buildCurrentUser();
 
-function disconnect(store: AppStore) {
+function disconnectNetwork(store: AppStore) {
   act(() => void store.dispatch(networkChanged(false)));
 }
 
@@ -42,7 +42,7 @@ it.each([
   async (label, overrides) => {
     const store = await openChat(overrides);
 
-    disconnect(store);
+    disconnectNetwork(store);
 
     expect(getButton(label)).toBeDisabled();
   },
@@ -53,7 +53,7 @@ it('disables a confirmation that was open when the connection dropped', async ()
   await pressControl('More options');
   await pressControl('Block User');
 
-  disconnect(store);
+  disconnectNetwork(store);
 
   expect(getButton('Connect to block')).toBeDisabled();
 });
@@ -64,7 +64,7 @@ it('disables saving a car', async () => {
   await advanceTimers();
   await pressControl('Add a car');
 
-  disconnect(store);
+  disconnectNetwork(store);
 
   expect(getButton('Connect to save')).toBeDisabled();
 });
@@ -74,7 +74,7 @@ it('disables Mark all read, and says why', async () => {
   const { store } = await renderScreen('Notifications', undefined, { user });
   await advanceTimers();
 
-  disconnect(store);
+  disconnectNetwork(store);
 
   expect(getButton('Mark all read')).toBeDisabled();
   expect(screen.getByText('Connect to mark as read')).toBeVisible();
@@ -87,7 +87,7 @@ it('disables the seller’s actions on a listing, and says why', async () => {
   const { store } = await renderScreen('ListingDetail', params, { user });
   await advanceTimers();
 
-  disconnect(store);
+  disconnectNetwork(store);
 
   expect(getButton('Mark Sold')).toBeDisabled();
   expect(screen.getByText('Connect to make changes')).toBeVisible();

@@ -19,11 +19,8 @@ export const LIMITS = {
   description: { maxLength: 5000 },
   tags: { maxItems: 10, items: { minLength: 2, maxLength: 24 } },
   youtubeUrl: { maxLength: 500 },
-} as const;
-
-export const MAX_MESSAGE_LENGTH = 2000;
-
-export const TRUST_LIMITS = {
   reviewText: { minLength: 10, maxLength: 1000 },
   reportNote: { maxLength: 500 },
 } as const;
+
+export const MAX_MESSAGE_LENGTH = 2000;

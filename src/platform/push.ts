@@ -1,6 +1,6 @@
 export type PushToken = { token: string; platform: 'ios' | 'android' };
 
-export type PushService = {
+export type PushAdapter = {
   /** Requires the notifications permission. Null when the system issues no token. */
   getToken: () => Promise<PushToken | null>;
   /**

@@ -8,7 +8,7 @@ import type {
   PhotoPicker,
 } from './photos';
 
-import type { PushService } from './push';
+import type { PushAdapter } from './push';
 import type { PagerProps, WebViewProps } from './views';
 import type { Billing } from './billing';
 import type { ShareLink } from './sharing';
@@ -74,7 +74,7 @@ export type PlatformServices = {
   permissions: Permissions;
   location: Location;
   /** Null on a system that cannot receive pushes. */
-  push: PushService | null;
+  push: PushAdapter | null;
   photoPicker: PhotoPicker;
   imageResizer: ImageResizer;
   photoFiles: PhotoFiles;

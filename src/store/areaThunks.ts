@@ -52,7 +52,7 @@ function locateDevice(): AppThunk<Promise<void>> {
   };
 }
 
-function followDevice(place: AreaPlace): AppThunk<Promise<void>> {
+function refreshDevicePlace(place: AreaPlace): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { platform }) => {
     const position = await findPosition(platform);
     if (position && computeDistanceKm(place, position) >= MIN_MOVEMENT_KM) {
@@ -94,7 +94,7 @@ export function synchronizeArea(): AppThunk<Promise<void>> {
     } else if (status === 'granted') {
       dispatch(locationFailureCleared());
       if (place) {
-        await dispatch(followDevice(place));
+        await dispatch(refreshDevicePlace(place));
       }
     }
   };

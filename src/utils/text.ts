@@ -14,6 +14,11 @@ export function formatCount(
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
+/** Counts code points, as the server's length limits do. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
 /** Joins the parts that are present with a middle dot. */
 export function joinParts(
   ...parts: (string | null | undefined | false)[]

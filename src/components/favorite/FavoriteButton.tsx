@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 
 import { tw } from '../../constants/theme';
 import { useVerifiedAction } from '../../hooks/useVerifiedAction';
-import { getErrorMessage } from '../../services/api/errors';
 import { selectIsOffline } from '../../store/connectivitySlice';
 import { changeFavorite, selectIsFavorite } from '../../store/favoriteThunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { IconButton, type IconButtonProps } from '../ui/IconButton';
 import { useShowToast } from '../ui/Toast';
+import { useShowError } from '../ui/useShowError';
 
 export const FAVORITES_BENEFIT =
   'Keep the listings you like, and hear when their prices drop.';
@@ -26,6 +26,7 @@ export function FavoriteButton({
 }: FavoriteButtonProps): ReactElement {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
+  const showError = useShowError();
   const runVerified = useVerifiedAction(FAVORITES_BENEFIT);
   const isOffline = useAppSelector(selectIsOffline);
   const isFavorite = useAppSelector(state =>
@@ -33,9 +34,7 @@ export function FavoriteButton({
   );
 
   const setFavorite = (value: boolean): void => {
-    dispatch(changeFavorite({ listingId, isFavorite: value })).catch(error =>
-      showToast({ message: getErrorMessage(error), isError: true }),
-    );
+    dispatch(changeFavorite({ listingId, isFavorite: value })).catch(showError);
   };
   const toggleFavorite = (): void => {
     if (isOffline) {

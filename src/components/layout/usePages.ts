@@ -1,8 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { getErrorMessage } from '../../services/api/errors';
 import { type Cursor, flattenPages } from '../../services/api/pagination';
-import { useShowToast } from '../ui/Toast';
+import { useShowError } from '../ui/useShowError';
 
 /** The result of any infinite query hook with cursor pagination. */
 export type PagedQuery<Item> = {
@@ -29,7 +28,7 @@ export type Pages<Item> = {
 export function usePages<Item>(query: PagedQuery<Item>): Pages<Item> {
   const { currentData, hasNextPage, isFetching, isError, fetchNextPage } =
     query;
-  const showToast = useShowToast();
+  const showError = useShowError();
   const items = useMemo(() => flattenPages(currentData), [currentData]);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -52,7 +51,7 @@ export function usePages<Item>(query: PagedQuery<Item>): Pages<Item> {
     const { error } = await query.refetch({ refetchCachedPages: false });
     setIsRefreshing(false);
     if (error) {
-      showToast({ message: getErrorMessage(error), isError: true });
+      showError(error);
     }
   };
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { ListingFormValues } from '../../store/listingFormValues';
+import { countCharacters } from '../../utils/text';
 import { TextField, type TextFieldProps } from '../ui/TextField';
 import { FieldCounter } from './FieldCounter';
 import {
@@ -34,7 +35,7 @@ export function ListingTextField({
   return (
     <ListingField name={name} validate={validate} style={style}>
       {({ value, onChange, error }) => {
-        const length = Array.from(value).length;
+        const length = countCharacters(value);
         return (
           <TextField
             value={value}

@@ -1,4 +1,5 @@
 import { LIMITS } from '../../constants/limits';
+import { countCharacters } from '../../utils/text';
 
 export const TAG_SEPARATOR_PATTERN = /[,，、\n]/;
 
@@ -19,7 +20,7 @@ export function mergeTags(tags: string[], text: string): string[] {
 export function validateTags(tags: string[]): string | undefined {
   const { maxItems, items } = LIMITS.tags;
   const invalidTag = tags.find(tag => {
-    const length = Array.from(tag).length;
+    const length = countCharacters(tag);
     return length < items.minLength || length > items.maxLength;
   });
   if (invalidTag !== undefined) {

@@ -1,20 +1,16 @@
 import { LIMITS } from '../../constants/limits';
 import { parseWholeNumber } from '../../utils/numberInput';
 import { parsePrice, type PriceFormat } from '../../utils/priceInput';
-import { formatNumber } from '../../utils/text';
+import { countCharacters, formatNumber } from '../../utils/text';
 import { OFFSET_ERROR, parseOffset } from '../../utils/wheels';
 import { parseVideoId } from '../../utils/youtubeLink';
 
 // Each validator returns the message to show at its field, or undefined for a valid value.
 
-/** Counts code points after collapsing spaces, as the server does. */
-function countCharacters(text: string): number {
-  return Array.from(text.trim().replace(/\s+/g, ' ')).length;
-}
-
 export function validateTitle(title: string): string | undefined {
   const { minLength, maxLength } = LIMITS.title;
-  const length = countCharacters(title);
+  // The server collapses spaces before it counts.
+  const length = countCharacters(title.trim().replace(/\s+/g, ' '));
   return length < minLength || length > maxLength
     ? `Enter a title of ${minLength} to ${maxLength} characters`
     : undefined;
@@ -22,7 +18,7 @@ export function validateTitle(title: string): string | undefined {
 
 export function validateDescription(description: string): string | undefined {
   const { maxLength } = LIMITS.description;
-  return Array.from(description.trim()).length > maxLength
+  return countCharacters(description.trim()) > maxLength
     ? `Use at most ${formatNumber(maxLength)} characters`
     : undefined;
 }

@@ -34,7 +34,7 @@ export function panInDirection(viewport: Viewport, direction: Point): void {
 }
 
 /** Pans the least distance that lifts a place above the lowest `coveredHeight` points of the viewport. */
-export function revealPlace(
+export function revealCoordinates(
   viewport: Viewport,
   coordinates: Coordinates,
   coveredHeight: number,
@@ -60,7 +60,7 @@ function isNearby(viewport: Viewport, target: Camera): boolean {
 }
 
 /** Animates to a nearby place, and jumps to a distant one. */
-export function centerOnPlace(
+export function centerOnCoordinates(
   viewport: Viewport,
   coordinates: Coordinates,
   zoom = viewport.zoom.get(),

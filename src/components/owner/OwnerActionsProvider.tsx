@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { getErrorMessage } from '../../services/api/errors';
 import { useLazyListListingBuyersQuery } from '../../services/api/myListingsApi';
 import { selectHasDraft } from '../../store/draftSlice';
 import { useAppSelector } from '../../store/hooks';
 import { FeatureSheet } from '../featuring/FeatureSheet';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { useShowToast } from '../ui/Toast';
+import { useShowError } from '../ui/useShowError';
 import { DeleteListingSheet } from './DeleteListingSheet';
 import { ListingMenuSheet } from './ListingMenuSheet';
 import { MarkSoldSheet } from './MarkSoldSheet';
@@ -34,7 +33,7 @@ export function OwnerActionsProvider({
   children,
 }: OwnerActionsProviderProps): ReactElement {
   const navigation = useNavigation();
-  const showToast = useShowToast();
+  const showError = useShowError();
   const hasDraft = useAppSelector(selectHasDraft);
   const { markSold, relist } = useStatusChanges();
   const sellSimilar = useSellSimilar();
@@ -49,11 +48,7 @@ export function OwnerActionsProvider({
     request: Promise<void>,
   ): void => {
     setRunningAction({ action, listingId });
-    request
-      .catch((error: unknown) =>
-        showToast({ message: getErrorMessage(error), isError: true }),
-      )
-      .finally(() => setRunningAction(null));
+    request.catch(showError).finally(() => setRunningAction(null));
   };
 
   const runAction: OwnerActions['runAction'] = (action, listing) => {

@@ -1,9 +1,9 @@
-import { getErrorMessage } from '../../services/api/errors';
 import {
   useMarkListingSoldMutation,
   useRelistListingMutation,
 } from '../../services/api/myListingsApi';
 import { useShowToast } from '../ui/Toast';
+import { useShowError } from '../ui/useShowError';
 
 export type StatusChanges = {
   markSold: (listingId: string, buyerId: string | null) => Promise<void>;
@@ -13,6 +13,7 @@ export type StatusChanges = {
 /** Each change confirms its success with a toast, and rejects with the API's error. */
 export function useStatusChanges(): StatusChanges {
   const showToast = useShowToast();
+  const showError = useShowError();
   const [markListingSold] = useMarkListingSoldMutation();
   const [relistListing] = useRelistListingMutation();
 
@@ -22,9 +23,7 @@ export function useStatusChanges(): StatusChanges {
   };
 
   const undoSale = (listingId: string): void => {
-    relist(listingId).catch((error: unknown) =>
-      showToast({ message: getErrorMessage(error), isError: true }),
-    );
+    relist(listingId).catch(showError);
   };
 
   return {

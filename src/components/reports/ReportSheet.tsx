@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { TRUST_LIMITS } from '../../constants/limits';
+import { LIMITS } from '../../constants/limits';
 import {
   REPORT_REASON_LABELS,
   REPORT_REASONS,
@@ -86,7 +86,7 @@ function ReportForm({ sheet, target }: ReportFormProps): ReactElement {
         name="note"
         label="Details (optional)"
         placeholder="What happened?"
-        hint={`Up to ${TRUST_LIMITS.reportNote.maxLength} characters`}
+        hint={`Up to ${LIMITS.reportNote.maxLength} characters`}
         multiline
       />
     </Sheet>

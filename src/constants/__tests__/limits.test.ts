@@ -1,7 +1,15 @@
 import openapi from '../../../server/openapi.json';
 import { LIMITS, MAX_MESSAGE_LENGTH } from '../limits';
 
-const { placeQuery, searchQuery, minYear, ...listingLimits } = LIMITS;
+const {
+  placeQuery,
+  searchQuery,
+  minYear,
+  reviewText,
+  reportNote,
+  ...listingLimits
+} = LIMITS;
+const { ReviewCreation, ReportCreation } = openapi.components.schemas;
 const properties: Record<string, object> =
   openapi.components.schemas.ListingCreation.properties;
 
@@ -36,4 +44,11 @@ it('limits a message as the server does', () => {
   const { text } = openapi.components.schemas.MessageCreation.properties;
 
   expect(flattenSchema(text)).toMatchObject({ maxLength: MAX_MESSAGE_LENGTH });
+});
+
+it.each([
+  ['a review', ReviewCreation.properties.text, reviewText],
+  ['the note of a report', ReportCreation.properties.note, reportNote],
+])('limits %s as the server does', (_subject, schema, limits) => {
+  expect(schema).toMatchObject(limits);
 });

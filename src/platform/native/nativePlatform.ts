@@ -12,7 +12,7 @@ import { Pager } from './Pager';
 import { createPermissions } from './permissions';
 import { photoFiles } from './photoFiles';
 import { photoPicker } from './photoPicker';
-import { createPushService } from './push';
+import { createPushAdapter } from './push';
 import { shareLink } from './share';
 import { tokenStorage } from './tokenStorage';
 import { WebView } from './WebView';
@@ -30,7 +30,7 @@ export function createNativePlatform(
     locale: readLocale(),
     permissions: createPermissions(),
     location,
-    push: createPushService(),
+    push: createPushAdapter(),
     photoPicker,
     imageResizer,
     photoFiles,

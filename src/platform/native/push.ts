@@ -1,7 +1,7 @@
 import PushNotificationIOS from '@react-native-community/push-notification-ios';
 import { Platform } from 'react-native';
 
-import type { PushService, PushToken } from '../push';
+import type { PushAdapter, PushToken } from '../push';
 
 /** The library registers with APNs as part of its permission request, which shows no prompt once answered. */
 function requestToken(): Promise<PushToken | null> {
@@ -20,7 +20,7 @@ function requestToken(): Promise<PushToken | null> {
 }
 
 /** Null on Android, which has no source of push tokens without a vendor's SDK. */
-export function createPushService(): PushService | null {
+export function createPushAdapter(): PushAdapter | null {
   if (Platform.OS !== 'ios') {
     return null;
   }

@@ -4,9 +4,9 @@ import { Avatar } from '../../components/ui/Avatar';
 import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
 import { useShowToast } from '../../components/ui/Toast';
+import { useShowError } from '../../components/ui/useShowError';
 import { tw } from '../../constants/theme';
 import { useSetBlockMutation } from '../../services/api/blocksApi';
-import { getErrorMessage } from '../../services/api/errors';
 import type { Schemas } from '../../services/api/types';
 import { selectIsOffline } from '../../store/connectivitySlice';
 import { useAppSelector } from '../../store/hooks';
@@ -15,17 +15,18 @@ export type BlockedUserRowProps = { user: Schemas['PublicUser'] };
 
 export function BlockedUserRow({ user }: BlockedUserRowProps): ReactElement {
   const showToast = useShowToast();
+  const showError = useShowError();
   const isOffline = useAppSelector(selectIsOffline);
   const [setBlock, { isLoading }] = useSetBlockMutation();
   const name = user.businessName ?? user.displayName;
 
   const unblockUser = async (): Promise<void> => {
     const { error } = await setBlock({ userId: user.id, isBlocked: false });
-    showToast(
-      error
-        ? { message: getErrorMessage(error), isError: true }
-        : { message: `${name} is unblocked` },
-    );
+    if (error) {
+      showError(error);
+    } else {
+      showToast({ message: `${name} is unblocked` });
+    }
   };
 
   return (

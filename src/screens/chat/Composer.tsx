@@ -17,13 +17,13 @@ import {
 } from '../../services/chat/messageQueue';
 import { composerChanged, selectComposerText } from '../../store/composerSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { formatCount } from '../../utils/text';
+import { countCharacters, formatCount } from '../../utils/text';
 
 const MAX_PHOTO_COUNT = 5;
 
 /** Counts code points, as the server does. `maxLength` would cut pasted text without a word. */
 function getLengthError(text: string): string | undefined {
-  const excessCount = Array.from(text.trim()).length - MAX_MESSAGE_LENGTH;
+  const excessCount = countCharacters(text.trim()) - MAX_MESSAGE_LENGTH;
   return excessCount > 0
     ? `This message is ${formatCount(excessCount, 'character')} too long.`
     : undefined;

@@ -13,7 +13,7 @@ import {
   useGetMessageHistoryQuery,
 } from '../../services/api/chatApi';
 import { hasErrorCode } from '../../services/api/errors';
-import { synchronizeConversation } from '../../services/chat/catchUp';
+import { synchronizeConversation } from '../../services/chat/synchronization';
 import { truncateHistory } from '../../services/chat/messageHistory';
 import {
   buildProvisionalHistory,

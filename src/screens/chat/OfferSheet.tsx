@@ -4,9 +4,8 @@ import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { PriceField } from '../../components/price/PriceField';
-import { Button } from '../../components/ui/Button';
 import { Chip } from '../../components/ui/Chip';
-import { ErrorText } from '../../components/ui/ErrorText';
+import { OnlineSubmitButton } from '../../components/ui/OnlineSubmitButton';
 import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
 import type { SheetController } from '../../components/ui/useSheet';
@@ -15,9 +14,8 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { usePlatform } from '../../platform/PlatformContext';
 import { useMakeOfferMutation } from '../../services/api/offersApi';
 import type { Schemas } from '../../services/api/types';
-import { synchronizeConversation } from '../../services/chat/catchUp';
-import { selectIsOffline } from '../../store/connectivitySlice';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { synchronizeConversation } from '../../services/chat/synchronization';
+import { useAppDispatch } from '../../store/hooks';
 import { formatMoney, getCurrencyExponent } from '../../utils/money';
 import { formatPriceInput, parsePrice } from '../../utils/priceInput';
 import type { ConversationProps } from './types';
@@ -50,7 +48,6 @@ function OfferForm({
   const { currency } = listing;
   const format = { ...usePlatform().locale, currency };
   const dispatch = useAppDispatch();
-  const isOffline = useAppSelector(selectIsOffline);
   const [makeOffer] = useMakeOfferMutation();
   const [formId] = useState(() => nanoid());
   const form = useForm({ defaultValues: { amountCents: '' } });
@@ -103,10 +100,10 @@ function OfferForm({
           />
         ))}
       </View>
-      <ErrorText message={form.formState.errors.root?.message} />
-      <Button
-        label={isOffline ? 'Connect to send an offer' : 'Send offer'}
-        isDisabled={isOffline}
+      <OnlineSubmitButton
+        label="Send offer"
+        offlineLabel="Connect to send an offer"
+        error={form.formState.errors.root?.message}
         isLoading={form.formState.isSubmitting}
         onPress={submit}
       />

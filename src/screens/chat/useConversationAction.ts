@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
 import { useShowToast } from '../../components/ui/Toast';
+import { useShowError } from '../../components/ui/useShowError';
 import { useSetBlockMutation } from '../../services/api/blocksApi';
 import type { Conversation } from '../../services/api/chatApi';
-import { getErrorMessage } from '../../services/api/errors';
 import { useSetReservationMutation } from '../../services/api/offersApi';
-import { synchronizeConversation } from '../../services/chat/catchUp';
+import { synchronizeConversation } from '../../services/chat/synchronization';
 import { useAppDispatch } from '../../store/hooks';
 
 type Request = PromiseLike<{ error?: unknown }>;
@@ -21,12 +21,13 @@ export function useConversationAction(
 ): ConversationAction {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
+  const showError = useShowError();
   const [isPending, setIsPending] = useState(false);
   const run: ConversationAction['run'] = async (request, successMessage) => {
     setIsPending(true);
     const { error } = await request;
     if (error) {
-      showToast({ message: getErrorMessage(error), isError: true });
+      showError(error);
     } else if (successMessage) {
       showToast({ message: successMessage });
     }

@@ -17,7 +17,7 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useUpdateMeMutation } from '../../services/api/accountsApi';
 import { AvatarEditor } from './AvatarEditor';
 
-function EditProfileForm({ user }: AccountContentProps): ReactElement {
+function ProfileEditor({ user }: AccountContentProps): ReactElement {
   const navigation = useNavigation();
   const showToast = useShowToast();
   const [updateMe] = useUpdateMeMutation();
@@ -58,5 +58,5 @@ function EditProfileForm({ user }: AccountContentProps): ReactElement {
 }
 
 export function EditProfileScreen(): ReactElement {
-  return <AccountScreen Content={EditProfileForm} />;
+  return <AccountScreen Content={ProfileEditor} />;
 }

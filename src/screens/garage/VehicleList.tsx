@@ -5,9 +5,8 @@ import { ScrollView, View } from 'react-native';
 import { ActionBar } from '../../components/layout/ActionBar';
 import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
-import { useShowToast } from '../../components/ui/Toast';
+import { useShowError } from '../../components/ui/useShowError';
 import { tw } from '../../constants/theme';
-import { getErrorMessage } from '../../services/api/errors';
 import {
   type SavedVehicle,
   useSelectSavedVehicleMutation,
@@ -29,7 +28,7 @@ export function VehicleList({
   onAdd,
   onRemove,
 }: VehicleListProps): ReactElement {
-  const showToast = useShowToast();
+  const showError = useShowError();
   const isOffline = useAppSelector(selectIsOffline);
   const [selectVehicle, selection] = useSelectSavedVehicleMutation();
   const selectedId = selection.isLoading
@@ -40,7 +39,7 @@ export function VehicleList({
   const select = async (vehicle: SavedVehicle): Promise<void> => {
     const { error } = await selectVehicle(vehicle.id);
     if (error) {
-      showToast({ message: getErrorMessage(error), isError: true });
+      showError(error);
     }
   };
 

@@ -1,6 +1,6 @@
 import { useShowToast } from '../../components/ui/Toast';
+import { useShowError } from '../../components/ui/useShowError';
 import { TARGET_TYPE_LABELS } from '../../constants/reportLabels';
-import { getErrorMessage } from '../../services/api/errors';
 import { useCreateModerationActionMutation } from '../../services/api/moderationApi';
 import { OUTCOME_LABELS } from './labels';
 import type { ActionType, Subject } from './types';
@@ -25,6 +25,7 @@ export type Decision = {
 
 export function useDecision(): Decision {
   const showToast = useShowToast();
+  const showError = useShowError();
   const [createAction, { isLoading, originalArgs }] =
     useCreateModerationActionMutation();
 
@@ -45,9 +46,7 @@ export function useDecision(): Decision {
   };
 
   const apply: Decision['apply'] = (type, subject) => {
-    submit(type, subject).catch(error =>
-      showToast({ message: getErrorMessage(error), isError: true }),
-    );
+    submit(type, subject).catch(showError);
   };
 
   return {

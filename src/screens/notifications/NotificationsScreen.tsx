@@ -8,8 +8,7 @@ import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { TextButton } from '../../components/ui/TextButton';
-import { useShowToast } from '../../components/ui/Toast';
-import { getErrorMessage } from '../../services/api/errors';
+import { useShowError } from '../../components/ui/useShowError';
 import {
   useListNotificationsInfiniteQuery,
   useMarkAllNotificationsReadMutation,
@@ -26,11 +25,11 @@ const DESCRIPTION =
 function MarkAllReadButton(): ReactElement {
   const [markAllRead, { isLoading }] = useMarkAllNotificationsReadMutation();
   const isOffline = useAppSelector(selectIsOffline);
-  const showToast = useShowToast();
+  const showError = useShowError();
   const submit = async (): Promise<void> => {
     const { error } = await markAllRead();
     if (error) {
-      showToast({ message: getErrorMessage(error), isError: true });
+      showError(error);
     }
   };
   return (

@@ -9,10 +9,9 @@ import { ListGroup } from '../../components/ui/ListGroup';
 import { Notice } from '../../components/ui/Notice';
 import { Skeleton, SkeletonBlock } from '../../components/ui/Skeleton';
 import { SwitchRow } from '../../components/ui/SwitchRow';
-import { useShowToast } from '../../components/ui/Toast';
+import { useShowError } from '../../components/ui/useShowError';
 import { tw } from '../../constants/theme';
 import { usePermission } from '../../hooks/usePermission';
-import { getErrorMessage } from '../../services/api/errors';
 import {
   type NotificationPreferences,
   useGetNotificationPreferencesQuery,
@@ -34,12 +33,9 @@ function PreferenceSwitches({
 }: {
   preferences: NotificationPreferences;
 }): ReactElement {
-  const showToast = useShowToast();
+  const showError = useShowError();
   const isOffline = useAppSelector(selectIsOffline);
   const [setPreference] = useSetNotificationPreferenceMutation();
-
-  const showError = (error: unknown): void =>
-    showToast({ message: getErrorMessage(error), isError: true });
 
   return (
     <ListGroup title={TITLE}>

@@ -1,6 +1,6 @@
 import { useOpenSearch } from '../../components/search/useOpenSearch';
 import { useShowToast } from '../../components/ui/Toast';
-import { getErrorMessage } from '../../services/api/errors';
+import { useShowError } from '../../components/ui/useShowError';
 import {
   type SavedSearch,
   useDeleteSavedSearchMutation,
@@ -48,13 +48,11 @@ export type SavedSearchActions = Record<
 export function useSavedSearchActions(): SavedSearchActions {
   const dispatch = useAppDispatch();
   const showToast = useShowToast();
+  const showError = useShowError();
   const showResults = useOpenSearch();
   const [updateSearch] = useUpdateSavedSearchMutation();
   const [markOpened] = useOpenSavedSearchMutation();
   const [deleteSearch] = useDeleteSavedSearchMutation();
-
-  const showError = (error: unknown): void =>
-    showToast({ message: getErrorMessage(error), isError: true });
 
   return {
     openSearch({ id, filters, area }) {

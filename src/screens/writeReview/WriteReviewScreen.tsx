@@ -16,26 +16,21 @@ import { OnlineSubmitButton } from '../../components/ui/OnlineSubmitButton';
 import { Photo } from '../../components/ui/Photo';
 import { Text } from '../../components/ui/Text';
 import { useShowToast } from '../../components/ui/Toast';
-import { TRUST_LIMITS } from '../../constants/limits';
+import { LIMITS } from '../../constants/limits';
 import { tw } from '../../constants/theme';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import type { RootScreenProps } from '../../navigation/types';
 import { useCreateReviewMutation } from '../../services/api/reviewsApi';
 import type { Schemas } from '../../services/api/types';
-import { formatNumber } from '../../utils/text';
+import { countCharacters, formatNumber } from '../../utils/text';
 import { StarField } from './StarField';
 
 type ReviewValues = Schemas['ReviewCreation'];
 
-const { minLength, maxLength } = TRUST_LIMITS.reviewText;
-
-/** Counts code points, as the server does. */
-function countCharacters(text: string): number {
-  return Array.from(text.trim()).length;
-}
+const { minLength, maxLength } = LIMITS.reviewText;
 
 function validateText(text: string): true | string {
-  const count = countCharacters(text);
+  const count = countCharacters(text.trim());
   return (
     (count >= minLength && count <= maxLength) ||
     `Write ${minLength} to ${formatNumber(maxLength)} characters`
@@ -44,7 +39,9 @@ function validateText(text: string): true | string {
 
 function TextCounter(): ReactElement {
   const text = useWatch<ReviewValues, 'text'>({ name: 'text' });
-  return <FieldCounter count={countCharacters(text)} maxCount={maxLength} />;
+  return (
+    <FieldCounter count={countCharacters(text.trim())} maxCount={maxLength} />
+  );
 }
 
 function ReviewedListing({ listing }: ListingCardProps): ReactElement {

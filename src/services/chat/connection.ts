@@ -5,7 +5,7 @@ import { sessionExpired } from '../../store/sessionSlice';
 import type { AppDispatch } from '../../store/types';
 import type { Schemas } from '../api/types';
 import { receiveNotification } from '../notifications/notificationCache';
-import { catchUp } from './catchUp';
+import { synchronizeChat } from './synchronization';
 import {
   receiveMessage,
   receiveReadMarker,
@@ -45,7 +45,7 @@ export function openConnection(
 
   socket.on('connect', () => {
     dispatch(socketConnected());
-    dispatch(catchUp());
+    dispatch(synchronizeChat());
   });
   socket.on('disconnect', reason => {
     dispatch(socketDisconnected());

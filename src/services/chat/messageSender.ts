@@ -16,7 +16,7 @@ import type {
 } from '../../store/types';
 import { type ApiError, getErrorMessage, isApiError } from '../api/errors';
 import { uploadPhoto } from '../uploads/photoUpload';
-import { refreshConversation } from './catchUp';
+import { refreshConversation } from './synchronization';
 import { receiveMessage } from './serverEvents';
 import type { ChatSocket } from './socket';
 

@@ -17,7 +17,7 @@ import {
   fetchMissedMessages,
   refreshConversation,
   refreshInboxUnreadCount,
-} from './catchUp';
+} from './synchronization';
 import { parseConversationId } from './conversationId';
 import {
   type ConversationSummary,

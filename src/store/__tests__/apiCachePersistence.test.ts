@@ -19,7 +19,7 @@ const CACHE_STORAGE_KEY = 'persist:apiCache';
 const { searchListings } = searchApi.endpoints;
 const { getListing } = listingsApi.endpoints;
 
-async function browseFeed(store: AppStore, listingCount: number) {
+async function loadFeedPages(store: AppStore, listingCount: number) {
   for (let index = 0; index < listingCount; index += PAGE_SIZE) {
     const page = buildPage(buildListings(PAGE_SIZE, index), `after-${index}`);
     server.onGet('/listings').replyOnce(200, page);
@@ -57,14 +57,14 @@ function selectFeed(state: ReturnType<AppStore['getState']>) {
 }
 
 it('restores the first two pages of a feed of 600 listings', async () => {
-  const state = await restartAfter(store => browseFeed(store, 600));
+  const state = await restartAfter(store => loadFeedPages(store, 600));
 
   expect(selectFeed(state)).toEqual(buildListings(2 * PAGE_SIZE));
 });
 
 it('restores a feed that was stored during its refetch', async () => {
   const state = await restartAfter(async store => {
-    await browseFeed(store, PAGE_SIZE);
+    await loadFeedPages(store, PAGE_SIZE);
     server.onGet('/listings').reply(() => new Promise(() => undefined));
     void store.dispatch(searchListings.initiate({}, { forceRefetch: true }));
   });
@@ -74,7 +74,7 @@ it('restores a feed that was stored during its refetch', async () => {
 
 it('restores a feed whose last refetch failed', async () => {
   const state = await restartAfter(async store => {
-    await browseFeed(store, PAGE_SIZE);
+    await loadFeedPages(store, PAGE_SIZE);
     await store.dispatch(searchListings.initiate({}, { forceRefetch: true }));
   });
 
@@ -98,7 +98,7 @@ it('stays under the size that Android can read after 600 opened listings', async
 
 it('keeps the feed on screen when newer listings fill the cache', async () => {
   const state = await restartAfter(async store => {
-    await browseFeed(store, PAGE_SIZE);
+    await loadFeedPages(store, PAGE_SIZE);
     await openListings(store, 120, 'x'.repeat(5000));
   });
 
@@ -107,7 +107,7 @@ it('keeps the feed on screen when newer listings fill the cache', async () => {
 
 it('keeps older entries when a newer one exceeds the size limit', async () => {
   const state = await restartAfter(async store => {
-    await browseFeed(store, PAGE_SIZE);
+    await loadFeedPages(store, PAGE_SIZE);
     await openListings(store, 1, 'x'.repeat(MAX_CACHE_CHARACTER_COUNT));
   });
 

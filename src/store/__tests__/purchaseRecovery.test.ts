@@ -25,7 +25,7 @@ async function createSignedInStore() {
   return handle;
 }
 
-function takePayment() {
+function purchaseFeature() {
   return platform.billing.purchase('featured_7_days', 'purchase-1');
 }
 
@@ -37,7 +37,7 @@ beforeEach(() => {
 it('submits and finishes an interrupted purchase at the next launch', async () => {
   const { persistor } = await createSignedInStore();
   await persistor.flush();
-  await takePayment();
+  await purchaseFeature();
 
   await createTestStore(platform);
   await waitForRequests();
@@ -49,7 +49,7 @@ it('submits and finishes an interrupted purchase at the next launch', async () =
 it('completes a purchase when the connection returns', async () => {
   const { store } = await createSignedInStore();
   store.dispatch(networkChanged(false));
-  await takePayment();
+  await purchaseFeature();
 
   store.dispatch(networkChanged(true));
   await waitForRequests();
@@ -75,7 +75,7 @@ it('submits a deferred payment when the store delivers it', async () => {
 
 it('leaves another account’s transaction with the store', async () => {
   server.onPost(RECEIPT_URL).reply(404);
-  await takePayment();
+  await purchaseFeature();
 
   await createSignedInStore();
 
@@ -103,7 +103,7 @@ it.each([
 );
 
 it('submits nothing for a guest', async () => {
-  await takePayment();
+  await purchaseFeature();
 
   await createTestStore(platform);
   await waitForRequests();

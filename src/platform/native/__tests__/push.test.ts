@@ -1,7 +1,7 @@
 import PushNotificationIOS from '@react-native-community/push-notification-ios';
 import { Platform } from 'react-native';
 
-import { createPushService } from '../push';
+import { createPushAdapter } from '../push';
 
 jest.mock('@react-native-community/push-notification-ios', () => ({
   addEventListener: jest.fn(),
@@ -27,7 +27,7 @@ beforeEach(() => {
 });
 
 it('gives concurrent callers the token that APNs issues', async () => {
-  const push = createPushService()!;
+  const push = createPushAdapter()!;
   const tokens = Promise.all([push.getToken(), push.getToken()]);
 
   emitEvent('register', 'abc123');
@@ -37,7 +37,7 @@ it('gives concurrent callers the token that APNs issues', async () => {
 });
 
 it('has no token when the registration fails', async () => {
-  const token = createPushService()!.getToken();
+  const token = createPushAdapter()!.getToken();
 
   emitEvent('registrationError', { message: 'No aps-environment' });
 
@@ -47,12 +47,12 @@ it('has no token when the registration fails', async () => {
 it('has no token when the permission request fails', async () => {
   library.requestPermissions.mockRejectedValue(new Error('Unavailable'));
 
-  expect(await createPushService()!.getToken()).toBeNull();
+  expect(await createPushAdapter()!.getToken()).toBeNull();
 });
 
 it('reports the data of a tapped push', () => {
   const listener = jest.fn();
-  createPushService()!.subscribeToTaps(listener);
+  createPushAdapter()!.subscribeToTaps(listener);
 
   emitEvent('localNotification', NOTIFICATION);
 
@@ -61,7 +61,7 @@ it('reports the data of a tapped push', () => {
 
 it('reports the push that started the app to the first subscriber only', async () => {
   library.getInitialNotification.mockResolvedValue(NOTIFICATION as never);
-  const push = createPushService()!;
+  const push = createPushAdapter()!;
   const listener = jest.fn();
 
   push.subscribeToTaps(listener);
@@ -74,7 +74,7 @@ it('reports the push that started the app to the first subscriber only', async (
 it('has no service on Android', () => {
   const os = jest.replaceProperty(Platform, 'OS', 'android');
 
-  const push = createPushService();
+  const push = createPushAdapter();
   os.restore();
 
   expect(push).toBeNull();

@@ -1,7 +1,7 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { type ReactElement, useEffect } from 'react';
 
-import { centerOnPlace } from '../../../components/map/cameraCommands';
+import { centerOnCoordinates } from '../../../components/map/cameraCommands';
 import { useViewport } from '../../../components/map/viewport';
 import { useDevicePlace } from '../../../components/place/useDevicePlace';
 import { IconButton } from '../../../components/ui/IconButton';
@@ -24,7 +24,7 @@ export function LocateButton(): ReactElement {
   const centerOnDevice = async (): Promise<void> => {
     const place = await locate();
     if (place) {
-      centerOnPlace(viewport, place, LOCATED_ZOOM);
+      centerOnCoordinates(viewport, place, LOCATED_ZOOM);
     }
   };
   const explainDenial = (): void =>

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { formatPrice } from '../../../components/listing/listingText';
 import {
-  centerOnPlace,
-  revealPlace,
+  centerOnCoordinates,
+  revealCoordinates,
 } from '../../../components/map/cameraCommands';
 import { MapMarker } from '../../../components/map/MapMarker';
 import { useViewport } from '../../../components/map/viewport';
@@ -34,9 +34,9 @@ export function PinMarker({
   const handlePress = (): void => {
     if (expansionZoom === null) {
       onSelect();
-      revealPlace(viewport, coordinates, CARD_AREA_HEIGHT);
+      revealCoordinates(viewport, coordinates, CARD_AREA_HEIGHT);
     } else {
-      centerOnPlace(viewport, coordinates, expansionZoom);
+      centerOnCoordinates(viewport, coordinates, expansionZoom);
     }
   };
   return (

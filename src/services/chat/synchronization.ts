@@ -39,7 +39,7 @@ export function refreshInboxUnreadCount(): AppThunk<Promise<void>> {
 }
 
 /** The server does not store events, so each new connection fetches what it may have missed. */
-export function catchUp(): AppThunk {
+export function synchronizeChat(): AppThunk {
   return (dispatch, getState) => {
     for (const id of selectOpenConversationIds(getState())) {
       void dispatch(synchronizeConversation(id));
