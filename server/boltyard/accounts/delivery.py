@@ -18,7 +18,7 @@ from boltyard.core.integrations import (
     RetryableDeliveryError,
     get_integrations,
 )
-from boltyard.core.jobs import enqueue_after_commit
+from boltyard.core.jobs import requeue_rows
 
 logger = logging.getLogger(__name__)
 
@@ -85,6 +85,4 @@ def deliver_code(code_id: uuid.UUID) -> None:
 
 @shared_task
 def requeue_pending_codes() -> None:
-    for row in db.session.scalars(select_pending_codes()):
-        enqueue_after_commit(deliver_code, row.id)
-    db.session.commit()
+    requeue_rows(deliver_code, select_pending_codes().with_only_columns(VerificationCode.id))

@@ -16,7 +16,7 @@ from boltyard.core.integrations import (
     RetryableDeliveryError,
     get_integrations,
 )
-from boltyard.core.jobs import enqueue_after_commit
+from boltyard.core.jobs import enqueue_after_commit, requeue_rows
 from boltyard.core.settings import get_settings
 
 logger = logging.getLogger(__name__)
@@ -62,9 +62,7 @@ def deliver_notice(notice_id: uuid.UUID) -> None:
 
 @shared_task
 def requeue_pending_notices() -> None:
-    for notice_id in db.session.scalars(select(EmailChangeNotice.id)):
-        enqueue_after_commit(deliver_notice, notice_id)
-    db.session.commit()
+    requeue_rows(deliver_notice, select(EmailChangeNotice.id))
 
 
 @account_deleted.connect

@@ -75,8 +75,7 @@ class User(UserMixin, Entity):  # type: ignore[misc]
     def avatar_url(self) -> str | None:
         if self.avatar_image_id is None:
             return None
-        public_url = get_settings().public_url.rstrip("/")
-        return f"{public_url}/images/{self.avatar_image_id}/thumbnail.jpg"
+        return f"{get_settings().public_url}/images/{self.avatar_image_id}/thumbnail.jpg"
 
     @property
     def is_business(self) -> bool:

@@ -9,13 +9,14 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, select
 
 from boltyard.accounts.hashing import compute_keyed_hash
 from boltyard.accounts.models import ThrottleEvent
 from boltyard.core.clock import get_current_time
 from boltyard.core.database import db
 from boltyard.core.errors import RateLimitError
+from boltyard.core.transactions import acquire_advisory_lock
 
 
 @dataclass(frozen=True)
@@ -47,7 +48,7 @@ def get_wait_seconds(limit: Limit) -> int:
 def lock_limits(limits: Sequence[Limit]) -> None:
     """Serialize concurrent requests until the transaction ends. Sorting prevents deadlocks."""
     for key_hash in sorted(limit.key_hash for limit in limits):
-        db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key_hash, 0))))
+        acquire_advisory_lock(key_hash)
 
 
 def record_event(limits: Sequence[Limit]) -> list[ThrottleEvent]:

@@ -1,8 +1,7 @@
 import uuid
 from http import HTTPStatus
 
-from flask_login import current_user
-
+from boltyard.accounts.sessions import get_current_user
 from boltyard.billing import service, verification
 from boltyard.billing.schemas import (
     CreditApplication,
@@ -32,24 +31,24 @@ blueprint = ApiBlueprint("billing", __name__)
 def create_feature_purchase(
     listing_id: uuid.UUID, json: FeaturePurchaseCreation
 ) -> FeaturePurchaseDetail:
-    listing = load_listing(listing_id, current_user, Permission.MANAGE)
+    listing = load_listing(listing_id, get_current_user(), Permission.MANAGE)
     return FeaturePurchaseDetail.model_validate(service.create_purchase(listing, json.product_id))
 
 
 @blueprint.add_route("POST", "/feature-purchases/<uuid:purchase_id>/receipt")
 @limiter.limit(RECEIPT_RATE_LIMIT)
 def submit_receipt(purchase_id: uuid.UUID, json: ReceiptSubmission) -> FeaturePurchaseDetail:
-    purchase = service.lock_purchase(purchase_id, current_user.id)
+    purchase = service.lock_purchase(purchase_id, get_current_user().id)
     return FeaturePurchaseDetail.model_validate(verification.submit_receipt(purchase, json))
 
 
 @blueprint.add_route("GET", "/me/feature-credits")
 def list_feature_credits() -> FeatureCreditList:
-    return FeatureCreditList.model_validate({"items": service.list_credits(current_user)})
+    return FeatureCreditList.model_validate({"items": service.list_credits(get_current_user())})
 
 
 @blueprint.add_route("POST", "/feature-purchases/<uuid:purchase_id>/apply", access=Access.VERIFIED)
 def apply_feature_credit(purchase_id: uuid.UUID, json: CreditApplication) -> FeaturePurchaseDetail:
-    purchase = service.lock_purchase(purchase_id, current_user.id)
-    listing = load_listing(json.listing_id, current_user, Permission.MANAGE)
+    purchase = service.lock_purchase(purchase_id, get_current_user().id)
+    listing = load_listing(json.listing_id, get_current_user(), Permission.MANAGE)
     return FeaturePurchaseDetail.model_validate(service.apply_credit(purchase, listing))

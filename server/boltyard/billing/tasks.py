@@ -11,7 +11,7 @@ from boltyard.billing.verification import verify_receipt
 from boltyard.core.clock import get_current_time
 from boltyard.core.database import db
 from boltyard.core.integrations import get_integrations
-from boltyard.core.jobs import enqueue_after_commit
+from boltyard.core.jobs import requeue_rows
 from boltyard.core.receipts import Receipt, UnconfirmedReceiptError
 
 logger = logging.getLogger(__name__)
@@ -41,6 +41,4 @@ def process_purchase(purchase_id: uuid.UUID) -> None:
 @shared_task
 def requeue_unfinished_purchases() -> None:
     statement = select(FeaturePurchase.id).where(FeaturePurchase.retry_until > get_current_time())
-    for purchase_id in db.session.scalars(statement):
-        enqueue_after_commit(process_purchase, purchase_id)
-    db.session.commit()
+    requeue_rows(process_purchase, statement)

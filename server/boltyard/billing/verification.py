@@ -18,7 +18,8 @@ from boltyard.core.receipts import (
     Receipt,
     UnconfirmedReceiptError,
 )
-from boltyard.listings.models import Listing, ListingStatus
+from boltyard.listings.locking import lock_listing
+from boltyard.listings.models import ListingStatus
 
 logger = logging.getLogger(__name__)
 
@@ -51,9 +52,7 @@ def grant_purchase(
     record_receipt(purchase, receipt, PurchaseStatus.VERIFIED)
     purchase.product_id = transaction.product_id
     purchase.days = PRODUCT_DAYS[transaction.product_id] * transaction.quantity
-    listing = db.session.get_one(
-        Listing, purchase.listing_id, with_for_update={"of": Listing}, populate_existing=True
-    )
+    listing = lock_listing(purchase.listing_id)
     if listing.status is ListingStatus.ACTIVE:
         extend_featured_period(listing, purchase)
 

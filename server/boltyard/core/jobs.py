@@ -10,8 +10,10 @@ from celery import Celery, Task
 from celery.signals import worker_init
 from flask import Flask
 from kombu.exceptions import OperationalError
+from sqlalchemy import Select
 
 from boltyard.core.connections import set_timeouts
+from boltyard.core.database import db
 from boltyard.core.settings import Settings
 from boltyard.core.transactions import call_after_commit
 
@@ -64,3 +66,10 @@ def enqueue_task(task: "Task[[uuid.UUID], None]", row_id: uuid.UUID) -> None:
 def enqueue_after_commit(task: "Task[[uuid.UUID], None]", row_id: uuid.UUID) -> None:
     """Enqueue `task` when the current transaction commits. A rollback discards it."""
     call_after_commit(lambda: enqueue_task(task, row_id))
+
+
+def requeue_rows(task: "Task[[uuid.UUID], None]", row_ids: Select[uuid.UUID]) -> None:
+    """Commit, then enqueue `task` for each id that `row_ids` selects."""
+    for row_id in db.session.scalars(row_ids):
+        enqueue_after_commit(task, row_id)
+    db.session.commit()

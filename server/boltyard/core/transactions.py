@@ -1,9 +1,9 @@
-"""Ordering between a transaction and the side effects that cannot be rolled back."""
+"""Ordering among transactions, and between one and the side effects that it cannot roll back."""
 
 import time
 from collections.abc import Callable
 
-from sqlalchemy import event
+from sqlalchemy import event, func, select
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
@@ -12,6 +12,11 @@ from boltyard.core.database import db
 PENDING_CALLBACKS_KEY = "pending_callbacks"
 MAX_COMMIT_ATTEMPT_COUNT = 240
 COMMIT_RETRY_INTERVAL_SECONDS = 0.5
+
+
+def acquire_advisory_lock(key: str) -> None:
+    """Wait for any other transaction that holds `key`, and hold it until this one ends."""
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
 
 
 def call_after_commit(callback: Callable[[], object]) -> None:

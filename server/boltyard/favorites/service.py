@@ -13,7 +13,7 @@ from boltyard.core.pagination import fetch_newest_page
 from boltyard.favorites.models import Favorite
 from boltyard.favorites.schemas import FavoritePage
 from boltyard.listings.cards import load_cards
-from boltyard.listings.models import Listing, ListingStatus
+from boltyard.listings.models import PUBLIC_STATUSES, Listing
 from boltyard.listings.signals import listings_deleted
 
 MAX_FAVORITE_COUNT = 500
@@ -21,7 +21,7 @@ MAX_FAVORITE_COUNT = 500
 
 def select_visible_favorites(user_id: uuid.UUID) -> Select[Favorite]:
     """The favorite of a hidden listing is kept, and returns when the listing is restored."""
-    is_visible = Listing.status.in_([ListingStatus.ACTIVE, ListingStatus.SOLD])
+    is_visible = Listing.status.in_(PUBLIC_STATUSES)
     return select(Favorite).join(Listing).where(Favorite.user_id == user_id, is_visible)
 
 

@@ -7,7 +7,7 @@ from sqlalchemy import exists, select
 
 from boltyard.chat.blocks import list_blocked_party_ids
 from boltyard.core.database import db
-from boltyard.core.jobs import enqueue_after_commit
+from boltyard.core.jobs import enqueue_after_commit, requeue_rows
 from boltyard.favorites.models import Favorite, PendingPriceChange
 from boltyard.listings.models import Listing, ListingStatus
 from boltyard.listings.presentation import format_money, format_price
@@ -63,6 +63,4 @@ def process_price_change(change_id: uuid.UUID) -> None:
 
 @shared_task
 def requeue_pending_price_changes() -> None:
-    for change_id in db.session.scalars(select(PendingPriceChange.id)):
-        enqueue_after_commit(process_price_change, change_id)
-    db.session.commit()
+    requeue_rows(process_price_change, select(PendingPriceChange.id))

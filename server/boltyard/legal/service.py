@@ -14,7 +14,7 @@ def insert_operator_details(paragraph: str) -> str:
     return paragraph.format(
         operator_name=settings.operator_name,
         contact_email=settings.contact_email,
-        public_url=settings.public_url.rstrip("/"),
+        public_url=settings.public_url,
     )
 
 

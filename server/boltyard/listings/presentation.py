@@ -13,7 +13,7 @@ WHOLE_AMOUNT_PATTERN = "¤#,##0"
 
 
 def build_public_url(listing_id: uuid.UUID) -> str:
-    return f"{get_settings().public_url.rstrip('/')}/public/listings/{listing_id}"
+    return f"{get_settings().public_url}/public/listings/{listing_id}"
 
 
 def format_money(minor_units: int, currency: str) -> str:

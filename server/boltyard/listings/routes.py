@@ -1,8 +1,7 @@
 import uuid
 from http import HTTPStatus
 
-from flask_login import current_user
-
+from boltyard.accounts.sessions import find_current_user, get_current_user
 from boltyard.core.access import Access
 from boltyard.core.rate_limits import limiter
 from boltyard.core.routing import ApiBlueprint
@@ -25,12 +24,12 @@ limit_changes = limiter.shared_limit(CHANGE_RATE_LIMIT, scope="listing_changes")
 @blueprint.add_route("POST", "/listings", access=Access.VERIFIED, status=HTTPStatus.CREATED)
 @limiter.limit(CREATION_RATE_LIMIT)
 def create_listing(json: ListingCreation) -> ListingDetail:
-    return ListingDetail.model_validate(service.create_listing(current_user, json))
+    return ListingDetail.model_validate(service.create_listing(get_current_user(), json))
 
 
 @blueprint.add_route("GET", "/listings/<uuid:listing_id>", access=Access.PUBLIC)
 def get_listing(listing_id: uuid.UUID) -> ListingDetail:
-    viewer = current_user if current_user.is_authenticated else None
+    viewer = find_current_user()
     listing = service.load_listing(listing_id, viewer)
     count_view(listing, viewer)
     detail = ListingDetail.model_validate(listing)
@@ -40,25 +39,25 @@ def get_listing(listing_id: uuid.UUID) -> ListingDetail:
 
 @blueprint.add_route("GET", "/listings/<uuid:listing_id>/parts", access=Access.PUBLIC)
 def list_listing_parts(listing_id: uuid.UUID) -> ListingPartList:
-    viewer = current_user if current_user.is_authenticated else None
+    viewer = find_current_user()
     return ListingPartList(items=list_parts(service.load_listing(listing_id, viewer)))
 
 
 @blueprint.add_route("PATCH", "/listings/<uuid:listing_id>", access=Access.VERIFIED)
 @limit_changes
 def update_listing(listing_id: uuid.UUID, json: ListingChanges) -> ListingDetail:
-    listing = service.load_listing(listing_id, current_user, Permission.MANAGE)
+    listing = service.load_listing(listing_id, get_current_user(), Permission.MANAGE)
     return ListingDetail.model_validate(service.update_listing(listing, json))
 
 
 @blueprint.add_route("DELETE", "/listings/<uuid:listing_id>")
 @limit_changes
 def delete_listing(listing_id: uuid.UUID) -> None:
-    service.delete_listing(service.load_listing(listing_id, current_user, Permission.MANAGE))
+    service.delete_listing(service.load_listing(listing_id, get_current_user(), Permission.MANAGE))
 
 
 @blueprint.add_route("POST", "/listings/<uuid:listing_id>/relist", access=Access.VERIFIED)
 @limit_changes
 def relist_listing(listing_id: uuid.UUID) -> ListingDetail:
-    listing = service.load_listing(listing_id, current_user, Permission.MANAGE)
+    listing = service.load_listing(listing_id, get_current_user(), Permission.MANAGE)
     return ListingDetail.model_validate(service.change_status(listing, StatusAction.RELIST))

@@ -9,6 +9,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
 from boltyard.accounts.models import User
+from boltyard.accounts.users import lock_user
 from boltyard.core.database import db
 from boltyard.core.errors import ApiError, NotFoundError
 from boltyard.listings.content import merge_changes, write_content
@@ -63,7 +64,7 @@ def load_listing(
 
 def find_submitted_listing(seller: User, idempotency_key: str) -> Listing | None:
     """Locks the seller's row, so that a concurrent request waits and then finds the listing."""
-    db.session.execute(select(User.id).filter_by(id=seller.id).with_for_update(key_share=True))
+    lock_user(seller)
     statement = select(Listing).filter_by(seller_id=seller.id, idempotency_key=idempotency_key)
     return db.session.scalar(statement.with_for_update())
 

@@ -2,8 +2,8 @@ import uuid
 from http import HTTPStatus
 
 from flask import Response
-from flask_login import current_user
 
+from boltyard.accounts.sessions import get_current_user
 from boltyard.core.access import Access
 from boltyard.core.rate_limits import limiter
 from boltyard.core.routing import ApiBlueprint
@@ -22,7 +22,7 @@ blueprint = ApiBlueprint("media", __name__)
 @blueprint.add_route("POST", "/images", access=Access.VERIFIED, status=HTTPStatus.CREATED)
 @limiter.limit(UPLOAD_RATE_LIMIT)
 def upload_image(form: ImageUpload) -> ImageDetail:
-    return ImageDetail.model_validate(service.create_image(form.file.stream, current_user.id))
+    return ImageDetail.model_validate(service.create_image(form.file.stream, get_current_user().id))
 
 
 @blueprint.add_route(

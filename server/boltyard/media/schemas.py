@@ -11,7 +11,7 @@ from boltyard.media.signed_urls import build_signed_image_url
 
 
 def build_image_url(image_id: uuid.UUID, variant: ImageVariant) -> str:
-    return f"{get_settings().public_url.rstrip('/')}/images/{image_id}/{variant}.jpg"
+    return f"{get_settings().public_url}/images/{image_id}/{variant}.jpg"
 
 
 class ImageUpload(RequestModel):

@@ -3,12 +3,13 @@
 import uuid
 from http import HTTPStatus
 
-from sqlalchemy import func, select, update
+from sqlalchemy import update
 
 from boltyard.accounts.models import User
 from boltyard.accounts.signals import account_deleted
 from boltyard.core.database import db
 from boltyard.core.errors import ApiError
+from boltyard.core.transactions import acquire_advisory_lock
 from boltyard.listings.signals import listings_deleted
 from boltyard.moderation.models import (
     ModerationAction,
@@ -46,7 +47,7 @@ class InapplicableActionError(ApiError):
 
 def lock_target(key: TargetKey) -> ModerationTarget:
     """Wait for any other moderator's decision on this target, then describe it."""
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(str(key.target_id)))))
+    acquire_advisory_lock(f"moderation:{key.target_id}")
     return describe_target(key)
 
 

@@ -15,9 +15,10 @@ from boltyard.accounts.users import lock_users
 from boltyard.ads import service as ad_service
 from boltyard.core.clock import get_current_time
 from boltyard.core.errors import ApiError, NotFoundError
+from boltyard.listings.locking import lock_listing, lock_listings
 from boltyard.listings.models import Listing, ListingStatus
 from boltyard.listings.signals import listing_published
-from boltyard.listings.visibility import lock_listing, lock_listings, update_visibility
+from boltyard.listings.visibility import update_visibility
 from boltyard.moderation.models import ReportTargetType
 from boltyard.notifications.models import NotificationTargetType, NotificationType
 from boltyard.notifications.schemas import NotificationTarget

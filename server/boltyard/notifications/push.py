@@ -17,7 +17,7 @@ from boltyard.core.integrations import (
     RetryableDeliveryError,
     get_integrations,
 )
-from boltyard.core.jobs import enqueue_after_commit
+from boltyard.core.jobs import enqueue_after_commit, requeue_rows
 from boltyard.core.transactions import commit_with_retries
 from boltyard.notifications.models import PendingPush, PushToken
 from boltyard.notifications.schemas import NotificationItem, PushData, PushTokenRegistration
@@ -116,6 +116,5 @@ def deliver_push(push_id: uuid.UUID) -> None:
 def requeue_pending_pushes() -> None:
     expiry_time = get_current_time() - PUSH_LIFETIME
     db.session.execute(delete(PendingPush).where(PendingPush.created_at <= expiry_time))
-    for push in db.session.scalars(select_due_pushes().order_by(PendingPush.created_at)):
-        enqueue_after_commit(deliver_push, push.id)
-    db.session.commit()
+    push_ids = select_due_pushes().with_only_columns(PendingPush.id)
+    requeue_rows(deliver_push, push_ids.order_by(PendingPush.created_at))

@@ -6,7 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from boltyard.accounts.models import User
 from boltyard.core.database import Entity
-from boltyard.listings.models import Listing, ListingStatus
+from boltyard.listings.models import PUBLIC_STATUSES, Listing
 
 MIN_TEXT_LENGTH = 10
 MAX_TEXT_LENGTH = 1000
@@ -53,5 +53,4 @@ class Review(Entity):
 
     @property
     def listing_title(self) -> str | None:
-        is_public = self.listing.status in (ListingStatus.ACTIVE, ListingStatus.SOLD)
-        return self.listing.title if is_public else None
+        return self.listing.title if self.listing.status in PUBLIC_STATUSES else None

@@ -9,9 +9,9 @@ from boltyard.accounts.models import User
 from boltyard.core.database import db
 from boltyard.core.errors import ApiError, NotFoundError
 from boltyard.core.pagination import fetch_newest_page
+from boltyard.listings.locking import lock_listing
 from boltyard.listings.models import Listing
 from boltyard.listings.service import load_listing
-from boltyard.listings.visibility import lock_listing
 from boltyard.notifications.models import NotificationTargetType, NotificationType
 from boltyard.notifications.schemas import NotificationTarget
 from boltyard.notifications.service import notify_user

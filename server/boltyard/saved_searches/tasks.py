@@ -6,12 +6,12 @@ from celery import shared_task
 from sqlalchemy import select
 
 from boltyard.core.database import db
-from boltyard.core.jobs import enqueue_after_commit
+from boltyard.core.jobs import enqueue_after_commit, requeue_rows
 from boltyard.listings.models import Listing
 from boltyard.listings.signals import listing_published
 from boltyard.saved_searches.alerts import select_due_searches, send_alert
 from boltyard.saved_searches.matching import store_matches
-from boltyard.saved_searches.models import PendingListingMatch
+from boltyard.saved_searches.models import PendingListingMatch, SavedSearch
 
 
 @listing_published.connect
@@ -42,8 +42,5 @@ def deliver_alert(search_id: uuid.UUID) -> None:
 
 @shared_task
 def requeue_matches_and_alerts() -> None:
-    for listing_id in db.session.scalars(select(PendingListingMatch.listing_id)):
-        enqueue_after_commit(match_listing, listing_id)
-    for search in db.session.scalars(select_due_searches()):
-        enqueue_after_commit(deliver_alert, search.id)
-    db.session.commit()
+    requeue_rows(match_listing, select(PendingListingMatch.listing_id))
+    requeue_rows(deliver_alert, select_due_searches().with_only_columns(SavedSearch.id))

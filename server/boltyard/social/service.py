@@ -15,6 +15,7 @@ from boltyard.core.integrations import (
     SocialPublisher,
     get_integrations,
 )
+from boltyard.core.transactions import acquire_advisory_lock
 from boltyard.listings.models import Listing, ListingStatus, SocialShareStatus
 from boltyard.social.models import NetworkShare, NetworkShareStatus
 from boltyard.social.posts import build_post
@@ -30,7 +31,7 @@ MAX_CAP_DELAY = timedelta(days=7)
 
 def lock_network(network: SocialNetwork) -> None:
     """One post at a time per network keeps its cap exact and its token refreshes in order."""
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"social:{network}"))))
+    acquire_advisory_lock(f"social:{network}")
 
 
 def is_cap_reached(network: SocialNetwork, daily_cap: int) -> bool:

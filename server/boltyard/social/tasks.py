@@ -8,7 +8,7 @@ from sqlalchemy import Select, select, update
 from boltyard.core.clock import get_current_time
 from boltyard.core.database import db
 from boltyard.core.integrations import get_integrations
-from boltyard.core.jobs import enqueue_after_commit
+from boltyard.core.jobs import enqueue_after_commit, requeue_rows
 from boltyard.core.transactions import commit_with_retries
 from boltyard.listings.models import Listing
 from boltyard.listings.signals import listing_published
@@ -60,6 +60,5 @@ def deliver_share(share_id: uuid.UUID) -> None:
 
 @shared_task
 def requeue_due_shares() -> None:
-    for share in db.session.scalars(select_due_shares().order_by(NetworkShare.due_at)):
-        enqueue_after_commit(deliver_share, share.id)
-    db.session.commit()
+    share_ids = select_due_shares().with_only_columns(NetworkShare.id)
+    requeue_rows(deliver_share, share_ids.order_by(NetworkShare.due_at))

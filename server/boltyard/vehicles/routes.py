@@ -1,8 +1,7 @@
 import uuid
 from http import HTTPStatus
 
-from flask_login import current_user
-
+from boltyard.accounts.sessions import get_current_user
 from boltyard.core.access import Access
 from boltyard.core.rate_limits import limiter
 from boltyard.core.routing import ApiBlueprint
@@ -27,7 +26,7 @@ limit_changes = limiter.shared_limit("300 per hour", scope="saved_vehicle_change
 
 
 def build_vehicle_list() -> SavedVehicleList:
-    return SavedVehicleList.model_validate({"items": service.list_vehicles(current_user)})
+    return SavedVehicleList.model_validate({"items": service.list_vehicles(get_current_user())})
 
 
 @blueprint.add_route("GET", "/vehicles/suggestions", access=Access.PUBLIC)
@@ -57,19 +56,19 @@ def list_saved_vehicles() -> SavedVehicleList:
 @blueprint.add_route("POST", "/me/vehicles", status=HTTPStatus.CREATED)
 @limit_changes
 def save_vehicle(json: SavedVehicleCreation) -> SavedVehicleList:
-    service.save_vehicle(current_user, json)
+    service.save_vehicle(get_current_user(), json)
     return build_vehicle_list()
 
 
 @blueprint.add_route("POST", "/me/vehicles/<uuid:vehicle_id>/select")
 @limit_changes
 def select_saved_vehicle(vehicle_id: uuid.UUID) -> SavedVehicleList:
-    service.select_vehicle(service.load_vehicle(vehicle_id, current_user))
+    service.select_vehicle(service.load_vehicle(vehicle_id, get_current_user()))
     return build_vehicle_list()
 
 
 @blueprint.add_route("DELETE", "/me/vehicles/<uuid:vehicle_id>")
 @limit_changes
 def delete_saved_vehicle(vehicle_id: uuid.UUID) -> SavedVehicleList:
-    service.delete_vehicle(service.load_vehicle(vehicle_id, current_user), current_user)
+    service.delete_vehicle(service.load_vehicle(vehicle_id, get_current_user()), get_current_user())
     return build_vehicle_list()

@@ -9,7 +9,7 @@ from boltyard.web.app_links import build_app_url
 def build_headers() -> dict[str, str]:
     directives = [
         "default-src 'none'",
-        f"img-src 'self' {get_settings().public_url.rstrip('/')}",
+        f"img-src 'self' {get_settings().public_url}",
         "style-src 'self'",
         "font-src 'self'",
         "base-uri 'none'",

@@ -6,8 +6,9 @@ import pytest
 
 from boltyard.core.clock import get_current_time
 from boltyard.core.database import db
-from boltyard.media.models import Image, ImageVisibility
-from boltyard.media.service import attach_images
+from boltyard.media.models import Image, ImageVariant, ImageVisibility
+from boltyard.media.service import attach_images, expire_images
+from boltyard.media.signed_urls import build_signed_image_url
 from boltyard.media.tasks import delete_expired_images
 from tests.factories.media import ImageFactory, upload_photo
 
@@ -74,3 +75,13 @@ def test_expired_row_without_files_is_deleted():
     delete_expired_images.delay()
 
     assert db.session.query(Image).count() == 0
+
+
+def test_signed_url_of_an_expired_image_is_not_found(guest_client, uploaded_image):
+    image = db.session.get(Image, uuid.UUID(uploaded_image["id"]))
+    url = build_signed_image_url(image.id, ImageVariant.LARGE)
+
+    expire_images([image])
+    db.session.commit()
+
+    assert guest_client.get(url).status_code == 404
