@@ -5,6 +5,7 @@ import { Card } from './Card';
 import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
 import { TextButton, type TextButtonProps } from './TextButton';
+import { useAnnouncement } from './useAnnouncement';
 
 export type NoticeProps = {
   icon: IconGlyph;
@@ -19,6 +20,8 @@ export function Notice({
   message,
   action,
 }: NoticeProps): ReactElement {
+  const isRecoverableError = iconColor === 'danger' && action !== undefined;
+  useAnnouncement(isRecoverableError ? message : undefined);
   return (
     <Card
       style={tw`min-h-11.5 flex-row items-center gap-2.5 rounded-input px-3.5 py-2.5`}

@@ -26,6 +26,7 @@ export function PickerField({
     <Field {...fieldProps}>
       <Touchable
         aria-label={`${fieldProps.label}: ${valueText ?? placeholder}`}
+        accessibilityHint={fieldProps.error ?? fieldProps.hint}
         onPress={() => onPress()}
         style={getInputBoxStyle(Boolean(fieldProps.error))}
       >

@@ -31,6 +31,7 @@ export function SwitchRow({
     <Touchable
       role="switch"
       aria-label={label}
+      accessibilityHint={description}
       aria-checked={value}
       disabled={isDisabled}
       onPress={() => onChange(!value)}

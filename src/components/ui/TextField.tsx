@@ -38,6 +38,7 @@ export function TextField({
         {leading}
         <TextInput
           aria-label={label}
+          accessibilityHint={error ?? hint}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           onFocus={event => {
             setIsFocused(true);
