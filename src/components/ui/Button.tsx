@@ -52,7 +52,7 @@ export function Button({
         tw`items-center justify-center rounded-full`,
         isLarge ? tw`min-h-13 px-5` : tw`min-h-10 px-3.5`,
         { backgroundColor: colors[background] },
-        isDisabled && tw`opacity-40`,
+        isDisabled && tw`opacity-55`,
         style,
       ]}
     >
