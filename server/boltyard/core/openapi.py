@@ -11,7 +11,7 @@ from spectree.plugins.flask_plugin import FlaskPlugin
 from boltyard.core.errors import ErrorResponse, convert_validation_error
 
 BEARER_SCHEME_NAME = "bearerToken"
-# The app's MAX_CONTENT_LENGTH is sized for photo uploads; JSON bodies have this lower limit.
+# The app's MAX_CONTENT_LENGTH is sized for photo uploads; other bodies have this lower limit.
 MAX_JSON_BYTE_COUNT = 128 * 1024
 
 OptionalModel = type[BaseModel] | None
@@ -27,6 +27,8 @@ def parse_json(request: Request, model: type[BaseModel]) -> BaseModel:
 
 
 def parse_form(request: Request, model: type[BaseModel]) -> BaseModel:
+    if request.mimetype != "multipart/form-data":
+        request.max_content_length = MAX_JSON_BYTE_COUNT
     return model.model_validate(request.form.to_dict() | request.files.to_dict(), by_name=False)
 
 

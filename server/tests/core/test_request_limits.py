@@ -4,6 +4,7 @@ import pytest
 from limits import parse
 
 from boltyard.app import MAX_FORM_PART_COUNT
+from boltyard.core.openapi import MAX_JSON_BYTE_COUNT
 from boltyard.core.rate_limits import DEFAULT_RATE_LIMIT, limiter
 
 
@@ -46,3 +47,9 @@ def test_combining_marks_on_one_letter_are_limited(client, mark_count, expected_
     response = client.patch("/me", json={"displayName": "Mo" + "\u0316" * mark_count})
 
     assert response.status_code == expected_status
+
+
+def test_form_without_a_file_has_the_size_limit_of_json(guest_client):
+    form = {"email": "a" * MAX_JSON_BYTE_COUNT, "password": "a"}
+
+    assert guest_client.post("/public/delete-account", data=form).status_code == 413
