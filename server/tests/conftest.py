@@ -1,3 +1,5 @@
+import socket
+
 import pytest
 from flask_migrate import upgrade
 from sqlalchemy import Engine, event
@@ -88,3 +90,10 @@ def count_queries():
         return len(statements)
 
     return count
+
+
+@pytest.fixture
+def unresponsive_url():
+    """The address of a server that accepts connections and never answers."""
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        yield f"http://127.0.0.1:{listener.getsockname()[1]}"

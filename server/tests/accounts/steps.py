@@ -1,7 +1,6 @@
 """The requests that the account tests share."""
 
 import re
-from concurrent.futures import ThreadPoolExecutor
 
 from tests.factories.accounts import PASSWORD
 
@@ -61,12 +60,3 @@ def get_last_code(outbox, destination=EMAIL):
 
 def get_incorrect_code(outbox, destination=EMAIL):
     return f"{(int(get_last_code(outbox, destination)) + 1) % 1_000_000:06d}"
-
-
-def run_concurrently(app, action, count):
-    def run_action(_index):
-        with app.app_context():
-            return action()
-
-    with ThreadPoolExecutor(count) as executor:
-        return list(executor.map(run_action, range(count)))

@@ -10,10 +10,10 @@ from tests.accounts.steps import (
     get_last_code,
     request_email_code,
     request_reset_code,
-    run_concurrently,
     sign_up,
 )
 from tests.client import get_error_code, get_field_errors
+from tests.concurrency import run_concurrently
 
 
 def test_the_emailed_code_verifies_the_address(new_client, outbox):
@@ -62,7 +62,7 @@ def test_concurrent_guesses_get_five_attempts_in_total(app, new_client, outbox):
     code = get_incorrect_code(outbox)
 
     responses = run_concurrently(
-        app, lambda: confirm_email(app.test_client().use_token(new_client.token), code), 10
+        app, [lambda: confirm_email(app.test_client().use_token(new_client.token), code)] * 10
     )
 
     assert [get_error_code(response) for response in responses].count("code_incorrect") == 4
@@ -73,7 +73,9 @@ def test_concurrent_requests_use_a_code_once(app, guest_client, user, outbox):
     request_reset_code(guest_client, user.email)
     code = get_last_code(outbox, user.email)
 
-    responses = run_concurrently(app, lambda: confirm_reset(app.test_client(), code, user.email), 4)
+    responses = run_concurrently(
+        app, [lambda: confirm_reset(app.test_client(), code, user.email)] * 4
+    )
 
     assert sorted(response.status_code for response in responses) == [200, 422, 422, 422]
 

@@ -32,8 +32,8 @@ PUSH_TOKEN = "device-of-the-deleted-user"
 PERSONAL_VALUES = [NAME, BUSINESS_NAME, EMAIL, PHONE, PUSH_TOKEN]
 
 
-@pytest.fixture
-def user():
+@pytest.fixture(name="user")
+def create_known_user():
     return UserFactory(display_name=NAME, email=EMAIL, phone=PHONE)
 
 

@@ -21,21 +21,21 @@ from tests.client import get_error_code
 from tests.factories.accounts import PASSWORD
 
 
-@pytest.fixture(params=["stranger_first", "owner_first"])
+@pytest.fixture(params=["impostor_first", "owner_first"])
 def sign_ups(request, app, outbox):
-    """A stranger and the owner have both signed up as EMAIL, in either order."""
-    owner, stranger = app.test_client(), create_client_at(app, "203.0.113.9")
-    order = [(owner, PASSWORD), (stranger, OTHER_PASSWORD)]
+    """An impostor and the owner have both signed up as EMAIL, in either order."""
+    owner, impostor = app.test_client(), create_client_at(app, "203.0.113.9")
+    order = [(owner, PASSWORD), (impostor, OTHER_PASSWORD)]
     codes = {}
     for client, password in order if request.param == "owner_first" else reversed(order):
         sign_up(client, password=password)
         codes[client] = get_last_code(outbox)
     return SimpleNamespace(
-        owner=owner, owner_code=codes[owner], stranger=stranger, stranger_code=codes[stranger]
+        owner=owner, owner_code=codes[owner], impostor=impostor, impostor_code=codes[impostor]
     )
 
 
-def test_the_owner_verifies_despite_a_strangers_sign_up(sign_ups):
+def test_the_owner_verifies_despite_an_impostors_sign_up(sign_ups):
     assert confirm_email(sign_ups.owner, sign_ups.owner_code).json["emailVerified"]
 
 
@@ -43,17 +43,17 @@ def test_the_owner_can_sign_in_before_verifying(sign_ups, guest_client):
     assert post_sign_in(guest_client).json["user"] == sign_ups.owner.get("/me").json
 
 
-def test_entering_the_code_of_the_strangers_sign_up_verifies_neither_account(sign_ups):
-    confirm_email(sign_ups.owner, sign_ups.stranger_code)
+def test_entering_the_code_of_the_impostors_sign_up_verifies_neither_account(sign_ups):
+    confirm_email(sign_ups.owner, sign_ups.impostor_code)
 
     assert db.session.scalars(select(User.email_verified)).all() == [False, False]
 
 
-def test_claiming_discards_the_strangers_password_session_and_code(sign_ups, guest_client):
+def test_claiming_discards_the_impostors_password_session_and_code(sign_ups, guest_client):
     confirm_email(sign_ups.owner, sign_ups.owner_code)
 
     assert post_sign_in(guest_client, password=OTHER_PASSWORD).status_code == 401
-    assert sign_ups.stranger.get("/me").status_code == 401
+    assert sign_ups.impostor.get("/me").status_code == 401
     assert db.session.scalars(select(VerificationCode)).all() == []
 
 
@@ -63,7 +63,7 @@ def test_a_password_reset_claims_the_address_from_every_sign_up(sign_ups, guest_
     response = confirm_reset(guest_client, get_last_code(outbox))
 
     assert response.json["user"]["emailVerified"]
-    assert sign_ups.stranger.get("/me").status_code == 401
+    assert sign_ups.impostor.get("/me").status_code == 401
     assert db.session.scalar(select(func.count(User.id))) == 1
 
 

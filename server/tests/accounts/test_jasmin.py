@@ -1,5 +1,3 @@
-import socket
-
 import pytest
 
 from boltyard.accounts.jasmin import JasminSettings, JasminSmsSender
@@ -46,9 +44,6 @@ def test_a_failure_is_classified_by_its_reply(httpserver, status, body, expected
         send_sms(httpserver.url_for("/"))
 
 
-def test_a_timeout_is_retryable():
-    with (
-        socket.create_server(("127.0.0.1", 0)) as listener,
-        pytest.raises(RetryableDeliveryError, match="Timeout"),
-    ):
-        send_sms(f"http://127.0.0.1:{listener.getsockname()[1]}", timeout_seconds=0.05)
+def test_a_timeout_is_retryable(unresponsive_url):
+    with pytest.raises(RetryableDeliveryError, match="Timeout"):
+        send_sms(unresponsive_url, timeout_seconds=0.05)

@@ -13,8 +13,8 @@ from tests.client import get_error_code
 from tests.factories.accounts import PASSWORD, UserFactory
 
 
-@pytest.fixture
-def user():
+@pytest.fixture(name="user")
+def create_known_user():
     return UserFactory(email=EMAIL)
 
 

@@ -10,8 +10,8 @@ from tests.client import get_error_code, get_field_errors
 from tests.factories.accounts import UserFactory
 
 
-@pytest.fixture
-def client(create_phoneless_client):
+@pytest.fixture(name="client")
+def create_default_client(create_phoneless_client):
     return create_phoneless_client()
 
 

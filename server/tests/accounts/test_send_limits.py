@@ -9,8 +9,8 @@ from tests.accounts.steps import (
     request_email_code,
     request_phone_code,
     request_reset_code,
-    run_concurrently,
 )
+from tests.concurrency import run_concurrently
 from tests.factories.accounts import UserFactory
 
 pytestmark = pytest.mark.usefixtures("clock")
@@ -75,7 +75,7 @@ def test_a_client_gets_100_codes_an_hour_across_destinations(guest_client):
 def test_concurrent_requests_send_one_code(app, user, outbox):
     email = user.email
 
-    run_concurrently(app, lambda: request_reset_code(app.test_client(), email), 5)
+    run_concurrently(app, [lambda: request_reset_code(app.test_client(), email)] * 5)
 
     assert len(outbox.list_messages()) == 1
 

@@ -7,10 +7,10 @@ from tests.accounts.steps import (
     OTHER_PASSWORD,
     create_client_at,
     post_sign_in,
-    run_concurrently,
     sign_up,
 )
 from tests.client import get_error_code
+from tests.concurrency import run_concurrently
 from tests.factories.accounts import UserFactory
 
 
@@ -84,6 +84,6 @@ def test_a_successful_sign_in_does_not_count_as_a_failure(guest_client, user):
 
 
 def test_concurrent_guesses_do_not_exceed_the_limit(app):
-    responses = run_concurrently(app, lambda: post_sign_in(app.test_client()), 12)
+    responses = run_concurrently(app, [lambda: post_sign_in(app.test_client())] * 12)
 
     assert sorted(response.status_code for response in responses) == [401] * 10 + [429] * 2

@@ -16,7 +16,7 @@ from tests.factories.accounts import UserFactory
 from tests.factories.listings import ListingFactory
 from tests.factories.media import upload_photo
 from tests.listings.payloads import publish_listing
-from tests.moderation.steps import moderate
+from tests.moderation.steps import apply_action
 from tests.saved_searches.steps import save_search
 
 EXACT_LOCATION = {"lat": 33.841234, "lng": -118.343456}
@@ -47,7 +47,7 @@ class Scenario:
         self.clients = ByRole(app.test_client(), *map(self.create_client, self.users[1:]))
         self.block_path = f"/me/blocks/{self.users.blocked.id}"
         self.clients.owner.put(self.block_path)
-        moderate(self.clients.moderator, "suspend", "user", self.users.suspended.id)
+        apply_action(self.clients.moderator, "suspend", "user", self.users.suspended.id)
 
     def create_client(self, user):
         return self.app.test_client().sign_in(user)
@@ -67,7 +67,7 @@ class Scenario:
     @cached_property
     def hidden_listing(self):
         listing = publish_listing(self.clients.owner)
-        moderate(self.clients.moderator, "hide", "listing", listing["id"])
+        apply_action(self.clients.moderator, "hide", "listing", listing["id"])
         return listing
 
     @cached_property

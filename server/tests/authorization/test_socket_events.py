@@ -40,15 +40,15 @@ EVENTS = [
 
 
 @pytest.fixture(scope="module")
-def port(app):
-    with run_server(app.extensions["settings"]) as port:
-        yield port
+def server_port(app):
+    with run_server(app.extensions["settings"]) as server_port:
+        yield server_port
 
 
-def emit_event(port, token, event_name, payload):
+def emit_event(server_port, token, event_name, payload):
     socket = ChatSocket()
     try:
-        socket.connect(port, token or "")
+        socket.connect(server_port, token or "")
     except SocketConnectionError:
         return socket.receive("connect_error")["data"]["error"]["code"]
     acknowledgement = socket.call(event_name, payload)
@@ -62,11 +62,11 @@ def test_every_event_has_an_entry():
 
 @pytest.mark.parametrize(("event_name", "conversation_id", "fields", "expected_outcomes"), EVENTS)
 def test_each_role_gets_its_outcome(
-    scenario, port, event_name, conversation_id, fields, expected_outcomes
+    scenario, server_port, event_name, conversation_id, fields, expected_outcomes
 ):
     outcomes = []
     for user, client in zip(scenario.users, scenario.clients, strict=True):
         payload = fields | {"conversationId": scenario.fill_template(conversation_id, user)}
-        outcomes.append(emit_event(port, client.token, event_name, payload))
+        outcomes.append(emit_event(server_port, client.token, event_name, payload))
 
     assert ByRole(*outcomes) == expected_outcomes

@@ -6,6 +6,7 @@ from boltyard.core.clock import get_current_time
 from boltyard.core.integrations import get_integrations
 from boltyard.core.receipts import Store
 from dev.fake_receipts import FakeReceiptVerifier
+from tests.billing.steps import create_purchase, submit_receipt
 from tests.factories.listings import ListingFactory
 
 
@@ -26,3 +27,11 @@ def verifier(monkeypatch):
     verifier = Mock(wraps=FakeReceiptVerifier())
     monkeypatch.setitem(get_integrations().receipt_verifiers, Store.APP_STORE, verifier)
     return verifier
+
+
+@pytest.fixture
+def credit(client, user):
+    sold_listing = ListingFactory(seller=user)
+    purchase = create_purchase(client, sold_listing)
+    client.post(f"/listings/{sold_listing.id}/mark-sold")
+    return submit_receipt(client, purchase).json

@@ -1,4 +1,6 @@
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
+
+from tests.concurrency import run_concurrently
 
 
 def post_purchase(client, listing, product_id="featured_7_days"):
@@ -25,9 +27,6 @@ def submit_receipt(client, purchase, transaction_id=None):
 
 
 def post_concurrently(client, requests):
-    def post(request):
-        with client.application.app_context():
-            return client.application.test_client().use_token(client.token).post(**request)
-
-    with ThreadPoolExecutor(len(requests)) as executor:
-        return list(executor.map(post, requests))
+    app = client.application
+    actions = [partial(app.test_client().use_token(client.token).post, **each) for each in requests]
+    return run_concurrently(app, actions)

@@ -1,4 +1,3 @@
-import socket
 import uuid
 
 import jwt
@@ -124,12 +123,9 @@ def test_refused_credentials_do_not_invalidate_the_receipt(httpserver, verify_re
         verify_receipt(accept_test_purchases=True)
 
 
-def test_a_timeout_is_retryable(verify_receipt):
-    with (
-        socket.create_server(("127.0.0.1", 0)) as listener,
-        pytest.raises(UnconfirmedReceiptError, match="Timeout"),
-    ):
-        verify_receipt(url=f"http://127.0.0.1:{listener.getsockname()[1]}", timeout_seconds=0.05)
+def test_a_timeout_is_retryable(verify_receipt, unresponsive_url):
+    with pytest.raises(UnconfirmedReceiptError, match="Timeout"):
+        verify_receipt(url=unresponsive_url, timeout_seconds=0.05)
 
 
 @pytest.mark.parametrize("reply", [{"signedTransactionInfo": ""}, build_reply(productId=None)])

@@ -21,14 +21,6 @@ def apply_credit(client, purchase, listing):
     return client.post(**build_apply_request(purchase, listing))
 
 
-@pytest.fixture
-def credit(client, user):
-    sold_listing = ListingFactory(seller=user)
-    purchase = create_purchase(client, sold_listing)
-    client.post(f"/listings/{sold_listing.id}/mark-sold")
-    return submit_receipt(client, purchase).json
-
-
 @pytest.mark.parametrize("status", ["sold", "hidden", "deleted"])
 def test_a_purchase_becomes_a_credit_if_the_listing_stopped_being_active(client, listing, status):
     purchase = create_purchase(client, listing)

@@ -1,6 +1,4 @@
 import uuid
-from concurrent.futures import ThreadPoolExecutor
-from threading import Barrier
 
 
 class ChatMember:
@@ -45,16 +43,3 @@ class ChatMember:
     def list_messages(self, after_sequence=0):
         query = {"afterSequence": after_sequence}
         return self.client.get(f"{self.path}/missed-messages", query_string=query).json["items"]
-
-
-def run_concurrently(app, actions):
-    """Start the actions together, each in its own thread, and return their results."""
-    barrier = Barrier(len(actions))
-
-    def run_action(action):
-        with app.app_context():
-            barrier.wait()
-            return action()
-
-    with ThreadPoolExecutor(len(actions)) as executor:
-        return list(executor.map(run_action, actions))

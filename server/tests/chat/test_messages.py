@@ -2,8 +2,9 @@ import pytest
 
 from boltyard.chat.models import Conversation
 from boltyard.core.database import db
-from tests.chat.members import ChatMember, run_concurrently
+from tests.chat.members import ChatMember
 from tests.client import get_error_code, get_field_errors
+from tests.concurrency import run_concurrently
 from tests.factories.listings import ListingFactory
 from tests.factories.media import upload_photo
 

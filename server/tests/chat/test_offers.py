@@ -4,8 +4,8 @@ import pytest
 
 from boltyard.core.database import db
 from boltyard.listings.models import PriceType
-from tests.chat.members import run_concurrently
 from tests.client import get_error_code, get_field_errors
+from tests.concurrency import run_concurrently
 
 
 @pytest.fixture

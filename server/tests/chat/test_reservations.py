@@ -1,7 +1,8 @@
 import pytest
 
-from tests.chat.members import ChatMember, run_concurrently
+from tests.chat.members import ChatMember
 from tests.client import get_error_code
+from tests.concurrency import run_concurrently
 
 
 def agree_on_price(buyer, seller):

@@ -13,22 +13,22 @@ from boltyard.core.database import db
 from boltyard.core.sockets import is_origin_allowed
 from tests.chat.sockets import ChatSocket
 from tests.factories.accounts import UserFactory
-from tests.moderation.steps import moderate
+from tests.moderation.steps import apply_action
 
 
 @pytest.fixture(scope="module")
-def ports(app, settings):  # noqa: ARG001
+def server_ports(app, settings):  # noqa: ARG001
     with run_server(settings) as first_port, run_server(settings) as second_port:
         yield first_port, second_port
 
 
 @pytest.fixture
-def connect_socket(ports):
+def connect_socket(server_ports):
     with ExitStack() as stack:
 
         def connect_client(client, process_index=0):
             socket = ChatSocket()
-            socket.connect(ports[process_index], client.token)
+            socket.connect(server_ports[process_index], client.token)
             stack.callback(socket.client.disconnect)
             return socket
 
@@ -171,11 +171,11 @@ def test_refused_event_leaves_no_open_transaction(connect_socket, buyer, seller,
 
 
 @pytest.mark.parametrize("token", ["", "not-a-token"])
-def test_invalid_token_is_refused_in_the_handshake(ports, token):
+def test_invalid_token_is_refused_in_the_handshake(server_ports, token):
     socket = ChatSocket()
 
     with pytest.raises(socketio.exceptions.ConnectionError):
-        socket.connect(ports[0], token)
+        socket.connect(server_ports[0], token)
 
     assert socket.receive("connect_error")["data"]["error"]["code"] == "authentication_required"
 
@@ -191,7 +191,7 @@ def test_sign_out_disconnects_the_session_on_every_process(connect_socket, clien
 def test_suspension_disconnects_the_user(connect_socket, create_client, buyer):
     socket = connect_socket(buyer.client)
 
-    moderate(create_client(UserFactory(role=Role.MODERATOR)), "suspend", "user", buyer.id)
+    apply_action(create_client(UserFactory(role=Role.MODERATOR)), "suspend", "user", buyer.id)
 
     assert socket.receive("disconnect") == "server disconnect"
 

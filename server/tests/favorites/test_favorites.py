@@ -24,8 +24,8 @@ def list_cards(client):
     return client.get("/me/favorites").json["items"]
 
 
-@pytest.fixture
-def listing(client):
+@pytest.fixture(name="listing")
+def create_favorite_listing(client):
     listing = ListingFactory()
     add_favorite(client, listing)
     return listing

@@ -6,10 +6,11 @@ from boltyard.favorites.models import PendingPriceChange
 from boltyard.favorites.tasks import process_price_change, requeue_pending_price_changes
 from boltyard.listings.models import ListingStatus
 from tests.factories.listings import ListingFactory
+from tests.notifications.steps import count_events, list_notifications
 
 
-@pytest.fixture
-def listing(client):
+@pytest.fixture(name="listing")
+def create_favorite_listing(client):
     listing = ListingFactory(title="Coilovers", price_cents=25_000)
     client.put(f"/me/favorites/{listing.id}")
     return listing
@@ -24,14 +25,6 @@ def change_price(create_client, listing):
         assert seller_client.patch(f"/listings/{listing.id}", json=body).status_code == 200
 
     return patch_listing
-
-
-def list_notifications(client):
-    return client.get("/notifications").json["items"]
-
-
-def count_events(client):
-    return sum(item["eventCount"] for item in list_notifications(client))
 
 
 def test_price_drop_names_both_prices_and_opens_the_listing(client, listing, change_price):

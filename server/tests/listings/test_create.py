@@ -1,5 +1,4 @@
 import uuid
-from concurrent.futures import ThreadPoolExecutor
 
 from sqlalchemy import func, select
 
@@ -8,6 +7,7 @@ from boltyard.geo.geohash import encode_geohash
 from boltyard.listings.models import Listing
 from boltyard.listings.signals import listing_published
 from tests.client import get_error_code, get_field_errors
+from tests.concurrency import run_concurrently
 from tests.factories.accounts import UserFactory
 from tests.factories.media import upload_photo
 from tests.listings.payloads import (
@@ -123,12 +123,10 @@ def test_repeated_submit_keeps_the_edits_made_in_between(client):
 def test_concurrent_submits_create_one_listing(app, client):
     body = build_listing_body(client, idempotencyKey="draft-1")
 
-    def submit_listing(_index):
-        with app.app_context():
-            return app.test_client().use_token(client.token).post("/listings", json=body)
+    def submit_listing():
+        return app.test_client().use_token(client.token).post("/listings", json=body)
 
-    with ThreadPoolExecutor(5) as executor:
-        responses = list(executor.map(submit_listing, range(5)))
+    responses = run_concurrently(app, [submit_listing] * 5)
 
     assert [response.status_code for response in responses] == [201] * 5
     assert count_listings() == 1

@@ -1,16 +1,9 @@
-import pytest
-
 from boltyard.listings import part_outs
 from boltyard.listings.models import ListingStatus
 from tests.client import get_field_errors
 from tests.factories.listings import ListingFactory
 from tests.listings.payloads import post_listing, publish_listing
 from tests.search.helpers import get_json, list_ids, list_item_ids
-
-
-@pytest.fixture
-def donor(user):
-    return ListingFactory(seller=user, vehicle=True, is_part_out=True)
 
 
 def test_part_links_back_to_its_vehicle(client, donor):

@@ -1,17 +1,10 @@
 from datetime import timedelta
 
-import pytest
-
 from boltyard.core.clock import get_current_time
 from boltyard.core.database import db
 from boltyard.listings.models import ListingView
 from boltyard.listings.view_counting import delete_expired_views
 from tests.factories.listings import ListingFactory
-
-
-@pytest.fixture
-def listing():
-    return ListingFactory()
 
 
 def view_listing(client, listing, address="203.0.113.1"):

@@ -11,7 +11,7 @@ def post_action(client, action_type, target_type, target_id, reason=REASON):
     return client.post("/moderation/actions", json={"type": action_type, **body})
 
 
-def moderate(client, action_type, target_type, target_id):
+def apply_action(client, action_type, target_type, target_id):
     response = post_action(client, action_type, target_type, target_id)
     assert response.status_code == 204, response.text
 

@@ -5,9 +5,9 @@ from tests.client import get_error_code
 from tests.factories.listings import ListingFactory
 from tests.moderation.steps import (
     REASON,
+    apply_action,
     list_history,
     list_queue,
-    moderate,
     post_action,
     post_report,
 )
@@ -31,7 +31,7 @@ def test_a_decision_resolves_the_reports(
 ):
     post_report(client, "listing", listing.id)
 
-    moderate(moderator_client, action_type, "listing", listing.id)
+    apply_action(moderator_client, action_type, "listing", listing.id)
 
     assert (list_queue(moderator_client), listing.status) == ([], expected_status)
 
@@ -53,8 +53,8 @@ def test_a_moderator_cannot_decide_on_their_own_listing(moderator, moderator_cli
 
 
 def test_the_history_says_who_did_what(moderator_client, listing):
-    moderate(moderator_client, "hide", "listing", listing.id)
-    moderate(moderator_client, "restore", "listing", listing.id)
+    apply_action(moderator_client, "hide", "listing", listing.id)
+    apply_action(moderator_client, "restore", "listing", listing.id)
 
     history = list_history(moderator_client)
 
@@ -65,9 +65,9 @@ def test_the_history_says_who_did_what(moderator_client, listing):
 
 
 def test_only_an_unreversed_hide_is_in_effect(moderator_client, listing, banner):
-    moderate(moderator_client, "hide", "listing", listing.id)
-    moderate(moderator_client, "restore", "listing", listing.id)
-    moderate(moderator_client, "hide", "ad", banner.id)
+    apply_action(moderator_client, "hide", "listing", listing.id)
+    apply_action(moderator_client, "restore", "listing", listing.id)
+    apply_action(moderator_client, "hide", "ad", banner.id)
 
     history = list_history(moderator_client, isInEffect="true")
 
@@ -77,15 +77,15 @@ def test_only_an_unreversed_hide_is_in_effect(moderator_client, listing, banner)
 @pytest.mark.parametrize("action_count", [1, 5])
 def test_the_history_costs_three_queries(moderator_client, count_queries, action_count):
     for listing in ListingFactory.create_batch(action_count):
-        moderate(moderator_client, "hide", "listing", listing.id)
+        apply_action(moderator_client, "hide", "listing", listing.id)
 
     assert count_queries(lambda: list_history(moderator_client)) == 3
 
 
 def test_a_hidden_ad_is_not_served_until_it_is_restored(guest_client, moderator_client, banner):
-    moderate(moderator_client, "hide", "ad", banner.id)
+    apply_action(moderator_client, "hide", "ad", banner.id)
     hidden_items = guest_client.get("/banners").json["items"]
-    moderate(moderator_client, "restore", "ad", banner.id)
+    apply_action(moderator_client, "restore", "ad", banner.id)
     restored_items = guest_client.get("/banners").json["items"]
 
     assert (len(hidden_items), len(restored_items)) == (0, 1)
@@ -94,7 +94,7 @@ def test_a_hidden_ad_is_not_served_until_it_is_restored(guest_client, moderator_
 @pytest.fixture
 def hidden_review(client, moderator_client, listing):
     review = write_review(client, listing, stars=2)
-    moderate(moderator_client, "hide", "review", review["id"])
+    apply_action(moderator_client, "hide", "review", review["id"])
     return review
 
 
@@ -107,7 +107,7 @@ def test_a_hidden_review_is_shown_only_to_its_author_with_the_reason(client, lis
 
 
 def test_a_restored_review_counts_again(moderator_client, listing, hidden_review):
-    moderate(moderator_client, "restore", "review", hidden_review["id"])
+    apply_action(moderator_client, "restore", "review", hidden_review["id"])
 
     assert get_rating(listing) == (2, 1)
 

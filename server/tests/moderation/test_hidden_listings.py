@@ -9,7 +9,7 @@ from tests.billing.steps import post_purchase
 from tests.client import get_error_code, get_field_errors
 from tests.factories.listings import ListingFactory
 from tests.listings.payloads import post_listing, publish_listing
-from tests.moderation.steps import REASON, list_history, moderate, post_action
+from tests.moderation.steps import REASON, apply_action, list_history, post_action
 
 
 @pytest.fixture
@@ -18,24 +18,24 @@ def published_listing(client):
 
 
 @pytest.fixture
-def path(moderator_client, published_listing):
+def hidden_path(moderator_client, published_listing):
     """The path of `published_listing`, once it is hidden."""
-    moderate(moderator_client, "hide", "listing", published_listing["id"])
+    apply_action(moderator_client, "hide", "listing", published_listing["id"])
     return f"/listings/{published_listing['id']}"
 
 
-def test_a_hidden_listing_leaves_public_view(guest_client, path):
-    assert guest_client.get(path).status_code == 404
+def test_a_hidden_listing_leaves_public_view(guest_client, hidden_path):
+    assert guest_client.get(hidden_path).status_code == 404
     assert guest_client.get("/listings").json["items"] == []
 
 
-def test_the_owner_sees_the_reason(client, path):
+def test_the_owner_sees_the_reason(client, hidden_path):
     [item] = client.get("/me/listings?status=hidden").json["items"]
 
-    assert client.get(path).json["hideReason"] == item["hideReason"] == REASON
+    assert client.get(hidden_path).json["hideReason"] == item["hideReason"] == REASON
 
 
-@pytest.mark.usefixtures("path")
+@pytest.mark.usefixtures("hidden_path")
 def test_the_owner_is_notified_of_the_reason(client):
     [notification] = client.get("/notifications").json["items"]
 
@@ -49,7 +49,7 @@ def test_hide_requires_a_reason(moderator_client, listing):
     assert get_field_errors(response) == {"reason": "Give a reason"}
 
 
-@pytest.mark.usefixtures("path")
+@pytest.mark.usefixtures("hidden_path")
 def test_the_public_photo_urls_stop_working(guest_client, published_listing):
     image = published_listing["images"][0]
 
@@ -66,11 +66,11 @@ def test_a_card_that_others_may_see_has_no_photo_url():
     assert (card.thumbnail_url, card.cover_url) == (None, None)
 
 
-def test_the_owner_and_moderators_get_working_private_urls(client, moderator_client, path):
+def test_the_owner_and_moderators_get_working_private_urls(client, moderator_client, hidden_path):
     urls = [
-        client.get(path).json["images"][0]["url"],
+        client.get(hidden_path).json["images"][0]["url"],
         client.get("/me/listings?status=hidden").json["items"][0]["thumbnailUrl"],
-        moderator_client.get(path).json["coverUrl"],
+        moderator_client.get(hidden_path).json["coverUrl"],
         list_history(moderator_client)[0]["target"]["thumbnailUrl"],
     ]
 
@@ -79,16 +79,16 @@ def test_the_owner_and_moderators_get_working_private_urls(client, moderator_cli
     assert {(each.status_code, each.cache_control.private) for each in responses} == {(200, True)}
 
 
-def test_a_private_url_expires(client, path, time_machine):
-    url = client.get(path).json["coverUrl"]
+def test_a_private_url_expires(client, hidden_path, time_machine):
+    url = client.get(hidden_path).json["coverUrl"]
 
     time_machine.move_to(get_current_time() + timedelta(hours=2))
 
     assert client.get(url).status_code == 404
 
 
-def test_a_private_url_needs_its_signature(client, path):
-    url = client.get(path).json["coverUrl"]
+def test_a_private_url_needs_its_signature(client, hidden_path):
+    url = client.get(hidden_path).json["coverUrl"]
 
     assert client.get(url.replace("/large.jpg", "x/large.jpg")).status_code == 404
 
@@ -101,25 +101,25 @@ def test_a_private_url_needs_its_signature(client, path):
         ("POST", "/mark-sold", {}),
     ],
 )
-def test_the_owner_cannot_change_a_hidden_listing(client, path, method, suffix, body):
-    response = client.open(path + suffix, method=method, json=body)
+def test_the_owner_cannot_change_a_hidden_listing(client, hidden_path, method, suffix, body):
+    response = client.open(hidden_path + suffix, method=method, json=body)
 
-    assert (response.status_code, client.get(path).json["status"]) == (409, "hidden")
+    assert (response.status_code, client.get(hidden_path).json["status"]) == (409, "hidden")
 
 
 def test_the_owner_cannot_feature_a_hidden_listing(moderator_client, seller_client, listing):
-    moderate(moderator_client, "hide", "listing", listing.id)
+    apply_action(moderator_client, "hide", "listing", listing.id)
 
     assert post_purchase(seller_client, listing).status_code == 409
 
 
-@pytest.mark.usefixtures("path")
+@pytest.mark.usefixtures("hidden_path")
 def test_the_owner_cannot_resubmit_the_draft(client):
     assert get_error_code(post_listing(client, idempotencyKey="draft-1")) == "listing_hidden"
 
 
-def test_the_owner_cannot_reuse_the_photos(client, published_listing, path):
-    client.delete(path)
+def test_the_owner_cannot_reuse_the_photos(client, published_listing, hidden_path):
+    client.delete(hidden_path)
 
     response = post_listing(client, imageIds=[published_listing["images"][0]["id"]])
 
@@ -127,11 +127,11 @@ def test_the_owner_cannot_reuse_the_photos(client, published_listing, path):
 
 
 def test_restore_serves_the_listing_and_its_photos_again(
-    guest_client, moderator_client, published_listing, path
+    guest_client, moderator_client, published_listing, hidden_path
 ):
-    moderate(moderator_client, "restore", "listing", published_listing["id"])
+    apply_action(moderator_client, "restore", "listing", published_listing["id"])
 
-    listing = guest_client.get(path).json
+    listing = guest_client.get(hidden_path).json
     assert "hideReason" not in listing
     assert listing["images"] == published_listing["images"]
     assert guest_client.get(listing["coverUrl"]).status_code == 200
@@ -140,15 +140,17 @@ def test_restore_serves_the_listing_and_its_photos_again(
 @pytest.mark.parametrize("status", [ListingStatus.ACTIVE, ListingStatus.SOLD])
 def test_restore_returns_to_the_previous_status(moderator_client, status):
     listing = ListingFactory(status=status)
-    moderate(moderator_client, "hide", "listing", listing.id)
+    apply_action(moderator_client, "hide", "listing", listing.id)
 
-    moderate(moderator_client, "restore", "listing", listing.id)
+    apply_action(moderator_client, "restore", "listing", listing.id)
 
     assert listing.status is status
 
 
-def test_a_deleted_listing_cannot_be_restored(client, moderator_client, published_listing, path):
-    client.delete(path)
+def test_a_deleted_listing_cannot_be_restored(
+    client, moderator_client, published_listing, hidden_path
+):
+    client.delete(hidden_path)
 
     response = post_action(moderator_client, "restore", "listing", published_listing["id"])
 

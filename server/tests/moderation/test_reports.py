@@ -7,7 +7,7 @@ from tests.client import get_error_code, get_field_errors
 from tests.factories.accounts import UserFactory
 from tests.factories.listings import ListingFactory
 from tests.factories.reviews import ReviewFactory
-from tests.moderation.steps import list_queue, moderate, post_report
+from tests.moderation.steps import apply_action, list_queue, post_report
 from tests.reviews.steps import write_review
 
 
@@ -43,7 +43,7 @@ def test_a_repeated_report_adds_nothing(client, moderator_client, listing):
 
 def test_a_dismissed_target_can_be_reported_again(client, moderator_client, listing):
     post_report(client, "listing", listing.id)
-    moderate(moderator_client, "dismiss", "listing", listing.id)
+    apply_action(moderator_client, "dismiss", "listing", listing.id)
 
     post_report(client, "listing", listing.id)
 

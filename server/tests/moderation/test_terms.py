@@ -2,7 +2,7 @@ import pytest
 
 from boltyard.moderation.terms import find_flagged_terms
 from tests.listings.payloads import publish_listing
-from tests.moderation.steps import list_queue, moderate
+from tests.moderation.steps import apply_action, list_queue
 from tests.reviews.steps import write_review
 
 
@@ -52,7 +52,7 @@ def test_a_review_with_a_term_files_a_report(client, moderator_client, listing):
 
 def test_a_dismissed_term_is_not_reported_again(seller_client, moderator_client, listing):
     seller_client.patch(f"/listings/{listing.id}", json={"description": "No gift cards"})
-    moderate(moderator_client, "dismiss", "listing", listing.id)
+    apply_action(moderator_client, "dismiss", "listing", listing.id)
 
     seller_client.patch(f"/listings/{listing.id}", json={"priceCents": 100})
 

@@ -7,7 +7,7 @@ from boltyard.notifications.service import notify_user
 
 
 @pytest.fixture
-def notify(user):
+def send_notification(user):
     """Return a function that notifies `user` and commits."""
 
     def send(body="Now $200", notification_type=NotificationType.PRICE_DROP, target_id="1"):

@@ -1,6 +1,3 @@
-from unittest.mock import Mock
-
-import httpx
 import pytest
 
 from boltyard.core.integrations import (
@@ -76,8 +73,8 @@ def test_failure_is_classified(httpserver, send_push, status, reply, expected_er
         send_push(IOS_TOKEN)
 
 
-def test_timeout_is_retryable(send_push, monkeypatch):
-    monkeypatch.setattr(httpx.Client, "post", Mock(side_effect=httpx.ReadTimeout("Timed out")))
+def test_timeout_is_retryable(unresponsive_url):
+    sender = GorushPushSender(GorushSettings(url=unresponsive_url, timeout_seconds=0.05))
 
     with pytest.raises(RetryableDeliveryError):
-        send_push(IOS_TOKEN)
+        sender.send([IOS_TOKEN], "Dani", "Hello", {})

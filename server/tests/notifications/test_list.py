@@ -17,34 +17,34 @@ def count_unread(client):
     return client.get("/notifications/unread-count").json["count"]
 
 
-def test_notification_is_listed_unread_with_its_target(client, notify):
-    notify()
+def test_notification_is_listed_unread_with_its_target(client, send_notification):
+    send_notification()
 
     [notification] = list_notifications(client)
     assert notification["target"] == {"type": "listing", "id": "1"}
     assert count_unread(client) == 1
 
 
-def test_burst_is_one_notification_with_the_latest_text(client, notify):
-    notify("Now $200")
-    notify("Now $180")
+def test_burst_is_one_notification_with_the_latest_text(client, send_notification):
+    send_notification("Now $200")
+    send_notification("Now $180")
 
     [notification] = list_notifications(client)
     assert (notification["eventCount"], notification["body"]) == (2, "Now $180")
 
 
-def test_read_notification_starts_a_new_group(client, notify):
-    notify()
+def test_read_notification_starts_a_new_group(client, send_notification):
+    send_notification()
     client.post(f"/notifications/{list_notifications(client)[0]['id']}/read")
 
-    notify()
+    send_notification()
 
     assert [item["isRead"] for item in list_notifications(client)] == [False, True]
 
 
-def test_pages_return_each_notification_once_newest_first(client, notify):
+def test_pages_return_each_notification_once_newest_first(client, send_notification):
     for index in range(22):
-        notify(target_id=str(index))
+        send_notification(target_id=str(index))
 
     first_page = client.get("/notifications").json
     items = first_page["items"] + list_notifications(client, cursor=first_page["nextCursor"])
@@ -52,17 +52,19 @@ def test_pages_return_each_notification_once_newest_first(client, notify):
     assert [int(item["target"]["id"]) for item in items] == list(range(21, -1, -1))
 
 
-def test_mark_all_read_clears_the_unread_count(client, notify):
-    notify(target_id="1")
-    notify(target_id="2")
+def test_mark_all_read_clears_the_unread_count(client, send_notification):
+    send_notification(target_id="1")
+    send_notification(target_id="2")
 
     client.post("/notifications/read-all")
 
     assert count_unread(client) == 0
 
 
-def test_another_user_can_neither_see_nor_read_a_notification(client, create_client, notify):
-    notify()
+def test_another_user_can_neither_see_nor_read_a_notification(
+    client, create_client, send_notification
+):
+    send_notification()
     other_client = create_client(UserFactory())
 
     response = other_client.post(f"/notifications/{list_notifications(client)[0]['id']}/read")
@@ -73,16 +75,16 @@ def test_another_user_can_neither_see_nor_read_a_notification(client, create_cli
     assert count_unread(client) == 1
 
 
-def test_long_text_is_truncated(client, notify):
-    notify("x" * 2000)
+def test_long_text_is_truncated(client, send_notification):
+    send_notification("x" * 2000)
 
     assert list_notifications(client)[0]["body"] == "x" * 199 + "…"
 
 
-def test_notification_is_deleted_after_90_days(client, notify):
+def test_notification_is_deleted_after_90_days(client, send_notification):
     with time_machine.travel(get_current_time() - timedelta(days=91)):
-        notify(target_id="old")
-    notify(target_id="new")
+        send_notification(target_id="old")
+    send_notification(target_id="new")
 
     delete_expired_notifications()
 
@@ -111,11 +113,13 @@ def test_preference_change_keeps_the_other_preferences(client):
         ("reviews", {"review"}),
     ],
 )
-def test_preference_mutes_only_its_types(client, notify, preference, expected_muted_types):
+def test_preference_mutes_only_its_types(
+    client, send_notification, preference, expected_muted_types
+):
     client.patch("/me/notification-preferences", json={preference: False})
 
     for notification_type in NotificationType:
-        notify(notification_type=notification_type)
+        send_notification(notification_type=notification_type)
 
     received_types = {item["type"] for item in list_notifications(client)}
     assert set(NotificationType) - received_types == expected_muted_types

@@ -40,48 +40,50 @@ def send_mock(client, monkeypatch):
     return mock
 
 
-def test_push_goes_to_each_device_once(client, create_client, user, notify, outbox):
+def test_push_goes_to_each_device_once(client, create_client, user, send_notification, outbox):
     register_token(client, "phone")
     register_token(client, "phone")
     register_token(create_client(user), "tablet")
 
-    notify()
+    send_notification()
 
     assert list_pushed_tokens(outbox) == ["phone", "tablet"]
 
 
-def test_new_token_replaces_the_earlier_one_of_the_session(client, notify, outbox):
+def test_new_token_replaces_the_earlier_one_of_the_session(client, send_notification, outbox):
     register_token(client, "old")
     register_token(client, "new")
 
-    notify()
+    send_notification()
 
     assert list_pushed_tokens(outbox) == ["new"]
 
 
-def test_sign_out_stops_the_pushes(client, notify, outbox):
+def test_sign_out_stops_the_pushes(client, send_notification, outbox):
     register_token(client)
 
     client.post("/auth/sign-out")
-    notify()
+    send_notification()
 
     assert list_pushed_tokens(outbox) == []
 
 
 def test_next_user_of_a_phone_stops_the_pushes_after_an_offline_sign_out(
-    client, create_client, notify, outbox
+    client, create_client, send_notification, outbox
 ):
     register_token(client)
 
     register_token(create_client(UserFactory()))
-    notify()
+    send_notification()
 
     assert list_pushed_tokens(outbox) == []
 
 
-def test_pending_push_is_not_sent_to_the_next_user_of_a_phone(create_client, notify, send_mock):
+def test_pending_push_is_not_sent_to_the_next_user_of_a_phone(
+    create_client, send_notification, send_mock
+):
     send_mock.side_effect = RetryableDeliveryError
-    notify()
+    send_notification()
 
     register_token(create_client(UserFactory()))
     requeue_after(timedelta(minutes=2))
@@ -89,10 +91,10 @@ def test_pending_push_is_not_sent_to_the_next_user_of_a_phone(create_client, not
     assert send_mock.call_count == 1
 
 
-def test_muted_category_sends_no_push(client, notify, send_mock):
+def test_muted_category_sends_no_push(client, send_notification, send_mock):
     client.patch("/me/notification-preferences", json={"priceDrops": False})
 
-    notify()
+    send_notification()
 
     send_mock.assert_not_called()
 
@@ -102,9 +104,9 @@ def test_malformed_token_is_refused(client, token):
     assert list(get_field_errors(register_token(client, token))) == ["token"]
 
 
-def test_retryable_failure_is_retried_until_it_succeeds(notify, send_mock):
+def test_retryable_failure_is_retried_until_it_succeeds(send_notification, send_mock):
     send_mock.side_effect = [RetryableDeliveryError, []]
-    notify()
+    send_notification()
 
     requeue_after(timedelta(minutes=2))
     requeue_after(timedelta(minutes=4))
@@ -112,27 +114,27 @@ def test_retryable_failure_is_retried_until_it_succeeds(notify, send_mock):
     assert send_mock.call_count == 2
 
 
-def test_duplicate_task_does_not_repeat_an_attempt(notify, send_mock):
+def test_duplicate_task_does_not_repeat_an_attempt(send_notification, send_mock):
     send_mock.side_effect = RetryableDeliveryError
-    notify()
+    send_notification()
 
     deliver_push(db.session.query(PendingPush).one().id)
 
     assert send_mock.call_count == 1
 
 
-def test_permanent_failure_is_not_retried(notify, send_mock):
+def test_permanent_failure_is_not_retried(send_notification, send_mock):
     send_mock.side_effect = PermanentDeliveryError
-    notify()
+    send_notification()
 
     requeue_after(timedelta(minutes=2))
 
     assert send_mock.call_count == 1
 
 
-def test_push_expires_after_six_hours(notify, send_mock):
+def test_push_expires_after_six_hours(send_notification, send_mock):
     send_mock.side_effect = RetryableDeliveryError
-    notify()
+    send_notification()
 
     requeue_after(timedelta(hours=7))
 
@@ -140,18 +142,18 @@ def test_push_expires_after_six_hours(notify, send_mock):
     assert db.session.query(PendingPush).count() == 0
 
 
-def test_invalid_token_is_deleted(notify, send_mock):
+def test_invalid_token_is_deleted(send_notification, send_mock):
     send_mock.side_effect = lambda tokens, *_arguments: tokens
 
-    notify()
+    send_notification()
 
     assert db.session.query(PushToken).count() == 0
 
 
-def test_push_survives_an_unreachable_broker(notify, send_mock):
+def test_push_survives_an_unreachable_broker(send_notification, send_mock):
     with pytest.MonkeyPatch.context() as patch:
         patch.setattr(deliver_push, "delay", Mock(side_effect=OperationalError))
-        notify()
+        send_notification()
     send_mock.assert_not_called()
 
     requeue_pending_pushes()

@@ -4,16 +4,10 @@ from types import SimpleNamespace
 import pytest
 
 from boltyard.accounts.models import Role
-from tests.chat.members import run_concurrently
+from tests.concurrency import run_concurrently
 from tests.factories.accounts import UserFactory
-from tests.factories.listings import ListingFactory
-from tests.moderation.steps import moderate, post_action
+from tests.moderation.steps import apply_action, post_action
 from tests.reviews.steps import get_rating, post_review, write_review
-
-
-@pytest.fixture
-def listing():
-    return ListingFactory()
 
 
 @pytest.fixture
@@ -72,8 +66,8 @@ def test_concurrent_hides_of_one_review_subtract_once(app, create_clients, clien
 def test_mixed_writes_leave_the_rating_of_the_visible_reviews(app, create_clients, listing):
     authors, moderators = create_clients(4), create_clients(4, role=Role.MODERATOR)
     ids = [write_review(author, listing, stars=4)["id"] for author in authors]
-    moderate(moderators[0], "hide", "review", ids[0])
-    moderate(moderators[0], "hide", "review", ids[1])
+    apply_action(moderators[0], "hide", "review", ids[0])
+    apply_action(moderators[0], "hide", "review", ids[1])
     action_types = ["restore", "restore", "hide", "hide"]
     actions = [
         *(

@@ -9,11 +9,6 @@ from tests.factories.reviews import ReviewFactory
 from tests.reviews.steps import get_rating, post_review, write_review
 
 
-@pytest.fixture
-def listing():
-    return ListingFactory(title="Mesh wheels")
-
-
 def test_a_guest_reads_a_review_with_the_rating(client, guest_client, listing):
     review = write_review(client, listing, stars=4)
 

@@ -24,14 +24,6 @@ def list_match_counts(client):
     return [search["newMatchCount"] for search in list_searches(client)]
 
 
-def list_notifications(client):
-    return client.get("/notifications").json["items"]
-
-
-def count_alerts(client):
-    return sum(item["eventCount"] for item in list_notifications(client))
-
-
 def publish_listing(**fields):
     listing = ListingFactory(**fields)
     listing_published.send(listing)

@@ -9,14 +9,8 @@ from boltyard.saved_searches.models import PendingListingMatch
 from boltyard.saved_searches.tasks import match_listing, requeue_matches_and_alerts
 from tests.factories.accounts import UserFactory
 from tests.factories.listings import ListingFactory
-from tests.saved_searches.steps import (
-    URL,
-    count_alerts,
-    list_match_counts,
-    list_notifications,
-    publish_listing,
-    save_search,
-)
+from tests.notifications.steps import count_events, list_notifications
+from tests.saved_searches.steps import URL, list_match_counts, publish_listing, save_search
 
 
 @pytest.fixture(autouse=True)
@@ -47,13 +41,13 @@ def test_user_with_two_matching_searches_gets_one_alert(client, run_beat_after_i
     publish_listing()
     run_beat_after_interval()
 
-    assert (count_alerts(client), list_match_counts(client)) == (1, [1, 1])
+    assert (count_events(client), list_match_counts(client)) == (1, [1, 1])
 
 
 def test_own_listing_is_no_match(client, user):
     publish_listing(seller=user)
 
-    assert (count_alerts(client), list_match_counts(client)) == (0, [0])
+    assert (count_events(client), list_match_counts(client)) == (0, [0])
 
 
 @pytest.mark.parametrize("is_seller_blocker", [True, False])
@@ -63,7 +57,7 @@ def test_blocked_partys_listing_is_no_match(client, user, is_seller_blocker):
 
     publish_listing(seller=seller)
 
-    assert (count_alerts(client), list_match_counts(client)) == (0, [0])
+    assert (count_events(client), list_match_counts(client)) == (0, [0])
 
 
 def test_muted_search_counts_without_an_alert(client, search_id):
@@ -71,7 +65,7 @@ def test_muted_search_counts_without_an_alert(client, search_id):
 
     publish_listing()
 
-    assert (count_alerts(client), list_match_counts(client)) == (0, [1])
+    assert (count_events(client), list_match_counts(client)) == (0, [1])
 
 
 def test_burst_sends_one_alert_within_the_interval(client):
@@ -80,7 +74,7 @@ def test_burst_sends_one_alert_within_the_interval(client):
 
     requeue_matches_and_alerts()
 
-    assert (count_alerts(client), list_match_counts(client)) == (1, [3])
+    assert (count_events(client), list_match_counts(client)) == (1, [3])
 
 
 def test_rest_of_a_burst_is_grouped_after_the_interval(client, run_beat_after_interval):
@@ -100,7 +94,7 @@ def test_listing_sold_during_the_interval_is_omitted(client, run_beat_after_inte
 
     run_beat_after_interval()
 
-    assert (count_alerts(client), list_match_counts(client)) == (1, [1])
+    assert (count_events(client), list_match_counts(client)) == (1, [1])
 
 
 def test_opening_resets_the_count_and_reads_the_alert(client, search_id):
@@ -121,4 +115,4 @@ def test_beat_matches_an_undelivered_listing_once(client, run_beat_after_interva
     match_listing(listing.id)
     run_beat_after_interval()
 
-    assert (count_alerts(client), list_match_counts(client)) == (1, [1])
+    assert (count_events(client), list_match_counts(client)) == (1, [1])

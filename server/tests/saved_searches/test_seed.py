@@ -1,7 +1,7 @@
 from boltyard.accounts.models import User
 from boltyard.core.database import db
 from dev.seed.__main__ import seed_database
-from tests.saved_searches.steps import list_notifications
+from tests.notifications.steps import list_notifications
 
 
 def test_demo_buyer_has_a_price_drop_and_a_match(create_client):

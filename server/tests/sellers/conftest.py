@@ -3,6 +3,7 @@ import uuid
 import pytest
 
 from tests.factories.accounts import UserFactory
+from tests.factories.listings import ListingFactory
 
 
 @pytest.fixture
@@ -19,3 +20,8 @@ def start_conversation(create_client):
         return buyer
 
     return start
+
+
+@pytest.fixture
+def listing(user):
+    return ListingFactory(seller=user)

@@ -1,12 +1,5 @@
-import pytest
-
 from tests.client import get_field_errors
 from tests.factories.listings import ListingFactory
-
-
-@pytest.fixture
-def listing(user):
-    return ListingFactory(seller=user)
 
 
 def mark_sold(client, listing, buyer):

@@ -1,7 +1,6 @@
 """How the four adapters classify a failure."""
 
 import re
-import socket
 
 import pytest
 
@@ -73,12 +72,9 @@ def test_an_error_code_takes_precedence_over_the_status(
 
 
 @with_each_publisher
-def test_a_timeout_is_retryable(create_publisher):
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        url = f"http://127.0.0.1:{listener.getsockname()[1]}"
-
-        with pytest.raises(RetryableDeliveryError, match="Timeout"):
-            create_publisher(url, timeout_seconds=0.05).publish(POST)
+def test_a_timeout_is_retryable(create_publisher, unresponsive_url):
+    with pytest.raises(RetryableDeliveryError, match="Timeout"):
+        create_publisher(unresponsive_url, timeout_seconds=0.05).publish(POST)
 
 
 def test_an_error_does_not_repeat_a_credential(httpserver):

@@ -7,7 +7,7 @@ from tests.client import get_field_errors
 ACCORD_VIN = "1HGCM82633A004352"
 
 
-def decode(client, vin):
+def decode_vin(client, vin):
     return client.post("/vehicles/vin-decoding", json={"vin": vin})
 
 
@@ -23,7 +23,7 @@ def decode(client, vin):
     ],
 )
 def test_vin_gives_what_it_encodes(client, vin, expected):
-    body = decode(client, vin).json
+    body = decode_vin(client, vin).json
 
     assert (body["year"], body["make"], body["model"]) == expected
 
@@ -37,12 +37,12 @@ def test_vin_gives_what_it_encodes(client, vin, expected):
     ],
 )
 def test_malformed_vin_gets_a_message_at_the_field(client, vin, message):
-    assert get_field_errors(decode(client, vin)) == {"vin": message}
+    assert get_field_errors(decode_vin(client, vin)) == {"vin": message}
 
 
 @pytest.mark.parametrize("vin", [ACCORD_VIN, f"{ACCORD_VIN}1"])
 def test_vin_is_neither_logged_nor_returned(client, caplog, vin):
     with caplog.at_level(logging.DEBUG):
-        response = decode(client, vin)
+        response = decode_vin(client, vin)
 
     assert vin not in caplog.text + response.text
