@@ -7,14 +7,18 @@ export async function advanceTimers() {
   await act(() => jest.advanceTimersByTimeAsync(SHEET_ANIMATION_MS));
 }
 
+/** Two rounds, because an effect of the first can start a request or a sheet's animation. */
+export async function flushRequests() {
+  await advanceTimers();
+  await advanceTimers();
+}
+
 export async function pressControl(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTimers();
-  // An effect of the first round can start a sheet's animation.
-  await advanceTimers();
+  await flushRequests();
 }
 
 export async function enterText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTimers();
+  await flushRequests();
 }

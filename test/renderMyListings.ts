@@ -1,12 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Schemas } from '../src/services/api/types';
 import { buildCurrentUser } from './factories/accounts';
 import { buildMyListingPage } from './factories/selling';
 import { server } from './fakeServer';
 import { type RenderOptions, renderScreen } from './render';
-
-const SHEET_ANIMATION_MS = 500;
 
 export function openMyListings(options?: RenderOptions) {
   return renderScreen(
@@ -24,10 +22,4 @@ export async function renderMyListing(
   const result = await openMyListings(options);
   await screen.findByText(listing.title);
   return result;
-}
-
-/** Also waits for the requests and the sheet animation that the press starts. */
-export async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-  await act(() => jest.advanceTimersByTimeAsync(SHEET_ANIMATION_MS));
 }

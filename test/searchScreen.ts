@@ -4,6 +4,7 @@ import type { Schemas } from '../src/services/api/types';
 import { criteriaChanged, type SearchCriteria } from '../src/store/searchSlice';
 import { buildListing } from './factories/listings';
 import { server } from './fakeServer';
+import { enterText, flushRequests } from './interactions';
 import { type RenderOptions, renderScreen } from './render';
 
 export function buildResults(
@@ -29,12 +30,6 @@ export function mockResults(
     .reply(200, { count: results.items.length, isCapped: false, ...count });
 }
 
-/** Runs debounce timers, then the requests that they start. */
-export async function flushRequests() {
-  await act(() => jest.advanceTimersByTimeAsync(300));
-  await act(() => jest.advanceTimersByTimeAsync(300));
-}
-
 /** Opens the Search tab in Torrance, with a radius of 50 km. */
 export async function renderSearch(
   criteria: SearchCriteria | null = null,
@@ -47,18 +42,8 @@ export async function renderSearch(
   return result;
 }
 
-export async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushRequests();
-}
-
-export async function typeText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await flushRequests();
-}
-
 export async function submitKeyword(text: string) {
-  await typeText('Search listings', text);
+  await enterText('Search listings', text);
   fireEvent(screen.getByRole('searchbox'), 'submitEditing');
   await flushRequests();
 }

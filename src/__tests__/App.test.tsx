@@ -4,7 +4,11 @@ import { Linking } from 'react-native';
 import { buildListing } from '../../test/factories/listings';
 import { createFakePlatform } from '../../test/fakePlatform';
 import { buildPage, server } from '../../test/fakeServer';
-import { advanceTimers, pressControl } from '../../test/interactions';
+import {
+  advanceTimers,
+  flushRequests,
+  pressControl,
+} from '../../test/interactions';
 import { createTestStore } from '../../test/testStore';
 import { App } from '../App';
 import { AppProviders } from '../AppProviders';
@@ -24,8 +28,7 @@ async function renderNavigation() {
       <AppNavigation />
     </AppProviders>,
   );
-  await advanceTimers();
-  await advanceTimers();
+  await flushRequests();
 }
 
 describe('after a screen crashes', () => {

@@ -9,7 +9,7 @@ import {
 import { buildListings } from '../../test/factories/listings';
 import { serveConversation } from '../../test/fakeChat';
 import { buildPage, server } from '../../test/fakeServer';
-import { advanceTimers } from '../../test/interactions';
+import { advanceTimers, flushRequests } from '../../test/interactions';
 import { renderScreen } from '../../test/render';
 
 const ROW_COUNT = 1000;
@@ -77,8 +77,7 @@ it('mounts a bounded number of rows while scrolling 1,000 messages', async () =>
     .reply(200, buildPage(messages));
   const params = { conversationId: CONVERSATION_ID };
   await renderScreen('Chat', params, { user: buildCurrentUser() });
-  await advanceTimers();
-  await advanceTimers();
+  await flushRequests();
 
   const rowTexts = await scrollThroughList('message-list', /^Message \d+$/);
 

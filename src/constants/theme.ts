@@ -32,7 +32,7 @@ export const colors = {
 export type ColorName = keyof typeof colors;
 
 /** One family per weight: with `fontWeight` set, Android falls back to the system font. */
-export const fonts = {
+const fonts = {
   regular: 'Manrope-Medium',
   strong: 'Manrope-SemiBold',
   title: 'Manrope-Bold',

@@ -2,17 +2,17 @@ import {
   createUnverifiedUser,
   createUser,
   expect,
+  fillField,
+  getHeading,
   openApp,
+  openTab,
   PASSWORD,
+  pressButton,
   test,
 } from './support';
 import {
   createUserWithoutPhone,
   enterSentCode,
-  fillField,
-  getHeading,
-  openSellTab,
-  pressButton,
   submitPhone,
   submitSignIn,
   submitSignUp,
@@ -27,7 +27,7 @@ test(
   async ({ page }) => {
     await openApp(page, { user: await createUserWithoutPhone() });
 
-    await openSellTab(page);
+    await openTab(page, 'Sell');
 
     await expect(getHeading(page, 'Verify your phone')).toBeVisible();
   },
@@ -37,7 +37,7 @@ test('a guest signs up from the Sell tab and lands on Sell', async ({
   page,
 }) => {
   await openApp(page);
-  await openSellTab(page);
+  await openTab(page, 'Sell');
 
   await submitSignUp(page, 'Kai@Example.com ');
   await enterSentCode(page, EMAIL);
@@ -54,7 +54,7 @@ test('a guest signs up from the Sell tab and lands on Sell', async ({
 
 test('a mistyped e-mail address can be corrected', async ({ page }) => {
   await openApp(page, { user: await createUnverifiedUser() });
-  await openSellTab(page);
+  await openTab(page, 'Sell');
 
   await page.getByRole('link', { name: 'Change' }).click();
   await fillField(page, 'E-mail', EMAIL);
@@ -68,7 +68,7 @@ test('a mistyped number can be replaced by a pasted international one', async ({
   page,
 }) => {
   await openApp(page, { user: await createUserWithoutPhone() });
-  await openSellTab(page);
+  await openTab(page, 'Sell');
   await submitPhone(page, PHONE);
 
   await page.getByRole('link', { name: 'Change' }).click();
@@ -80,7 +80,7 @@ test('a mistyped number can be replaced by a pasted international one', async ({
 
 test('a national number is sent with the chosen country', async ({ page }) => {
   await openApp(page, { user: await createUserWithoutPhone() });
-  await openSellTab(page);
+  await openTab(page, 'Sell');
 
   await page.getByRole('button', { name: /^Country:/ }).click();
   await fillField(page, 'Country or calling code', 'jap');
@@ -95,12 +95,12 @@ test('an interrupted sign-up resumes at the text code after a restart', async ({
   page,
 }) => {
   await openApp(page, { user: await createUserWithoutPhone() });
-  await openSellTab(page);
+  await openTab(page, 'Sell');
   await submitPhone(page, PHONE);
   await expect(getHeading(page, 'Check your texts')).toBeVisible();
 
   await page.reload();
-  await openSellTab(page);
+  await openTab(page, 'Sell');
   await enterSentCode(page, PHONE);
 
   await expect(getHeading(page, 'Set up your profile')).toBeVisible();

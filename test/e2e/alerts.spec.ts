@@ -1,16 +1,20 @@
 import type { Page } from '@playwright/test';
 
-import { createListing, createUser, expect, openApp, test } from './support';
 import {
+  createListing,
+  createUser,
+  expect,
   getButton,
-  getCards,
-  openSearchTab,
-  submitKeyword,
-} from './support/search';
+  openApp,
+  openTab,
+  pressButton,
+  test,
+} from './support';
+import { getCards, submitKeyword } from './support/search';
 
 async function openNotification(page: Page, title: string) {
-  await page.getByRole('tab', { name: 'Browse' }).click();
-  await getButton(page, /^Notifications/).click();
+  await openTab(page, 'Browse');
+  await pressButton(page, /^Notifications/);
   await page.getByText(title).filter({ visible: true }).click();
 }
 
@@ -23,7 +27,7 @@ test('a favorite notifies its price drop, which opens the listing', async ({
   const favoriteSaved = page.waitForResponse(
     response => response.request().method() === 'PUT',
   );
-  await getButton(page, 'Add to favorites').click();
+  await pressButton(page, 'Add to favorites');
   await favoriteSaved;
 
   await seller.api.PATCH('/listings/{listing_id}', {
@@ -43,9 +47,9 @@ test('a saved search notifies when another user posts a match', async ({
 }) => {
   const seller = await createUser();
   await openApp(page, { user: await createUser() });
-  await openSearchTab(page);
+  await openTab(page, 'Search');
   await submitKeyword(page, 'miata hardtop');
-  await getButton(page, 'Save search').click();
+  await pressButton(page, 'Save search');
   await expect(getButton(page, 'Manage')).toBeVisible();
 
   await createListing(seller, { title: 'Miata roll bar' });

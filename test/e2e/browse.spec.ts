@@ -3,6 +3,7 @@ import {
   createUser,
   expect,
   openApp,
+  openTab,
   PHOTO_PATHS,
   test,
   uploadPhoto,
@@ -91,7 +92,7 @@ test.describe('with demo data', () => {
     const allChip = page.getByRole('radio', { name: 'All' });
     await expect(allChip).not.toBeInViewport();
 
-    await page.getByRole('tab', { name: 'Browse' }).click();
+    await openTab(page, 'Browse');
 
     await expect(allChip).toBeInViewport();
   });

@@ -3,11 +3,12 @@ import {
   expect,
   listOutboxMessages,
   openApp,
+  openTab,
   PHOTO_PATHS,
+  pressButton,
   test,
 } from './support';
 import {
-  clickButton,
   createNegotiation,
   getComposer,
   getMessageList,
@@ -27,14 +28,14 @@ test(
       waitForPushToken(page),
       openApp(page, { user: seller }),
     ]);
-    await page.getByRole('tab', { name: 'Inbox' }).click();
+    await openTab(page, 'Inbox');
     await expect(page.getByText('No messages yet')).toBeVisible();
     const buyerPage = await openSecondApp({
       user: buyer,
       path: `/listings/${listing.id}`,
     });
 
-    await clickButton(buyerPage, 'Message Seller');
+    await pressButton(buyerPage, 'Message Seller');
     await sendText(buyerPage, 'Does it fit a 1994?');
 
     await expect(
@@ -80,21 +81,21 @@ test('two users agree on a price, and the seller reserves the listing', async ({
 }) => {
   const { seller, buyer, listing, path } = await createNegotiation();
   await openApp(page, { user: buyer, path: `/listings/${listing.id}` });
-  await clickButton(page, 'Make Offer');
+  await pressButton(page, 'Make Offer');
   await submitOffer(page, '$150');
   const sellerPage = await openSecondApp({ user: seller, path });
 
-  await clickButton(sellerPage, 'Counter');
+  await pressButton(sellerPage, 'Counter');
   await submitOffer(sellerPage, '165');
   await expect(page.getByText('Countered')).toBeVisible();
-  await clickButton(page, 'Accept');
+  await pressButton(page, 'Accept');
   await expect(sellerPage.getByText(/Accepted your \$165 offer/)).toBeVisible();
-  await clickButton(sellerPage, 'Reserve');
+  await pressButton(sellerPage, 'Reserve');
 
   await expect(
     page.getByText('Reserved for you', { exact: true }),
   ).toBeVisible();
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Back');
   await expect(
     page.getByText('Reserved', { exact: true }).last(),
   ).toBeVisible();
@@ -138,12 +139,12 @@ test('a first message written offline reaches the seller on reconnecting', async
   consoleMonitor.allowFailedRequests();
   const { seller, buyer, listing } = await createNegotiation();
   const sellerPage = await openSecondApp({ user: seller });
-  await sellerPage.getByRole('tab', { name: 'Inbox' }).click();
+  await openTab(sellerPage, 'Inbox');
   await openApp(page, { user: buyer, path: `/listings/${listing.id}` });
   await expect(page.getByText('Message Seller')).toBeVisible();
 
   await page.context().setOffline(true);
-  await clickButton(page, 'Message Seller');
+  await pressButton(page, 'Message Seller');
   await sendText(page, 'Still for sale?');
   await page.context().setOffline(false);
 
@@ -163,10 +164,10 @@ test('the other member sees typing, then a private photo', async ({
 
   await getComposer(sellerPage).fill('One moment');
   await expect(page.getByText('typing…')).toBeVisible();
-  await clickButton(sellerPage, 'Send a photo');
+  await pressButton(sellerPage, 'Send a photo');
   await choosePhotos(
     sellerPage,
-    () => clickButton(sellerPage, 'Choose from gallery'),
+    () => pressButton(sellerPage, 'Choose from gallery'),
     [PHOTO_PATHS[1]],
   );
 

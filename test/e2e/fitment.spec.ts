@@ -2,23 +2,20 @@ import {
   createListing,
   createUser,
   expect,
+  getTextbox,
   openApp,
+  openTab,
   PHOTO_PATHS,
+  pressButton,
   test,
 } from './support';
 import {
   addGalleryPhotos,
   chooseCategory,
   chooseDeviceLocation,
-  getTextbox,
   openSellForm,
 } from './support/listingForm';
-import {
-  getButton,
-  getCards,
-  openSearchTab,
-  submitKeyword,
-} from './support/search';
+import { getCards, submitKeyword } from './support/search';
 
 const NISSAN = { make: 'Nissan', model: '240SX' };
 
@@ -36,11 +33,11 @@ test('a saved car filters the feed to the parts that fit', async ({ page }) => {
   await openApp(page, { user: await createUser() });
 
   await page.getByRole('checkbox', { name: 'Fits my car' }).click();
-  await getButton(page, 'Add a car').click();
+  await pressButton(page, 'Add a car');
   await getTextbox(page, 'Make').fill('s14');
-  await getButton(page, 'Nissan 240SX · S14 · 1995–1998').click();
-  await getButton(page, '1995').click();
-  await getButton(page, 'Save car').click();
+  await pressButton(page, 'Nissan 240SX · S14 · 1995–1998');
+  await pressButton(page, '1995');
+  await pressButton(page, 'Save car');
 
   await expect(getCards(page)).toHaveText([/S14 coilovers.*Fits your car/]);
   await getCards(page).click();
@@ -69,7 +66,7 @@ test('5x114.3 wheels are found by typing 5x4.5', async ({ page }) => {
     boltPatterns: ['5x115'],
   });
   await openApp(page);
-  await openSearchTab(page);
+  await openTab(page, 'Search');
 
   await submitKeyword(page, '5x4.5');
 
@@ -83,20 +80,20 @@ test('a parted-out car and its part link to each other', async ({ page }) => {
   await addGalleryPhotos(page, [PHOTO_PATHS[0]]);
   await getTextbox(page, 'Title').fill('Crashed Accord');
   await chooseCategory(page, 'Vehicles');
-  await getButton(page, 'Fill in from a VIN').click();
+  await pressButton(page, 'Fill in from a VIN');
   await getTextbox(page, 'VIN').fill('1HGCM82633A004352');
-  await getButton(page, 'Fill in').click();
+  await pressButton(page, 'Fill in');
   await expect(getTextbox(page, 'Model')).toHaveValue('Accord');
   await page.getByRole('switch', { name: 'Parting out' }).click();
   await getTextbox(page, 'Price').fill('900');
   await chooseDeviceLocation(page);
-  await getButton(page, 'Publish for free').click();
+  await pressButton(page, 'Publish for free');
 
-  await getButton(page, 'Add a part').click();
+  await pressButton(page, 'Add a part');
   await addGalleryPhotos(page, [PHOTO_PATHS[1]]);
   await getTextbox(page, 'Title').fill('Accord radiator');
   await getTextbox(page, 'Price').fill('60');
-  await getButton(page, 'Publish for free').click();
+  await pressButton(page, 'Publish for free');
 
   await expect(
     page.getByRole('heading', { name: 'Seller says it fits' }),

@@ -1,12 +1,16 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { createListing, createUser, expect, openApp, test } from './support';
 import {
+  createListing,
+  createUser,
+  expect,
   getButton,
-  getCards,
-  openSearchTab,
-  submitKeyword,
-} from './support/search';
+  openApp,
+  openTab,
+  pressButton,
+  test,
+} from './support';
+import { getCards, submitKeyword } from './support/search';
 
 type Point = { x: number; y: number };
 
@@ -22,7 +26,7 @@ async function openMap(page: Page, listings: object[]) {
   }
   await openApp(page);
   await page.getByRole('radio', { name: 'Local' }).click();
-  await openSearchTab(page);
+  await openTab(page, 'Search');
   await submitKeyword(page, 'turbo');
   await page.getByRole('radio', { name: 'Map' }).click();
 }
@@ -162,7 +166,7 @@ test('Directions hands the rounded coordinates to the maps app', async ({
   await getCards(page).click();
 
   const popup = page.context().waitForEvent('page');
-  await getButton(page, 'Directions').click();
+  await pressButton(page, 'Directions');
 
   await expect(await popup).toHaveURL(
     'https://www.google.com/maps/dir/?api=1&destination=33.84%2C-118.34',

@@ -1,6 +1,13 @@
 import type { Page, Route } from '@playwright/test';
 
-import { createListing, createUser, expect, openApp, test } from './support';
+import {
+  createListing,
+  createUser,
+  expect,
+  openApp,
+  openTab,
+  test,
+} from './support';
 import { createNegotiation, getMessageList, postMessage } from './support/chat';
 import { API_URL } from './support/settings';
 
@@ -9,10 +16,6 @@ const REQUEST_TIMEOUT_MS = 15_000;
 
 function getBanner(page: Page) {
   return page.getByRole('status').filter({ hasText: 'Offline' });
-}
-
-function openTab(page: Page, name: string) {
-  return page.getByRole('tab', { name }).click();
 }
 
 /** Restarts the app once `cachedText` is stored, with `handleRequest` in place of the API. */

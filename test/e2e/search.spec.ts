@@ -1,10 +1,13 @@
-import { createListing, createUser, expect, openApp, test } from './support';
 import {
-  getButton,
-  getCards,
-  openSearchTab,
-  submitKeyword,
-} from './support/search';
+  createListing,
+  createUser,
+  expect,
+  openApp,
+  openTab,
+  pressButton,
+  test,
+} from './support';
+import { getCards, submitKeyword } from './support/search';
 
 test(
   'a listing is found by its tag in any case',
@@ -14,7 +17,7 @@ test(
     await createListing(seller, { title: 'Tein Flex Z', tags: ['coilovers'] });
     await createListing(seller, { title: 'Miata hardtop' });
     await openApp(page);
-    await openSearchTab(page);
+    await openTab(page, 'Search');
 
     await submitKeyword(page, 'Coilovers');
 
@@ -25,7 +28,7 @@ test(
 test('a misspelled keyword is corrected', async ({ page }) => {
   await createListing(await createUser(), { title: 'Street coilovers' });
   await openApp(page);
-  await getButton(page, /^Search Parts/).click();
+  await pressButton(page, /^Search Parts/);
 
   await page.keyboard.type('coilvoers\n');
 
@@ -36,11 +39,11 @@ test('a misspelled keyword is corrected', async ({ page }) => {
 test('cancelling an edit returns to the results', async ({ page }) => {
   await createListing(await createUser(), { title: 'Small turbo' });
   await openApp(page);
-  await openSearchTab(page);
+  await openTab(page, 'Search');
   await submitKeyword(page, 'turbo');
   await page.getByRole('searchbox').fill('wheels');
 
-  await getButton(page, 'Cancel').click();
+  await pressButton(page, 'Cancel');
 
   await expect(getCards(page, 'Small turbo')).toBeInViewport();
 });
@@ -50,10 +53,10 @@ test('the list is sorted by price', async ({ page }) => {
   await createListing(seller, { title: 'Small turbo', priceCents: 20_000 });
   await createListing(seller, { title: 'Large turbo', priceCents: 90_000 });
   await openApp(page);
-  await openSearchTab(page);
+  await openTab(page, 'Search');
   await submitKeyword(page, 'turbo');
 
-  await getButton(page, 'Sort: Newest').click();
+  await pressButton(page, 'Sort: Newest');
   await page.getByRole('radio', { name: 'Lowest price' }).click();
 
   await expect(getCards(page)).toHaveText([/Small turbo/, /Large turbo/]);
@@ -67,12 +70,12 @@ test('a filter narrows the list until its chip is removed', async ({
   await createListing(seller, { title: 'Large turbo', priceCents: 90_000 });
   await openApp(page);
 
-  await getButton(page, 'Filters').click();
+  await pressButton(page, 'Filters');
   await page.getByLabel('Max price').fill('500');
-  await getButton(page, 'Show 1 result').click();
+  await pressButton(page, 'Show 1 result');
   await expect(getCards(page)).toHaveText([/Small turbo/]);
 
-  await getButton(page, 'Remove filter Up to $500').click();
+  await pressButton(page, 'Remove filter Up to $500');
   await expect(getCards(page)).toHaveCount(2);
 });
 
@@ -86,10 +89,10 @@ test('an empty result widens the radius to the nearest match', async ({
   });
   await openApp(page, { position: { lat: 33.84, lng: -118.34 } });
   await page.getByRole('radio', { name: 'Local' }).click();
-  await openSearchTab(page);
+  await openTab(page, 'Search');
   await submitKeyword(page, 'turbo');
 
-  await getButton(page, 'Widen to 250 km').click();
+  await pressButton(page, 'Widen to 250 km');
 
   await expect(getCards(page)).toHaveText([/Large turbo/]);
 });

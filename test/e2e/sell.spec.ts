@@ -5,15 +5,17 @@ import {
   createListing,
   createUser,
   expect,
+  getTextbox,
   openApp,
+  openTab,
   PHOTO_PATHS,
+  pressButton,
   test,
 } from './support';
 import {
   addGalleryPhotos,
   chooseCategory,
   chooseDeviceLocation,
-  getTextbox,
   openSellForm,
 } from './support/listingForm';
 
@@ -44,7 +46,7 @@ test(
   async ({ page }) => {
     await openSellForm(page, { user: await createUser() });
     await addGalleryPhotos(page, [...PHOTO_PATHS]);
-    await page.getByRole('button', { name: 'Add photos', exact: true }).click();
+    await pressButton(page, 'Add photos');
     await page.getByRole('button', { name: 'Take a photo' }).click();
     await choosePhotos(
       page,
@@ -56,7 +58,7 @@ test(
 
     const listing = await publishListing(page);
     await page.getByRole('button', { name: 'Back' }).click();
-    await page.getByRole('tab', { name: 'Browse' }).click();
+    await openTab(page, 'Browse');
 
     const card = page.getByRole('link', { name: TITLE });
     await expect(card).toContainText('Free');
@@ -121,7 +123,7 @@ test('a draft written offline is published after a restart', async ({
   await page.goto('about:blank');
   await page.unroute('**/images');
   await page.goto('/');
-  await page.getByRole('tab', { name: 'Sell' }).click();
+  await openTab(page, 'Sell');
 
   await expect(getTextbox(page, 'Title')).toHaveValue(TITLE);
   expect((await publishListing(page)).images).toHaveLength(1);

@@ -1,9 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import { createListing, createUser, expect, openApp, test } from './support';
+import {
+  createListing,
+  createUser,
+  expect,
+  openApp,
+  openTab,
+  test,
+} from './support';
 import {
   countUnfinishedTransactions,
-  openTab,
   payForFeature,
   pressOwnerAction,
 } from './support/selling';

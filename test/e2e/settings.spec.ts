@@ -3,17 +3,15 @@ import {
   createApiClient,
   createUser,
   expect,
+  fillField,
+  getHeading,
   openApp,
   PASSWORD,
   PHOTO_PATHS,
+  pressButton,
   test,
 } from './support';
-import {
-  enterSentCode,
-  fillField,
-  getHeading,
-  pressButton,
-} from './support/authForms';
+import { enterSentCode } from './support/authForms';
 import {
   createNegotiation,
   getComposer,

@@ -3,6 +3,7 @@ import {
   createUser,
   expect,
   openApp,
+  pressButton,
   signInDemoUser,
   test,
 } from './support';
@@ -11,7 +12,6 @@ import {
   findModerationCard,
   openModeration,
   postReview,
-  pressButton,
 } from './support/trust';
 
 const REVIEW_TEXT = 'Straight core, and it held pressure.';

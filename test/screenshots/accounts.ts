@@ -1,17 +1,17 @@
 import {
   captureScreen,
   expect,
+  fillField,
+  getHeading,
   openApp,
+  openTab,
+  pressButton,
   signInDemoUser,
   test,
 } from '../e2e/support';
 import {
   createUserWithoutPhone,
   enterSentCode,
-  fillField,
-  getHeading,
-  openSellTab,
-  pressButton,
   submitSignIn,
   submitSignUp,
 } from '../e2e/support/authForms';
@@ -19,7 +19,7 @@ import {
 test('sign-up steps', async ({ page, consoleMonitor }) => {
   consoleMonitor.allowFailedRequests(/email-verification\/confirm/);
   await openApp(page);
-  await openSellTab(page);
+  await openTab(page, 'Sell');
   await captureScreen(page, 'sign-up');
   await pressButton(page, 'Create account');
   await captureScreen(page, 'sign-up-errors');

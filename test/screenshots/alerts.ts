@@ -1,16 +1,16 @@
-import type { Page } from '@playwright/test';
-
 import {
   captureScreen,
   captureSheet,
+  captureText,
   createListing,
   createUser,
-  expect,
+  getButton,
   openApp,
+  pressButton,
   signInDemoUser,
   test,
 } from '../e2e/support';
-import { getButton, getCards, submitKeyword } from '../e2e/support/search';
+import { getCards, submitKeyword } from '../e2e/support/search';
 
 const SCREENS = [
   { row: /^Favorites/, name: 'favorites', emptyTitle: 'No favorites yet' },
@@ -20,13 +20,6 @@ const SCREENS = [
     emptyTitle: 'No saved searches',
   },
 ];
-
-async function captureText(page: Page, text: string | RegExp, name: string) {
-  await expect(
-    page.getByText(text).filter({ visible: true }).first(),
-  ).toBeVisible();
-  await captureScreen(page, name);
-}
 
 test('favorites', async ({ page, consoleMonitor }) => {
   const buyer = await signInDemoUser('buyer');
@@ -48,12 +41,12 @@ test('favorites', async ({ page, consoleMonitor }) => {
 
   await getButton(page, /profile/i).click();
   await captureText(page, 'Saved searches', 'favorites-profile');
-  await getButton(page, /^Favorites/).click();
+  await pressButton(page, /^Favorites/);
   await captureText(page, 'Sold', 'favorites');
   await getCards(page, 'coilovers').click();
   await captureText(page, /^Verified/, 'favorites-detail');
 
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   consoleMonitor.allowFailedRequests();
   await page.context().setOffline(true);
   await getButton(page, 'Remove from favorites').first().click();
@@ -79,21 +72,21 @@ test('saved searches', async ({ page, consoleMonitor }) => {
   });
   await openApp(page, { user: buyer });
   await getButton(page, /profile/i).click();
-  await getButton(page, /^Saved searches/).click();
+  await pressButton(page, /^Saved searches/);
   await captureText(page, /\d new/, 'saved-searches');
-  await getButton(page, 'Delete sr20det').click();
+  await pressButton(page, 'Delete sr20det');
   await captureSheet(page, 'saved-searches-delete');
-  await getButton(page, 'Delete search').click();
+  await pressButton(page, 'Delete search');
   await captureText(page, 'Saved search deleted', 'saved-searches-deleted');
 
   await getCards(page, 'Wheels').click();
   await captureText(page, /Alerts are on/, 'saved-searches-opened');
   await submitKeyword(page, 'forgd');
   await captureText(page, /Showing results for/, 'saved-searches-row');
-  await getButton(page, 'Save search').click();
+  await pressButton(page, 'Save search');
   await captureSheet(page, 'saved-searches-spelling');
-  await getButton(page, 'Save as corrected').click();
-  await getButton(page, 'Manage').click();
+  await pressButton(page, 'Save as corrected');
+  await pressButton(page, 'Manage');
 
   consoleMonitor.allowFailedRequests();
   await page.context().setOffline(true);
@@ -104,7 +97,7 @@ for (const { row, name, emptyTitle } of SCREENS) {
   test(`no ${name}`, async ({ page }) => {
     await openApp(page, { user: await createUser() });
     await getButton(page, /profile/i).click();
-    await getButton(page, row).click();
+    await pressButton(page, row);
     await captureText(page, emptyTitle, `${name}-empty`);
   });
 }

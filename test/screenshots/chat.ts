@@ -4,13 +4,14 @@ import {
   captureScreen,
   expect,
   openApp,
+  openTab,
   PHOTO_PATHS,
+  pressButton,
   signInDemoUser,
   test,
   uploadPhoto,
 } from '../e2e/support';
 import {
-  clickButton,
   createNegotiation,
   getComposer,
   postMessage,
@@ -27,22 +28,18 @@ async function captureWithText(
   await captureScreen(page, name);
 }
 
-function openInbox(page: Page) {
-  return page.getByRole('tab', { name: /^Inbox/ }).click();
-}
-
 test.use({ withDemoData: false });
 
 test('empty inbox and notifications', async ({ page }) => {
   const { buyer } = await createNegotiation();
   await openApp(page);
-  await openInbox(page);
+  await openTab(page, /^Inbox/);
   await captureWithText(page, 'Talk to buyers', 'inbox-guest');
   await openApp(page, { user: buyer });
-  await clickButton(page, 'Notifications');
+  await pressButton(page, 'Notifications');
   await captureWithText(page, 'Nothing new', 'notifications-empty');
-  await clickButton(page, 'Back');
-  await openInbox(page);
+  await pressButton(page, 'Back');
+  await openTab(page, /^Inbox/);
   await captureWithText(page, 'No messages yet', 'inbox-empty');
 });
 
@@ -64,8 +61,8 @@ test('loading and errors', async ({ page, consoleMonitor }) => {
   await openApp(page, { user: buyer, path });
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, 'chat-loading');
-  await clickButton(page, 'Back');
-  await openInbox(page);
+  await pressButton(page, 'Back');
+  await openTab(page, /^Inbox/);
   await captureScreen(page, 'inbox-loading');
   startRefusing();
   await captureWithText(page, 'Couldn’t load conversations', 'inbox-error');
@@ -78,10 +75,10 @@ test('buyer', async ({ page, consoleMonitor }) => {
   const { seller, buyer, listing } = await createNegotiation();
   await openApp(page, { user: buyer, path: `/listings/${listing.id}` });
   await captureWithText(page, 'Message Seller', 'listing-buyer-actions');
-  await clickButton(page, 'Message Seller');
+  await pressButton(page, 'Message Seller');
   await captureWithText(page, 'Is this still available?', 'chat-new');
-  await clickButton(page, 'Make an offer');
-  await clickButton(page, '$162');
+  await pressButton(page, 'Make an offer');
+  await pressButton(page, '$162');
   await captureScreen(page, 'chat-offer-sheet');
   await submitOffer(page, '160');
   await getComposer(page).fill('Far too long. '.repeat(150));
@@ -103,12 +100,12 @@ test('first message offline', async ({ page, consoleMonitor }) => {
   await openApp(page, { user: buyer, path: `/listings/${listing.id}` });
   await expect(page.getByText('Message Seller')).toBeVisible();
   await page.context().setOffline(true);
-  await clickButton(page, 'Message Seller');
+  await pressButton(page, 'Message Seller');
   await sendText(page, 'Is this still available?');
   await captureWithText(page, 'Waiting for a connection', 'chat-new-offline');
-  await clickButton(page, 'Back');
-  await clickButton(page, 'Back');
-  await openInbox(page);
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+  await openTab(page, /^Inbox/);
   await captureWithText(page, 'Waiting to send', 'inbox-unstarted');
 });
 
@@ -128,18 +125,18 @@ test('seller', async ({ page }) => {
   });
   await openApp(page, { user: seller, path });
   await captureWithText(page, 'Counter', 'chat');
-  await clickButton(page, 'View photo');
+  await pressButton(page, 'View photo');
   await captureScreen(page, 'chat-photo');
-  await clickButton(page, 'Close photos');
-  await clickButton(page, 'Accept');
+  await pressButton(page, 'Close photos');
+  await pressButton(page, 'Accept');
   await captureWithText(page, 'You agreed on a price', 'chat-accepted');
-  await clickButton(page, 'Reserve');
+  await pressButton(page, 'Reserve');
   await captureWithText(page, 'Reserved for this buyer', 'chat-reserved');
-  await clickButton(page, 'More options');
-  await clickButton(page, 'Block User');
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Block User');
   await page.getByRole('button', { name: 'Cancel' }).click({ trial: true });
   await captureScreen(page, 'chat-block');
-  await clickButton(page, 'Block');
+  await pressButton(page, 'Block');
   await captureWithText(page, 'You blocked this user', 'chat-blocked');
 });
 
@@ -147,11 +144,11 @@ test('sale', async ({ page }) => {
   const { seller, buyer, conversationId, path } = await createNegotiation();
   await postMessage(buyer, conversationId, { text: 'I’ll take it.' });
   await openApp(page, { user: seller, path });
-  await clickButton(page, 'More options');
-  await clickButton(page, 'Mark Sold');
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Mark Sold');
   await page.getByRole('button', { name: 'Cancel' }).click({ trial: true });
   await captureScreen(page, 'chat-sale');
-  await clickButton(page, 'Mark as sold');
+  await pressButton(page, 'Mark as sold');
   await expect(page.getByText('Marked as sold')).toBeVisible();
   await openApp(page, { user: buyer, path });
   await captureWithText(page, 'Write Review', 'chat-review-prompt');
@@ -164,8 +161,8 @@ test.describe('with demo data', () => {
     await openApp(page, { user: await signInDemoUser('seller') });
     await page.getByRole('button', { name: /^Notifications, / }).click();
     await captureWithText(page, 'Mark all read', 'notifications');
-    await clickButton(page, 'Back');
-    await openInbox(page);
+    await pressButton(page, 'Back');
+    await openTab(page, /^Inbox/);
     await expect(
       page.getByRole('link', { name: /unread/ }).first(),
     ).toBeVisible();

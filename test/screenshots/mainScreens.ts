@@ -3,19 +3,21 @@ import path from 'node:path';
 import {
   captureScreen,
   expect,
+  getButton,
+  getTextbox,
   openApp,
+  openTab,
   PHOTO_PATHS,
+  pressButton,
   signInDemoUser,
   test,
 } from '../e2e/support';
 import {
   addGalleryPhotos,
   chooseCategory,
-  getTextbox,
   openSellForm,
 } from '../e2e/support/listingForm';
-import { getButton, getCards, submitKeyword } from '../e2e/support/search';
-import { openTab } from '../e2e/support/selling';
+import { getCards, submitKeyword } from '../e2e/support/search';
 
 const WHEEL_PHOTO_PATHS = [1, 2].map(number =>
   path.join(
@@ -35,8 +37,8 @@ test('browse and listing', async ({ page }) => {
   await getButton(page, 'Report this listing').scrollIntoViewIfNeeded();
   await captureScreen(page, 'main-listing-end');
 
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Profile').click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Profile');
   await page.getByRole('switch').first().waitFor();
   await captureScreen(page, 'main-profile');
 });
@@ -50,14 +52,14 @@ test('search', async ({ page }) => {
   await captureScreen(page, 'main-search');
 
   await page.getByRole('radio', { name: 'Map' }).click();
-  await getButton(page, 'Zoom in').click();
+  await pressButton(page, 'Zoom in');
   await getButton(page, /^Listing, /)
     .first()
     .dispatchEvent('click');
   await expect(getCards(page)).toBeVisible();
   await captureScreen(page, 'main-map');
 
-  await getButton(page, /^Filters/).click();
+  await pressButton(page, /^Filters/);
   await getButton(page, /^Show \d/).hover();
   await captureScreen(page, 'main-filters');
 });

@@ -7,6 +7,7 @@ import {
   createUser,
   expect,
   openApp,
+  openTab,
   PHOTO_PATHS,
   signInDemoUser,
   test,
@@ -45,7 +46,7 @@ test('banner with the longest texts', async ({ page }) => {
 
 test('sharing note', async ({ page }) => {
   await openApp(page, { user: await signInDemoUser('buyer') });
-  await page.getByRole('tab', { name: 'Sell' }).click();
+  await openTab(page, 'Sell');
   await page
     .getByText('We also share')
     .evaluate(element => element.scrollIntoView());

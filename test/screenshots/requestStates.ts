@@ -1,7 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { captureScreen, openApp, signInDemoUser, test } from '../e2e/support';
-import { getButton, getCards } from '../e2e/support/search';
+import {
+  captureScreen,
+  getButton,
+  openApp,
+  pressButton,
+  signInDemoUser,
+  test,
+} from '../e2e/support';
+import { getCards } from '../e2e/support/search';
 import { API_URL } from '../e2e/support/settings';
 
 type ScreenCase = {
@@ -13,15 +20,15 @@ type ScreenCase = {
 };
 
 async function openProfileRow(page: Page, name: RegExp) {
-  await getButton(page, 'Profile').click();
-  await getButton(page, name).click();
+  await pressButton(page, 'Profile');
+  await pressButton(page, name);
 }
 
 const SCREEN_CASES: ScreenCase[] = [
   {
     name: 'notifications',
     apiPath: /^\/notifications$/,
-    openScreen: page => getButton(page, /^Notifications/).click(),
+    openScreen: page => pressButton(page, /^Notifications/),
   },
   {
     name: 'favorites',
@@ -81,7 +88,7 @@ for (const { name, apiPath, openScreen } of SCREEN_CASES) {
 
     await page.unrouteAll();
     await page.context().setOffline(true);
-    await getButton(page, 'Retry').click();
+    await pressButton(page, 'Retry');
     await page.getByText(/^You’re offline/).waitFor();
     await captureScreen(page, `${name}-offline-uncached`);
   });

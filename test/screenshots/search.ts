@@ -5,20 +5,18 @@ import {
   createListing,
   createUser,
   expect,
+  getButton,
   openApp,
+  openTab,
+  pressButton,
   test,
 } from '../e2e/support';
-import {
-  getButton,
-  getCards,
-  openSearchTab,
-  submitKeyword,
-} from '../e2e/support/search';
+import { getCards, submitKeyword } from '../e2e/support/search';
 
 async function openLocalSearch(page: Page) {
   await openApp(page);
   await page.getByRole('radio', { name: 'Local' }).click();
-  await openSearchTab(page);
+  await openTab(page, 'Search');
 }
 
 test('keyword', async ({ page }) => {
@@ -27,12 +25,12 @@ test('keyword', async ({ page }) => {
   await expect(page.getByText('Partial matches')).toBeAttached();
   await captureScreen(page, 'search-results');
 
-  await getButton(page, 'Sort: Newest').click();
+  await pressButton(page, 'Sort: Newest');
   await page.getByRole('radio', { name: 'Highest price' }).hover();
   await captureScreen(page, 'search-sort');
   await page.getByRole('radio', { name: 'Nearest' }).click();
 
-  await getButton(page, 'Clear search').click();
+  await pressButton(page, 'Clear search');
   await expect(page.getByRole('dialog')).toBeHidden();
   await captureScreen(page, 'search-start');
 
@@ -43,7 +41,7 @@ test('keyword', async ({ page }) => {
 
 test('filters', async ({ page }) => {
   await openLocalSearch(page);
-  await getButton(page, 'Filters').click();
+  await pressButton(page, 'Filters');
   await page.getByRole('checkbox', { name: 'Wheels' }).click();
   await page.getByLabel('Max price').fill('2,500');
   await getButton(page, 'Currency: USD').scrollIntoViewIfNeeded();
@@ -56,7 +54,7 @@ test('filters', async ({ page }) => {
   await captureScreen(page, 'search-filters-error');
 
   await page.getByLabel('To year').fill('2005');
-  await getButton(page, 'Show 0 results').click();
+  await pressButton(page, 'Show 0 results');
   await expect(page.getByText('No matches')).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
   await captureScreen(page, 'search-empty');
@@ -93,7 +91,7 @@ test('listings at one point', async ({ page }) => {
   await openLocalSearch(page);
   await submitKeyword(page, 'hardtop');
   await page.getByRole('radio', { name: 'Map' }).click();
-  await getButton(page, '2 listings').click();
+  await pressButton(page, '2 listings');
   await expect(getCards(page)).toHaveCount(2);
   await captureScreen(page, 'search-map-shared-point');
 });

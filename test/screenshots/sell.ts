@@ -1,11 +1,12 @@
-import type { Page } from '@playwright/test';
-
 import {
   captureScreen,
+  captureSheet,
   createListing,
   expect,
+  getTextbox,
   openApp,
   PHOTO_PATHS,
+  pressButton,
   signInDemoUser,
   test,
 } from '../e2e/support';
@@ -13,19 +14,8 @@ import {
   addGalleryPhotos,
   chooseCategory,
   chooseDeviceLocation,
-  getTextbox,
   openSellForm,
 } from '../e2e/support/listingForm';
-
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
-/** Hovering waits until the sheet has stopped moving. */
-async function captureSheet(page: Page, name: string) {
-  await page.getByRole('dialog').getByRole('heading').hover();
-  await captureScreen(page, name);
-}
 
 test('empty form and errors', async ({ page }) => {
   await openSellForm(page, { user: await signInDemoUser('seller') });

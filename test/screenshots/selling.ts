@@ -3,17 +3,18 @@ import type { Page, Route } from '@playwright/test';
 import type { components } from '../../src/services/api/schema';
 import {
   captureScreen,
+  captureText,
   createListing,
   createUser,
   expect,
   openApp,
+  openTab,
   signInDemoUser,
   test,
   type TestUser,
 } from '../e2e/support';
 import {
   countUnfinishedTransactions,
-  openTab,
   payForFeature,
   pressOwnerAction,
   setPaymentOutcome,
@@ -26,15 +27,12 @@ async function openMyListings(page: Page, user?: TestUser) {
   await openTab(page, 'My Listings');
 }
 
-async function captureText(page: Page, text: string | RegExp, name: string) {
-  await expect(
-    page.getByText(text).filter({ visible: true }).first(),
-  ).toBeVisible();
-  await captureScreen(page, name);
-}
-
 /** The button is clickable once the sheet has stopped moving. */
-async function captureSheet(page: Page, buttonName: string, name: string) {
+async function captureSheetButton(
+  page: Page,
+  buttonName: string,
+  name: string,
+) {
   const button = page
     .getByRole('dialog')
     .getByRole('button', { name: buttonName, exact: true });
@@ -75,7 +73,7 @@ test('action sheets', async ({ page }) => {
 
   await pressOwnerAction(page, '240SX SE', 'Mark Sold');
   await page.getByRole('radio', { name: buyer.displayName }).click();
-  await (await captureSheet(page, 'Mark as sold', 'mark-sold')).click();
+  await (await captureSheetButton(page, 'Mark as sold', 'mark-sold')).click();
   await page.getByRole('radio', { name: /^Sold \d/ }).click();
   await captureText(page, /^Sold to/, 'my-listings-sold-to');
 
@@ -83,19 +81,21 @@ test('action sheets', async ({ page }) => {
   await captureText(page, /Details copied/, 'sell-similar');
   await openTab(page, 'My Listings');
   await pressOwnerAction(page, '240SX SE', 'Sell similar');
-  await (await captureSheet(page, 'Cancel', 'sell-similar-draft')).click();
+  await (
+    await captureSheetButton(page, 'Cancel', 'sell-similar-draft')
+  ).click();
 
   await page.getByRole('radio', { name: 'Active' }).click();
   await pressOwnerAction(page, '3-piece mesh', 'More actions');
-  await (await captureSheet(page, 'Delete', 'listing-menu')).click();
-  await captureSheet(page, 'Delete listing', 'delete-listing');
+  await (await captureSheetButton(page, 'Delete', 'listing-menu')).click();
+  await captureSheetButton(page, 'Delete listing', 'delete-listing');
 });
 
 test('feature purchase', async ({ page, consoleMonitor }) => {
   consoleMonitor.allowFailedRequests(/receipt/);
   await openMyListings(page, await signInDemoUser('seller'));
   await pressOwnerAction(page, '3-piece mesh', 'Feature');
-  await captureSheet(page, 'Feature for $4.99', 'feature');
+  await captureSheetButton(page, 'Feature for $4.99', 'feature');
   await payForFeature(page, 'cancelled');
   await captureText(page, /Purchase cancelled/, 'feature-cancelled');
   await payForFeature(page, 'failed');
@@ -103,7 +103,9 @@ test('feature purchase', async ({ page, consoleMonitor }) => {
 
   for (const outcome of ['pending', 'rejected', 'paid'] as const) {
     await payForFeature(page, outcome);
-    await (await captureSheet(page, 'Done', `feature-${outcome}`)).click();
+    await (
+      await captureSheetButton(page, 'Done', `feature-${outcome}`)
+    ).click();
     await pressOwnerAction(page, '3-piece mesh', 'Feature');
   }
 });
@@ -118,7 +120,7 @@ test('feature prices', async ({ page }) => {
   await page.getByText('Put it at the top').click({ trial: true });
   await captureScreen(page, 'feature-prices-loading');
   await (await creditsRoute).continue();
-  await captureSheet(page, 'Retry', 'feature-prices-error');
+  await captureSheetButton(page, 'Retry', 'feature-prices-error');
 });
 
 test('feature saved as credit', async ({ page }) => {
@@ -134,7 +136,7 @@ test('feature saved as credit', async ({ page }) => {
   await openMyListings(page, seller);
   await pressOwnerAction(page, listing.title, 'Feature');
   await payForFeature(page);
-  await captureSheet(page, 'Done', 'feature-saved-as-credit');
+  await captureSheetButton(page, 'Done', 'feature-saved-as-credit');
 });
 
 test('feature credit', async ({ page }) => {
@@ -153,7 +155,7 @@ test('feature credit', async ({ page }) => {
   await openTab(page, 'My Listings');
   await captureText(page, /in credit/, 'my-listings-credit');
   await pressOwnerAction(page, '3-piece mesh', 'Feature');
-  await captureSheet(page, 'Use credit', 'feature-credit');
+  await captureSheetButton(page, 'Use credit', 'feature-credit');
 });
 
 test('guest, loading, error and empty', async ({ page, consoleMonitor }) => {

@@ -5,12 +5,14 @@ import {
   choosePhotos,
   createUser,
   expect,
+  fillField,
+  getHeading,
   openApp,
   PASSWORD,
   PHOTO_PATHS,
+  pressButton,
   test,
 } from '../e2e/support';
-import { fillField, getHeading, pressButton } from '../e2e/support/authForms';
 import {
   createNegotiation,
   getMessageList,

@@ -6,6 +6,8 @@ import {
   createUser,
   expect,
   openApp,
+  openTab,
+  pressButton,
   signInDemoUser,
   test,
 } from '../e2e/support';
@@ -13,7 +15,6 @@ import {
   fillReview,
   findModerationCard,
   openModeration,
-  pressButton,
 } from '../e2e/support/trust';
 
 const QUEUE_URL = /\/moderation\/queue/;
@@ -26,7 +27,7 @@ async function openListing(page: Page, login: string, keyword: string) {
   await openApp(page, { user, path: `/listings/${data!.items[0]!.id}` });
 }
 
-async function captureSheet(page: Page, name: string) {
+async function captureSheetFooter(page: Page, name: string) {
   await expect(
     page.getByRole('dialog').getByRole('button').last(),
   ).toBeInViewport({ ratio: 1 });
@@ -61,12 +62,12 @@ test('reviews and seller', async ({ page }) => {
   await captureScreen(page, 'reviews-form');
   await pressButton(page, 'Post review');
   await pressButton(page, 'Delete your review');
-  await captureSheet(page, 'reviews-delete');
+  await captureSheetFooter(page, 'reviews-delete');
   await pressButton(page, 'Cancel');
 
   await pressButton(page, 'Report this listing');
   await page.getByRole('radio', { name: 'Counterfeit' }).click();
-  await captureSheet(page, 'report-listing');
+  await captureSheetFooter(page, 'report-listing');
   await pressButton(page, 'Send report');
 
   await page.getByRole('link', { name: /South Bay Performance/ }).click();
@@ -98,7 +99,7 @@ test('extreme seller', async ({ page }) => {
 
 test('hidden listing', async ({ page }) => {
   await openApp(page, { user: await signInDemoUser('andre') });
-  await page.getByRole('tab', { name: 'My Listings' }).click();
+  await openTab(page, 'My Listings');
   await page.getByRole('radio', { name: /Hidden/ }).click();
   const link = page.getByRole('link', { name: /serial number removed/ });
   await expect(link).toBeVisible();
@@ -120,15 +121,15 @@ test('moderation', async ({ page }) => {
   await page
     .getByRole('button', { name: /Suspend Andre/ })
     .scrollIntoViewIfNeeded();
-  await captureSheet(page, 'moderation-context');
+  await captureSheetFooter(page, 'moderation-context');
   await page.getByRole('button', { name: /Suspend Andre/ }).click();
   await pressButton(page, 'Scamming buyers');
-  await captureSheet(page, 'moderation-suspend');
+  await captureSheetFooter(page, 'moderation-suspend');
   await pressButton(page, 'Suspend user');
 
   await card.getByRole('button', { name: 'Hide' }).click();
   await pressButton(page, 'Looks like a scam');
-  await captureSheet(page, 'moderation-hide');
+  await captureSheetFooter(page, 'moderation-hide');
   await pressButton(page, 'Hide listing');
 
   await page.getByRole('radio', { name: 'History' }).click();

@@ -6,11 +6,12 @@ import {
   createUser,
   expect,
   openApp,
+  pressButton,
   test,
 } from '../e2e/support';
 import { addBanner, scrollToAd } from '../e2e/support/banners';
 import { createNegotiation, postMessage } from '../e2e/support/chat';
-import { fillReview, postReview, pressButton } from '../e2e/support/trust';
+import { fillReview, postReview } from '../e2e/support/trust';
 
 async function captureReportSheet(page: Page, name: string) {
   await page.getByRole('dialog').getByRole('radio').first().click();

@@ -1,7 +1,7 @@
 import { api } from './api';
 import type { Schemas } from './types';
 
-export const bannersApi = api.injectEndpoints({
+const bannersApi = api.injectEndpoints({
   endpoints: build => ({
     listBanners: build.query<Schemas['BannerList'], void>({
       query: () => ({ url: '/banners' }),

@@ -2,7 +2,7 @@ import { api } from './api';
 import { type Cursor, CURSOR_PAGINATION } from './pagination';
 import type { Schemas } from './types';
 
-export const blocksApi = api
+const blocksApi = api
   .enhanceEndpoints({ addTagTypes: ['Block'] })
   .injectEndpoints({
     endpoints: build => ({

@@ -32,7 +32,7 @@ export function refetchSubscribedQueries(): AppThunk {
 }
 
 /** A response that is on its way may predate a socket event, and RTK Query starts no second request meanwhile. */
-export function waitForQueries(
+function waitForQueries(
   ...endpointNames: string[]
 ): AppThunk<Promise<unknown>> {
   return dispatch =>

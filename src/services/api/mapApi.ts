@@ -4,7 +4,7 @@ import type { QueryOf, Schemas } from './types';
 /** Every resting position of the map is a new cache entry. */
 const PIN_LIFETIME_SECONDS = 60;
 
-export const mapApi = listingsApi.injectEndpoints({
+const mapApi = listingsApi.injectEndpoints({
   endpoints: build => ({
     listMapPins: build.query<Schemas['MapPinList'], QueryOf<'listMapPins'>>({
       query: params => ({ url: '/search/pins', params }),

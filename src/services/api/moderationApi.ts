@@ -2,7 +2,7 @@ import { type Cursor, CURSOR_PAGINATION } from './pagination';
 import { reviewsApi } from './reviewsApi';
 import type { Schemas } from './types';
 
-export const moderationApi = reviewsApi
+const moderationApi = reviewsApi
   .enhanceEndpoints({ addTagTypes: ['Moderation'] })
   .injectEndpoints({
     endpoints: build => ({

@@ -58,7 +58,7 @@ async function removeCachedCard(
 }
 
 /** The lists also reload after a refusal, which means that they show an outdated status. */
-export const myListingsApi = listApi.injectEndpoints({
+const myListingsApi = listApi.injectEndpoints({
   endpoints: build => ({
     listListingBuyers: build.query<Schemas['ListingBuyerList'], string>({
       query: listingId => ({ url: `/listings/${listingId}/buyers` }),

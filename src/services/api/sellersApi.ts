@@ -2,7 +2,7 @@ import { type Cursor, CURSOR_PAGINATION } from './pagination';
 import { reviewsApi } from './reviewsApi';
 import type { Schemas } from './types';
 
-export const sellersApi = reviewsApi.injectEndpoints({
+const sellersApi = reviewsApi.injectEndpoints({
   endpoints: build => ({
     getSeller: build.query<Schemas['SellerProfile'], string>({
       query: sellerId => ({ url: `/sellers/${sellerId}` }),

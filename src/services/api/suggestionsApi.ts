@@ -4,7 +4,7 @@ import type { QueryOf, Schemas } from './types';
 /** Every typed prefix is a new cache entry. */
 const SUGGESTION_LIFETIME_SECONDS = 60;
 
-export const suggestionsApi = api.injectEndpoints({
+const suggestionsApi = api.injectEndpoints({
   endpoints: build => ({
     suggestKeywords: build.query<
       Schemas['KeywordSuggestionList'],

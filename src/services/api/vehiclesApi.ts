@@ -36,7 +36,7 @@ const LIST_MUTATION_OPTIONS = {
     list ? ['Listing', 'ListingList'] : [],
 };
 
-export const vehiclesApi = listingsApi.injectEndpoints({
+const vehiclesApi = listingsApi.injectEndpoints({
   endpoints: build => ({
     suggestVehicles: build.query<
       Schemas['VehicleSuggestionList'],

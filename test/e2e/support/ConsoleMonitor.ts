@@ -2,7 +2,7 @@ import type { BrowserContext, ConsoleMessage } from '@playwright/test';
 
 const FAILED_REQUEST_PATTERN =
   /^Failed to load resource|^WebSocket connection to .* failed/;
-// Chromium is started unable to resolve any host but this machine.
+// CHROMIUM_ARGUMENTS lets only localhost resolve.
 const EXTERNAL_HOST_ERROR = 'net::ERR_NAME_NOT_RESOLVED';
 
 /** Collects the console errors and uncaught exceptions of a test's pages. */

@@ -1,23 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { waitForCode } from './api';
+import { fillField, pressButton } from './controls';
 import { createUnverifiedUser, PASSWORD } from './users';
-
-export function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-export function getHeading(page: Page, name: string) {
-  return page.getByRole('heading', { name, exact: true });
-}
-
-export function fillField(page: Page, label: string, text: string) {
-  return page.getByLabel(label, { exact: true }).fill(text);
-}
-
-export function openSellTab(page: Page) {
-  return page.getByRole('tab', { name: 'Sell' }).click();
-}
 
 export async function submitSignUp(page: Page, email: string) {
   await fillField(page, 'E-mail', email);

@@ -55,3 +55,14 @@ export async function captureSheet(page: Page, name: string) {
   await page.getByRole('dialog').last().getByRole('heading').hover();
   await captureScreen(page, name);
 }
+
+export async function captureText(
+  page: Page,
+  text: string | RegExp,
+  name: string,
+) {
+  await expect(
+    page.getByText(text).filter({ visible: true }).first(),
+  ).toBeVisible();
+  await captureScreen(page, name);
+}

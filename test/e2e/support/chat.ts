@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
+import { pressButton } from './controls';
 import { createListing } from './listings';
 import { createUser, type TestUser } from './users';
 
@@ -46,18 +47,14 @@ export function getComposer(page: Page) {
   return page.getByRole('textbox', { name: 'Message' });
 }
 
-export function clickButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 export async function sendText(page: Page, text: string) {
   await getComposer(page).fill(text);
-  await clickButton(page, 'Send');
+  await pressButton(page, 'Send');
 }
 
 export async function submitOffer(page: Page, amount: string) {
   await page.getByRole('textbox', { name: 'Your offer' }).fill(amount);
-  await clickButton(page, 'Send offer');
+  await pressButton(page, 'Send offer');
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 

@@ -1,7 +1,16 @@
 export { expect } from '@playwright/test';
 
 export { createApiClient, listOutboxMessages, waitForCode } from './api';
-export { captureScreen, captureSheet } from './captureScreen';
+export { captureScreen, captureSheet, captureText } from './captureScreen';
+export {
+  fillField,
+  getButton,
+  getHeading,
+  getTextbox,
+  openTab,
+  pressButton,
+  waitForSheetToClose,
+} from './controls';
 export { test } from './fixtures';
 export { createListing, PHOTO_PATHS, uploadPhoto } from './listings';
 export { choosePhotos, openApp } from './preview';

@@ -1,18 +1,15 @@
 import type { Page } from '@playwright/test';
 
+import { openTab, pressButton, waitForSheetToClose } from './controls';
 import { type AppOptions, choosePhotos, openApp } from './preview';
 
 export async function openSellForm(page: Page, options: AppOptions) {
   await openApp(page, options);
-  await page.getByRole('tab', { name: 'Sell' }).click();
-}
-
-export function getTextbox(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
+  await openTab(page, 'Sell');
 }
 
 export async function addGalleryPhotos(page: Page, photoPaths: string[]) {
-  await page.getByRole('button', { name: 'Add photos', exact: true }).click();
+  await pressButton(page, 'Add photos');
   await choosePhotos(
     page,
     () => page.getByRole('button', { name: 'Choose from gallery' }).click(),
@@ -23,11 +20,11 @@ export async function addGalleryPhotos(page: Page, photoPaths: string[]) {
 export async function chooseCategory(page: Page, name: string) {
   await page.getByRole('button', { name: /^Category:/ }).click();
   await page.getByRole('dialog').getByRole('radio', { name }).click();
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await waitForSheetToClose(page);
 }
 
 export async function chooseDeviceLocation(page: Page) {
   await page.getByRole('button', { name: /^Location:/ }).click();
   await page.getByRole('button', { name: 'Use my location' }).click();
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await waitForSheetToClose(page);
 }

@@ -2,10 +2,6 @@ import type { Page } from '@playwright/test';
 
 import type { PaymentOutcome } from '../../fakeBilling';
 
-export function openTab(page: Page, name: string) {
-  return page.getByRole('tab', { name }).click();
-}
-
 /** Presses one of the seller's buttons for the listing whose title contains `title`. */
 export function pressOwnerAction(page: Page, title: string, name: string) {
   return page

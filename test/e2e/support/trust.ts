@@ -2,10 +2,6 @@ import type { Page } from '@playwright/test';
 
 import type { TestUser } from './users';
 
-export function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 export async function openModeration(page: Page) {
   await page.getByRole('button', { name: 'Profile' }).click();
   await page.getByRole('button', { name: 'Moderation' }).click();

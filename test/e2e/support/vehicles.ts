@@ -1,12 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { getButton } from './search';
-
-export async function waitForSheetToClose(page: Page) {
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
-}
+import { pressButton } from './controls';
 
 export async function openGarage(page: Page) {
-  await getButton(page, /^Profile/).click();
-  await getButton(page, /^My Garage/).click();
+  await pressButton(page, /^Profile/);
+  await pressButton(page, /^My Garage/);
 }

@@ -17,10 +17,8 @@ import {
   listRequestBodies,
   server,
 } from '../../../../test/fakeServer';
-import {
-  pressButton,
-  renderMyListing,
-} from '../../../../test/renderMyListings';
+import { pressControl } from '../../../../test/interactions';
+import { renderMyListing } from '../../../../test/renderMyListings';
 
 const CREATION_URL = '/listings/listing-1/feature-purchases';
 const RECEIPT_URL = '/feature-purchases/purchase-1/receipt';
@@ -39,7 +37,7 @@ async function openSheet(
   listing = buildMyListing(),
 ) {
   await renderMyListing(listing, { platform: createFakePlatform({ billing }) });
-  await pressButton('Feature');
+  await pressControl('Feature');
 }
 
 beforeEach(() => {
@@ -51,7 +49,7 @@ it('buys the chosen product at the store’s price', async () => {
   await openSheet();
 
   fireEvent.press(screen.getByRole('radio', { name: /30 days/ }));
-  await pressButton('Feature for $14.99');
+  await pressControl('Feature for $14.99');
 
   expect(listRequestBodies('post', CREATION_URL)).toEqual([
     { productId: 'featured_30_days' },
@@ -85,7 +83,7 @@ it.each([
     const billing = createBilling();
     await openSheet(billing);
 
-    await pressButton('Feature for $4.99');
+    await pressControl('Feature for $4.99');
 
     expect(screen.getByText(expectedText)).toBeVisible();
     expect(await billing.listUnfinished()).toHaveLength(unfinishedCount);
@@ -99,7 +97,7 @@ it.each<[PaymentOutcome, RegExp]>([
 ])('explains a %s payment', async (outcome, expectedText) => {
   await openSheet(createBilling(outcome));
 
-  await pressButton('Feature for $4.99');
+  await pressControl('Feature for $4.99');
 
   expect(screen.getByText(expectedText)).toBeVisible();
 });
@@ -109,7 +107,7 @@ it('takes no payment when the server refuses the purchase', async () => {
   const billing = createBilling();
   await openSheet(billing);
 
-  await pressButton('Feature for $4.99');
+  await pressControl('Feature for $4.99');
 
   expect(screen.getByText('This listing is no longer on sale.')).toBeVisible();
   expect(await billing.listUnfinished()).toEqual([]);
@@ -120,7 +118,7 @@ it('loads the prices again after a store failure', async () => {
   jest.spyOn(billing, 'getProducts').mockRejectedValueOnce(new Error('down'));
   await openSheet(billing);
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(screen.getByText('$14.99')).toBeVisible();
 });
@@ -131,7 +129,7 @@ it('offers a credit before any payment', async () => {
   server.onPost(applyUrl).reply(200, buildPurchase());
   await openSheet();
 
-  await pressButton('Use credit');
+  await pressControl('Use credit');
 
   expect(listRequestBodies('post', applyUrl)).toEqual([
     { listingId: 'listing-1' },
@@ -147,7 +145,7 @@ it('reports a result that arrives after the sheet was closed', async () => {
       }),
   );
   await openSheet();
-  await pressButton('Feature for $4.99');
+  await pressControl('Feature for $4.99');
   fireEvent.press(
     screen.getByLabelText('Close Put it at the top', {
       includeHiddenElements: true,

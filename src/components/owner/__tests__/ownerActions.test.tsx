@@ -7,11 +7,9 @@ import {
 import { buildListing } from '../../../../test/factories/listings';
 import { buildMyListing } from '../../../../test/factories/selling';
 import { listRequestBodies, server } from '../../../../test/fakeServer';
+import { pressControl } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/render';
-import {
-  pressButton,
-  renderMyListing,
-} from '../../../../test/renderMyListings';
+import { renderMyListing } from '../../../../test/renderMyListings';
 import { selectDraftValues } from '../../../store/draftSlice';
 import { prefillDraft } from '../../../store/draftThunks';
 
@@ -30,7 +28,7 @@ describe('Mark Sold', () => {
   it('asks nothing when there is no buyer to name and no featured day to lose', async () => {
     await renderMyListing(buildMyListing());
 
-    await pressButton('Mark Sold');
+    await pressControl('Mark Sold');
 
     expect(listRequestBodies('post', SALE_URL)).toEqual([{ buyerId: null }]);
   });
@@ -40,16 +38,16 @@ describe('Mark Sold', () => {
     await renderMyListing(listing);
     server.onGet('/me/listings').reply(() => new Promise(() => {}));
 
-    await pressButton('Mark Sold');
+    await pressControl('Mark Sold');
 
     expect(screen.queryByText(listing.title)).toBeNull();
   });
 
   it('is undone by relisting', async () => {
     await renderMyListing(buildMyListing());
-    await pressButton('Mark Sold');
+    await pressControl('Mark Sold');
 
-    await pressButton('Undo');
+    await pressControl('Undo');
 
     expect(listRequestBodies('post', `${LISTING_URL}/relist`)).toHaveLength(1);
   });
@@ -58,10 +56,10 @@ describe('Mark Sold', () => {
     const buyer = buildPublicUser({ id: 'buyer-1', displayName: 'Tess' });
     server.onGet(`${LISTING_URL}/buyers`).reply(200, { items: [buyer] });
     await renderMyListing(buildMyListing());
-    await pressButton('Mark Sold');
+    await pressControl('Mark Sold');
 
     fireEvent.press(screen.getByRole('radio', { name: 'Tess' }));
-    await pressButton('Mark as sold');
+    await pressControl('Mark as sold');
 
     expect(listRequestBodies('post', SALE_URL)).toEqual([
       { buyerId: 'buyer-1' },
@@ -76,7 +74,7 @@ describe('Mark Sold', () => {
       }),
     );
 
-    await pressButton('Mark Sold');
+    await pressControl('Mark Sold');
 
     expect(screen.getByText(/remaining days aren’t refunded/)).toBeVisible();
     expect(listRequestBodies('post', SALE_URL)).toEqual([]);
@@ -86,7 +84,7 @@ describe('Mark Sold', () => {
     server.onPost(SALE_URL).reply(500);
     await renderMyListing(buildMyListing());
 
-    await pressButton('Mark Sold');
+    await pressControl('Mark Sold');
 
     expect(screen.getByText(/Something went wrong/)).toBeVisible();
   });
@@ -95,7 +93,7 @@ describe('Mark Sold', () => {
     const user = buildCurrentUser({ id: 'seller-1' });
     await renderScreen('ListingDetail', { listingId: 'listing-1' }, { user });
 
-    await pressButton('Mark Sold');
+    await pressControl('Mark Sold');
 
     expect(screen.getByRole('button', { name: 'Relist' })).toBeVisible();
   });
@@ -107,9 +105,9 @@ describe('Delete', () => {
     ['Cancel', 0],
   ])('followed by %s sends %i requests', async (label, requestCount) => {
     await renderMyListing(buildMyListing({ status: 'sold' }));
-    await pressButton('Delete');
+    await pressControl('Delete');
 
-    await pressButton(label);
+    await pressControl(label);
 
     expect(server.history.delete).toHaveLength(requestCount);
   });
@@ -121,7 +119,7 @@ describe('Sell similar', () => {
       buildMyListing({ status: 'sold' }),
     );
 
-    await pressButton('Sell similar');
+    await pressControl('Sell similar');
 
     expect(navigation.getCurrentRoute()?.name).toBe('Sell');
     expect(selectDraftValues(store.getState())).toMatchObject({
@@ -137,9 +135,9 @@ describe('Sell similar', () => {
   ])('followed by %s leaves the draft titled %s', async (label, title) => {
     const { store } = await renderMyListing(buildMyListing({ status: 'sold' }));
     act(() => store.dispatch(prefillDraft({ title: 'Unfinished draft' })));
-    await pressButton('Sell similar');
+    await pressControl('Sell similar');
 
-    await pressButton(label);
+    await pressControl(label);
 
     expect(selectDraftValues(store.getState())?.title).toBe(title);
   });

@@ -6,30 +6,17 @@ import {
   listRequestBodies,
   server,
 } from '../../../../test/fakeServer';
+import { enterText, pressControl } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/render';
 import { networkChanged } from '../../../store/connectivitySlice';
 
 const CONFIRM_URL = '/me/email-verification/confirm';
 
-async function flushRequests() {
-  await act(() => jest.advanceTimersByTimeAsync(100));
-}
-
-async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  await flushRequests();
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await flushRequests();
-}
-
 async function submitSignIn() {
   await renderScreen('Auth', { initialForm: 'signIn' });
-  await fillField('E-mail', 'kai@example.com');
-  await fillField('Password', 'wrong-password');
-  await pressButton('Sign in');
+  await enterText('E-mail', 'kai@example.com');
+  await enterText('Password', 'wrong-password');
+  await pressControl('Sign in');
 }
 
 it.each([
@@ -47,10 +34,10 @@ it.each([
 
 it('requires the terms before it signs up', async () => {
   await renderScreen('Auth', undefined);
-  await fillField('E-mail', 'kai@example.com');
-  await fillField('Password', 'a-long-password');
+  await enterText('E-mail', 'kai@example.com');
+  await enterText('Password', 'a-long-password');
 
-  await pressButton('Create account');
+  await pressControl('Create account');
 
   expect(
     screen.getByText('Accept the terms to create your account'),
@@ -61,7 +48,7 @@ it('requires the terms before it signs up', async () => {
 it('reveals the password on request', async () => {
   await renderScreen('Auth', undefined);
 
-  await pressButton('Show password');
+  await pressControl('Show password');
 
   expect(screen.getByLabelText('Password')).toHaveProp(
     'secureTextEntry',
@@ -111,7 +98,7 @@ it.each(['482913', '482 913', '４８２９１３', 'Valid for 10 minutes: 48291
       .reply(200, buildUnverifiedUser({ emailVerified: true }));
     await renderScreen('Auth', undefined, { user: buildUnverifiedUser() });
 
-    await fillField('6-digit code', text);
+    await enterText('6-digit code', text);
 
     expect(listRequestBodies('post', CONFIRM_URL)).toEqual([
       { code: '482913' },
@@ -125,7 +112,7 @@ it('clears a refused code and shows the reason', async () => {
     .reply(422, buildErrorBody('code_incorrect', { code: 'Wrong code' }));
   await renderScreen('Auth', undefined, { user: buildUnverifiedUser() });
 
-  await fillField('6-digit code', '000000');
+  await enterText('6-digit code', '000000');
 
   expect(screen.getByText('Wrong code')).toBeOnTheScreen();
   expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
@@ -135,7 +122,7 @@ it('keeps the code after a server failure', async () => {
   server.onPost(CONFIRM_URL).reply(500);
   await renderScreen('Auth', undefined, { user: buildUnverifiedUser() });
 
-  await fillField('6-digit code', '482913');
+  await enterText('6-digit code', '482913');
 
   expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('482913');
 });
@@ -145,7 +132,7 @@ it('offers another code only after the resend delay', async () => {
     .onPost('/me/email-verification')
     .reply(200, { destination: 'kai@example.com', resendAfterSeconds: 3 });
   await renderScreen('Auth', undefined, { user: buildUnverifiedUser() });
-  await pressButton('Send a new code');
+  await pressControl('Send a new code');
   expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
 
   await act(() => jest.advanceTimersByTimeAsync(4000));
@@ -162,13 +149,13 @@ it('saves the business name and type with the profile', async () => {
   });
   server.onPatch('/me').reply(200, user);
   await renderScreen('Auth', undefined, { user });
-  await fillField('Display name', 'Kai');
+  await enterText('Display name', 'Kai');
   fireEvent.press(screen.getByRole('switch'));
-  await fillField('Business name', 'Harbor Salvage');
-  await pressButton('Business type: Choose');
+  await enterText('Business name', 'Harbor Salvage');
+  await pressControl('Business type: Choose');
   fireEvent.press(screen.getByRole('radio', { name: 'Salvage yard' }));
 
-  await pressButton('Finish');
+  await pressControl('Finish');
 
   expect(listRequestBodies('patch', '/me')).toEqual([
     {

@@ -5,7 +5,7 @@ import {
   buildPublicUser,
 } from '../../../../test/factories/accounts';
 import { buildPage, server } from '../../../../test/fakeServer';
-import { advanceTimers, pressControl } from '../../../../test/interactions';
+import { flushRequests, pressControl } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/render';
 
 async function renderBlockedUser() {
@@ -13,8 +13,7 @@ async function renderBlockedUser() {
   server.onGet('/me/blocks').replyOnce(200, buildPage([user]));
   server.onGet('/me/blocks').reply(200, buildPage([]));
   await renderScreen('BlockedUsers', undefined, { user: buildCurrentUser() });
-  await advanceTimers();
-  await advanceTimers();
+  await flushRequests();
 }
 
 it('removes an unblocked user from the list', async () => {

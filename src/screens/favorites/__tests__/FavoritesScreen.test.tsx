@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { buildCurrentUser } from '../../../../test/factories/accounts';
 import { buildListing } from '../../../../test/factories/listings';
 import { buildPage, server } from '../../../../test/fakeServer';
+import { flushRequests, pressControl } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/render';
-import { flushRequests, pressControl } from '../../../../test/searchScreen';
 
 const listing = buildListing({ status: 'sold' });
 

@@ -8,8 +8,8 @@ import {
 } from '../../../../test/factories/vehicles';
 import { server } from '../../../../test/fakeServer';
 import {
-  advanceTimers,
   enterText,
+  flushRequests,
   pressControl,
 } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/render';
@@ -34,8 +34,7 @@ async function renderDetail(overrides: Partial<Schemas['ListingDetail']>) {
     { listingId: listing.id },
     { user: USER },
   );
-  await advanceTimers();
-  await advanceTimers();
+  await flushRequests();
   return result;
 }
 

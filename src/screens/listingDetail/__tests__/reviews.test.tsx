@@ -9,8 +9,8 @@ import {
   server,
 } from '../../../../test/fakeServer';
 import {
-  advanceTimers,
   enterText,
+  flushRequests,
   pressControl,
 } from '../../../../test/interactions';
 import { type RenderOptions, renderScreen } from '../../../../test/render';
@@ -30,8 +30,7 @@ async function renderDetail(
     { listingId: LISTING.id },
     options,
   );
-  await advanceTimers();
-  await advanceTimers();
+  await flushRequests();
   return result;
 }
 

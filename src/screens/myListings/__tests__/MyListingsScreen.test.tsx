@@ -6,9 +6,9 @@ import {
   buildPurchase,
 } from '../../../../test/factories/selling';
 import { server } from '../../../../test/fakeServer';
+import { pressControl } from '../../../../test/interactions';
 import {
   openMyListings,
-  pressButton,
   renderMyListing,
 } from '../../../../test/renderMyListings';
 import { networkChanged } from '../../../store/connectivitySlice';
@@ -85,7 +85,7 @@ it('offers Retry after a failure, and then shows the empty state', async () => {
   server.onGet('/me/listings').reply(200, buildMyListingPage([]));
   await openMyListings();
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(screen.getByText('Nothing on sale')).toBeVisible();
 });

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   buildCurrentUser,
   buildUnverifiedUser,
 } from '../../../../test/factories/accounts';
 import { server } from '../../../../test/fakeServer';
+import { advanceTimers, pressControl } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/render';
 import { selectHasDraft } from '../../../store/draftSlice';
 import { prefillDraft } from '../../../store/draftThunks';
@@ -12,19 +13,14 @@ import { sessionExpired } from '../../../store/sessionSlice';
 
 async function renderProfile(user = buildCurrentUser()) {
   const result = await renderScreen('Profile', undefined, { user });
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  await advanceTimers();
   return result;
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await act(() => jest.advanceTimersByTimeAsync(1000));
 }
 
 it('opens the missing step of an unfinished sign-up', async () => {
   await renderProfile(buildUnverifiedUser());
 
-  await pressButton('Finish signing up');
+  await pressControl('Finish signing up');
 
   expect(
     screen.getByRole('heading', { name: 'Check your e-mail' }),
@@ -35,7 +31,7 @@ it('deletes the token on sign-out when the server is unreachable', async () => {
   server.onPost('/auth/sign-out').networkError();
   const { platform } = await renderProfile();
 
-  await pressButton('Sign out');
+  await pressControl('Sign out');
 
   expect(await platform.tokenStorage.loadToken()).toBeNull();
 });
@@ -44,7 +40,7 @@ it('warns before signing out deletes a draft', async () => {
   const { store } = await renderProfile();
   act(() => store.dispatch(prefillDraft({ title: 'Miata hardtop' })));
 
-  await pressButton('Sign out');
+  await pressControl('Sign out');
 
   expect(screen.getByText(/deletes your unfinished listing/)).toBeOnTheScreen();
   expect(selectHasDraft(store.getState())).toBe(true);
@@ -53,9 +49,9 @@ it('warns before signing out deletes a draft', async () => {
 it('deletes the draft when the sign-out is confirmed', async () => {
   const { store } = await renderProfile();
   act(() => store.dispatch(prefillDraft({ title: 'Miata hardtop' })));
-  await pressButton('Sign out');
+  await pressControl('Sign out');
 
-  await pressButton('Delete and sign out');
+  await pressControl('Delete and sign out');
 
   expect(selectHasDraft(store.getState())).toBe(false);
 });
@@ -75,9 +71,9 @@ it('loads the terms again on Retry', async () => {
   };
   server.onGet('/legal').replyOnce(500).onGet('/legal').reply(200, { terms });
   await renderProfile();
-  await pressButton('Terms of Use');
+  await pressControl('Terms of Use');
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(screen.getByText('Write to us.')).toBeOnTheScreen();
 });

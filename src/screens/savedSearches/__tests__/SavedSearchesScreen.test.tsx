@@ -3,13 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { buildCurrentUser } from '../../../../test/factories/accounts';
 import { buildSavedSearch } from '../../../../test/factories/savedSearches';
 import { listRequestBodies, server } from '../../../../test/fakeServer';
+import { flushRequests, pressControl } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/render';
-import {
-  flushRequests,
-  getLastParams,
-  mockResults,
-  pressControl,
-} from '../../../../test/searchScreen';
+import { getLastParams, mockResults } from '../../../../test/searchScreen';
 
 const URL = '/me/saved-searches';
 const search = buildSavedSearch();

@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { server } from '../../../../test/fakeServer';
+import { enterText, pressControl } from '../../../../test/interactions';
 import {
   getLastParams,
   mockResults,
-  pressControl,
   renderSearch,
-  typeText,
 } from '../../../../test/searchScreen';
 import type { SearchCriteria } from '../../../store/searchSlice';
 
@@ -37,7 +36,7 @@ test('the button drops the old count while the new one loads', async () => {
 
 test('a typed price is applied in minor units with its currency', async () => {
   await openFilters({});
-  await typeText('Max price', '$2,500');
+  await enterText('Max price', '$2,500');
 
   await pressControl('Show 1 result');
 
@@ -49,7 +48,7 @@ test('a typed price is applied in minor units with its currency', async () => {
 
 test('a typed price keeps its number in another currency', async () => {
   await openFilters({});
-  await typeText('Max price', '90,000');
+  await enterText('Max price', '90,000');
   await pressControl('Currency: USD');
   await pressControl(/^JPY/, 'radio');
 
@@ -63,7 +62,7 @@ test('a typed price keeps its number in another currency', async () => {
 
 test('a mileage is applied with the chosen unit', async () => {
   await openFilters({ category: 'vehicles' });
-  await typeText('Max mileage', '150,000');
+  await enterText('Max mileage', '150,000');
   await pressControl('km', 'radio');
 
   await pressControl('Show 1 result');
@@ -88,7 +87,7 @@ test.each([
     currency: 'USD',
   });
 
-  await typeText(label, text);
+  await enterText(label, text);
 
   expect(screen.getByText(expectedError)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Show results' })).toBeDisabled();

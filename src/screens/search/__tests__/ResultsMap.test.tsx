@@ -4,12 +4,11 @@ import { buildListing } from '../../../../test/factories/listings';
 import { buildMapPin } from '../../../../test/factories/search';
 import { createFakePlatform } from '../../../../test/fakePlatform';
 import { server } from '../../../../test/fakeServer';
+import { flushRequests, pressControl } from '../../../../test/interactions';
 import type { RenderOptions } from '../../../../test/render';
 import {
-  flushRequests,
   getLastParams,
   mockResults,
-  pressControl,
   renderSearch,
 } from '../../../../test/searchScreen';
 

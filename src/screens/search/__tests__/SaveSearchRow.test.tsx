@@ -7,11 +7,8 @@ import {
   listRequestBodies,
   server,
 } from '../../../../test/fakeServer';
-import {
-  mockResults,
-  pressControl,
-  renderSearch,
-} from '../../../../test/searchScreen';
+import { pressControl } from '../../../../test/interactions';
+import { mockResults, renderSearch } from '../../../../test/searchScreen';
 import { networkChanged } from '../../../store/connectivitySlice';
 
 const URL = '/me/saved-searches';

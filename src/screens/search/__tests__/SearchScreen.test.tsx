@@ -4,14 +4,16 @@ import { BackHandler, Platform } from 'react-native';
 import { buildListing } from '../../../../test/factories/listings';
 import { server } from '../../../../test/fakeServer';
 import {
-  buildResults,
+  enterText,
   flushRequests,
+  pressControl,
+} from '../../../../test/interactions';
+import {
+  buildResults,
   getLastParams,
   mockResults,
-  pressControl,
   renderSearch,
   submitKeyword,
-  typeText,
 } from '../../../../test/searchScreen';
 
 beforeEach(() => mockResults());
@@ -53,7 +55,7 @@ test('a slow earlier response does not replace a newer one', async () => {
 test('a suggestion is searched when pressed', async () => {
   server.onGet('/search/suggestions').reply(200, { items: ['coilovers'] });
   await renderSearch();
-  await typeText('Search listings', 'coil');
+  await enterText('Search listings', 'coil');
 
   await pressControl('coilovers');
 
@@ -80,7 +82,7 @@ test('a recent search can be removed', async () => {
 
 test('cancelling an edit restores the keyword', async () => {
   await renderSearch({ q: 'turbo' });
-  await typeText('Search listings', 'whe');
+  await enterText('Search listings', 'whe');
 
   await pressControl('Cancel');
 
@@ -91,7 +93,7 @@ test('the back button of Android cancels an edit', async () => {
   await renderSearch({ q: 'turbo' });
   jest.replaceProperty(Platform, 'OS', 'android');
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
-  await typeText('Search listings', 'whe');
+  await enterText('Search listings', 'whe');
 
   await act(() => addListener.mock.lastCall?.[1]({} as never));
 
