@@ -1,5 +1,8 @@
 import { api } from '../services/api/api';
-import { refetchSubscribedQueries } from '../services/api/liveQueries';
+import {
+  REFETCH_OPTIONS,
+  refetchSubscribedQueries,
+} from '../services/api/liveQueries';
 import { selectIsOffline } from './connectivitySlice';
 import type { AppStartListening, RootState } from './types';
 
@@ -29,10 +32,7 @@ export function listenForConnectivity(startListening: AppStartListening): void {
       await listener.delay(HEALTH_CHECK_INTERVAL_MS);
       while (isServerUnreachable(listener.getState())) {
         await listener.dispatch(
-          api.endpoints.getHealth.initiate(undefined, {
-            subscribe: false,
-            forceRefetch: true,
-          }),
+          api.endpoints.getHealth.initiate(undefined, REFETCH_OPTIONS),
         );
         await listener.delay(HEALTH_CHECK_INTERVAL_MS);
       }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { getPublicName } from '../../components/account/publicName';
 import { Avatar } from '../../components/ui/Avatar';
 import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
@@ -18,7 +19,7 @@ export function BlockedUserRow({ user }: BlockedUserRowProps): ReactElement {
   const showError = useShowError();
   const isOffline = useAppSelector(selectIsOffline);
   const [setBlock, { isLoading }] = useSetBlockMutation();
-  const name = user.businessName ?? user.displayName;
+  const name = getPublicName(user);
 
   const unblockUser = async (): Promise<void> => {
     const { error } = await setBlock({ userId: user.id, isBlocked: false });
