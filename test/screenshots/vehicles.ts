@@ -4,22 +4,18 @@ import {
   captureScreen,
   captureSheet,
   createUser,
+  getButton,
+  getTextbox,
   openApp,
+  openTab,
+  pressButton,
   signInDemoUser,
   test,
+  waitForSheetToClose,
 } from '../e2e/support';
-import {
-  chooseCategory,
-  getTextbox,
-  openSellForm,
-} from '../e2e/support/listingForm';
-import {
-  getButton,
-  getCards,
-  openSearchTab,
-  submitKeyword,
-} from '../e2e/support/search';
-import { openGarage, waitForSheetToClose } from '../e2e/support/vehicles';
+import { chooseCategory, openSellForm } from '../e2e/support/listingForm';
+import { getCards, submitKeyword } from '../e2e/support/search';
+import { openGarage } from '../e2e/support/vehicles';
 
 async function scrollToTop(page: Page, text: string) {
   await page
@@ -33,9 +29,9 @@ test('garage', async ({ page }) => {
   await openGarage(page);
   await page.getByRole('radio', { checked: true, name: /240SX/ }).waitFor();
   await captureScreen(page, 'garage');
-  await getButton(page, /^Remove 1994/).click();
+  await pressButton(page, /^Remove 1994/);
   await captureSheet(page, 'garage-remove');
-  await getButton(page, 'Cancel').click();
+  await pressButton(page, 'Cancel');
   await waitForSheetToClose(page);
   await page.context().setOffline(true);
   await page.getByText('Connect to change your cars').waitFor();
@@ -48,14 +44,14 @@ test('adding a car', async ({ page, consoleMonitor }) => {
   await openGarage(page);
   await getButton(page, 'Add a car').waitFor();
   await captureScreen(page, 'garage-empty');
-  await getButton(page, 'Add a car').click();
+  await pressButton(page, 'Add a car');
   await getTextbox(page, 'Make').fill('s14');
   await getButton(page, /240SX · S14/).waitFor();
   await captureSheet(page, 'garage-chassis-code');
-  await getButton(page, /240SX · S14/).click();
-  await getButton(page, 'Fill in from a VIN').click();
+  await pressButton(page, /240SX · S14/);
+  await pressButton(page, 'Fill in from a VIN');
   await getTextbox(page, 'VIN').fill('S14-012345');
-  await getButton(page, 'Fill in').click();
+  await pressButton(page, 'Fill in');
   await page.getByText(/A VIN has 17/).waitFor();
   await captureSheet(page, 'garage-vin-error');
 });
@@ -75,28 +71,28 @@ test('parts that fit', async ({ page }) => {
 
 test('wheel filters', async ({ page }) => {
   await openApp(page, { user: await signInDemoUser('buyer') });
-  await openSearchTab(page);
+  await openTab(page, 'Search');
   await submitKeyword(page, 'wheels');
-  await getButton(page, /^Filters/).click();
+  await pressButton(page, /^Filters/);
   await page
     .getByRole('dialog')
     .getByRole('checkbox', { name: 'Wheels' })
     .click();
-  await getButton(page, /^Bolt pattern:/).click();
+  await pressButton(page, /^Bolt pattern:/);
   await page.getByRole('radio', { name: '5×114.3' }).waitFor();
   await captureSheet(page, 'fitment-bolt-pattern');
   await page.getByRole('radio', { name: '5×114.3' }).click();
   await getTextbox(page, 'Min offset').fill('10');
   await getButton(page, /^Show \d/).waitFor();
   await captureSheet(page, 'fitment-filters');
-  await getButton(page, /^Show \d/).click();
+  await pressButton(page, /^Show \d/);
   await waitForSheetToClose(page);
   await captureScreen(page, 'fitment-results');
 });
 
 test('part-out', async ({ page }) => {
   await openApp(page, { user: await signInDemoUser('luis') });
-  await openSearchTab(page);
+  await openTab(page, 'Search');
   await submitKeyword(page, 'parting out');
   await getCards(page, 'Parting out').click();
   await getCards(page, 'Axle-back muffler').waitFor();
@@ -105,23 +101,23 @@ test('part-out', async ({ page }) => {
   await getCards(page, 'Axle-back muffler').click();
   await page.getByText('Comes from').scrollIntoViewIfNeeded();
   await captureScreen(page, 'part-out-part');
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Add a part').click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Add a part');
   await getButton(page, 'Unlink').waitFor();
   await captureScreen(page, 'part-out-sell');
   await scrollToTop(page, 'Fits');
   await captureScreen(page, 'sell-part-details');
-  await getButton(page, 'Add a car').click();
+  await pressButton(page, 'Add a car');
   await getTextbox(page, 'From year').fill('2000');
   await getTextbox(page, 'To year').fill('1996');
-  await getButton(page, 'Add').click();
+  await pressButton(page, 'Add');
   await captureSheet(page, 'sell-fitment-errors');
 });
 
 test('wheel and vehicle fields', async ({ page }) => {
   await openSellForm(page, { user: await signInDemoUser('seller') });
   await chooseCategory(page, 'Wheels');
-  await getButton(page, /^Bolt pattern:/).click();
+  await pressButton(page, /^Bolt pattern:/);
   await getTextbox(page, 'In millimeters or inches').fill('5x4.5');
   await page
     .getByRole('radio', { name: '5×100' })
@@ -130,7 +126,7 @@ test('wheel and vehicle fields', async ({ page }) => {
   await page.getByRole('radio', { name: '5×114.3' }).click();
   await waitForSheetToClose(page);
   await getTextbox(page, 'Offset').fill('350');
-  await getButton(page, 'Publish for free').click();
+  await pressButton(page, 'Publish for free');
   await page.getByText(/Enter -150/).waitFor();
   await scrollToTop(page, 'Category');
   await captureScreen(page, 'sell-wheel-sizes');

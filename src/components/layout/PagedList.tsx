@@ -9,8 +9,8 @@ import { type ComponentType, type ReactElement, useRef } from 'react';
 import { RefreshControl, View } from 'react-native';
 
 import { colors, tw } from '../../constants/theme';
-import { ErrorState } from '../ui/ErrorState';
 import { Notice } from '../ui/Notice';
+import { QueryFallback } from '../ui/QueryFallback';
 import { useBottomInset } from './useBottomInset';
 import { type PagedQuery, usePages } from './usePages';
 
@@ -29,15 +29,10 @@ function FirstPageStatus({
   itemsName,
   SkeletonComponent,
 }: StatusProps): ReactElement {
-  if (!query.isError || query.isFetching) {
-    return <SkeletonComponent rowCount={5} />;
-  }
   return (
-    <ErrorState
-      title={`Couldn’t load ${itemsName}`}
-      error={query.error}
-      onRetry={() => void query.refetch()}
-    />
+    <QueryFallback query={query} errorTitle={`Couldn’t load ${itemsName}`}>
+      <SkeletonComponent rowCount={5} />
+    </QueryFallback>
   );
 }
 

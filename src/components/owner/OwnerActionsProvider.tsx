@@ -7,6 +7,7 @@ import { selectHasDraft } from '../../store/draftSlice';
 import { useAppSelector } from '../../store/hooks';
 import { FeatureSheet } from '../featuring/FeatureSheet';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { useSheetSlot } from '../ui/useSheetSlot';
 import { useShowError } from '../ui/useShowError';
 import { DeleteListingSheet } from './DeleteListingSheet';
 import { ListingMenuSheet } from './ListingMenuSheet';
@@ -18,7 +19,6 @@ import {
   OwnerActionsContext,
 } from './OwnerActionsContext';
 import { useSellSimilar } from './useSellSimilar';
-import { useSheetSlot } from './useSheetSlot';
 import { useStatusChanges } from './useStatusChanges';
 
 type ActionHandler = (listing: OwnedListing) => Promise<void> | void;

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
-import { ErrorState } from '../../components/ui/ErrorState';
+import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Skeleton, SkeletonBlock } from '../../components/ui/Skeleton';
 import { tw } from '../../constants/theme';
 import type { RootScreenProps } from '../../navigation/types';
@@ -30,7 +30,8 @@ type ListingLoaderProps = { listingId: string };
 
 /** Holds the loaded listing, so that the form outlasts a reset of the cache. */
 function ListingLoader({ listingId }: ListingLoaderProps): ReactElement {
-  const { data, error, isFetching, refetch } = useGetListingQuery(listingId);
+  const query = useGetListingQuery(listingId);
+  const { data } = query;
   const [listing, setListing] = useState<Schemas['ListingDetail']>();
   if (!listing && data) {
     setListing(data);
@@ -38,14 +39,10 @@ function ListingLoader({ listingId }: ListingLoaderProps): ReactElement {
   if (listing) {
     return <EditForm listing={listing} />;
   }
-  return error && !isFetching ? (
-    <ErrorState
-      title="Couldn’t load your listing"
-      error={error}
-      onRetry={() => void refetch()}
-    />
-  ) : (
-    <FormSkeleton />
+  return (
+    <QueryFallback query={query} errorTitle="Couldn’t load your listing">
+      <FormSkeleton />
+    </QueryFallback>
   );
 }
 

@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { SignUpPrompt } from '../../components/account/SignUpPrompt';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
-import { useSheetSlot } from '../../components/owner/useSheetSlot';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { ErrorState } from '../../components/ui/ErrorState';
+import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Skeleton, SkeletonBlock } from '../../components/ui/Skeleton';
 import { useShowToast } from '../../components/ui/Toast';
 import { useSheet } from '../../components/ui/useSheet';
+import { useSheetSlot } from '../../components/ui/useSheetSlot';
 import { tw } from '../../constants/theme';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import type { RootScreenProps } from '../../navigation/types';
@@ -30,22 +30,19 @@ const INVITATION = {
 type GarageContentProps = { onAdded: () => void };
 
 function GarageContent({ onAdded }: GarageContentProps): ReactElement {
-  const { data, error, isFetching, refetch } = useListSavedVehiclesQuery();
+  const query = useListSavedVehiclesQuery();
+  const { data } = query;
   const isOffline = useAppSelector(selectIsOffline);
   const addSheet = useSheet();
   const { sheetElement, showSheet } = useSheetSlot();
   if (!data) {
-    return error && !isFetching ? (
-      <ErrorState
-        title="Couldn’t load your garage"
-        error={error}
-        onRetry={() => void refetch()}
-      />
-    ) : (
-      <Skeleton style={tw`gap-3 px-margin`}>
-        <SkeletonBlock style={tw`h-11`} />
-        <SkeletonBlock style={tw`h-20.5 rounded-card`} />
-      </Skeleton>
+    return (
+      <QueryFallback query={query} errorTitle="Couldn’t load your garage">
+        <Skeleton style={tw`gap-3 px-margin`}>
+          <SkeletonBlock style={tw`h-11`} />
+          <SkeletonBlock style={tw`h-20.5 rounded-card`} />
+        </Skeleton>
+      </QueryFallback>
     );
   }
   return (

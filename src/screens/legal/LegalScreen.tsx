@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useBottomInset } from '../../components/layout/useBottomInset';
-import { ErrorState } from '../../components/ui/ErrorState';
+import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Skeleton, SkeletonBlock } from '../../components/ui/Skeleton';
 import { Text } from '../../components/ui/Text';
 import { tw } from '../../constants/theme';
@@ -63,7 +63,8 @@ function DocumentSkeleton(): ReactElement {
 }
 
 export function LegalScreen({ route }: RootScreenProps<'Legal'>): ReactElement {
-  const { data, error, isFetching, refetch } = useGetLegalDocumentsQuery();
+  const query = useGetLegalDocumentsQuery();
+  const { data } = query;
 
   return (
     <Screen>
@@ -72,13 +73,10 @@ export function LegalScreen({ route }: RootScreenProps<'Legal'>): ReactElement {
       {data && route.params.documentName === 'contact' && (
         <ContactBar email={data.contactEmail} />
       )}
-      {!data && isFetching && <DocumentSkeleton />}
-      {!data && !isFetching && (
-        <ErrorState
-          title="Couldn’t load this page"
-          error={error}
-          onRetry={() => void refetch()}
-        />
+      {!data && (
+        <QueryFallback query={query} errorTitle="Couldn’t load this page">
+          <DocumentSkeleton />
+        </QueryFallback>
       )}
     </Screen>
   );

@@ -7,7 +7,7 @@ import { useBottomInset } from '../../components/layout/useBottomInset';
 import { Button } from '../../components/ui/Button';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { ErrorState } from '../../components/ui/ErrorState';
+import { QueryFallback } from '../../components/ui/QueryFallback';
 import { Skeleton, SkeletonBlock } from '../../components/ui/Skeleton';
 import { useShowToast } from '../../components/ui/Toast';
 import { useItemSheet } from '../../components/ui/useItemSheet';
@@ -62,8 +62,10 @@ export function SavedSearchList({
   const deletion = useItemSheet<SavedSearch>();
   const showToast = useShowToast();
   const bottomInset = useBottomInset();
-  const { data, error, isFetching, isSuccess, refetch } =
-    useListSavedSearchesQuery(undefined, { refetchOnMountOrArgChange: true });
+  const query = useListSavedSearchesQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+  });
+  const { data, isFetching, isSuccess } = query;
 
   const target = data?.items.find(({ id }) => id === targetId);
   const isTargetResolved = target !== undefined || (isSuccess && !isFetching);
@@ -82,14 +84,13 @@ export function SavedSearchList({
   }, [targetId, isTargetResolved]);
 
   if (!data) {
-    return error && !isFetching ? (
-      <ErrorState
-        title="Couldn’t load your saved searches"
-        error={error}
-        onRetry={() => void refetch()}
-      />
-    ) : (
-      <ListSkeleton />
+    return (
+      <QueryFallback
+        query={query}
+        errorTitle="Couldn’t load your saved searches"
+      >
+        <ListSkeleton />
+      </QueryFallback>
     );
   }
   if (data.items.length === 0) {

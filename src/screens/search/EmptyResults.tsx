@@ -15,13 +15,13 @@ import {
 
 const MAX_REMOVAL_COUNT = 2;
 
-type Remedy = { label: string; criteria: SearchCriteria | null };
+type Alternative = { label: string; criteria: SearchCriteria | null };
 
 /** The removals that the server found to give results, the most results first. */
 function listFilterRemovals(
   criteria: SearchCriteria,
   count: Schemas['SearchCount'] | undefined,
-): Remedy[] {
+): Alternative[] {
   return (count?.filterRemovals ?? [])
     .flatMap(({ parameters }) =>
       listAppliedFilters(criteria).filter(({ filter }) =>
@@ -35,7 +35,7 @@ function listFilterRemovals(
     }));
 }
 
-function getFallbackRemedy(criteria: SearchCriteria): Remedy {
+function getFallbackAlternative(criteria: SearchCriteria): Alternative {
   return listAppliedFilters(criteria).length > 0
     ? { label: 'Remove all filters', criteria: removeAllFilters(criteria) }
     : { label: 'Start a new search', criteria: null };
@@ -54,25 +54,27 @@ export function EmptyResults({
   const dispatch = useAppDispatch();
   const removals = listFilterRemovals(criteria, count);
   const widerArea = count?.widerArea;
-  const hasRemedy = removals.length > 0 || Boolean(widerArea);
-  const remedies = hasRemedy ? removals : [getFallbackRemedy(criteria)];
+  const hasAlternative = removals.length > 0 || Boolean(widerArea);
+  const alternatives = hasAlternative
+    ? removals
+    : [getFallbackAlternative(criteria)];
   return (
     <EmptyState
       icon={SearchX}
       title="No matches"
       message={
-        hasRemedy
+        hasAlternative
           ? 'You’re one change away from some results.'
           : 'Try another word, such as a part name or a chassis code.'
       }
     >
       {widerArea && <WiderAreaButton radiusKm={widerArea.radiusKm} />}
-      {remedies.map((remedy, index) => (
+      {alternatives.map((alternative, index) => (
         <Button
-          key={remedy.label}
-          label={remedy.label}
+          key={alternative.label}
+          label={alternative.label}
           variant={index === 0 && !widerArea ? 'primary' : 'secondary'}
-          onPress={() => dispatch(criteriaChanged(remedy.criteria))}
+          onPress={() => dispatch(criteriaChanged(alternative.criteria))}
         />
       ))}
     </EmptyState>

@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement, useState } from 'react';
 
-import { type SheetController, useSheet } from '../ui/useSheet';
+import { type SheetController, useSheet } from './useSheet';
 
 type RenderSheet = (sheet: SheetController) => ReactElement;
 
