@@ -7,7 +7,7 @@ import {
 import { buildListing } from '../../../../test/factories/listings';
 import { buildMyListing } from '../../../../test/factories/selling';
 import { listRequestBodies, server } from '../../../../test/fakeServer';
-import { pressControl } from '../../../../test/interactions';
+import { flushRequests, pressControl } from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/render';
 import { renderMyListing } from '../../../../test/renderMyListings';
 import { selectDraftValues } from '../../../store/draftSlice';
@@ -92,6 +92,7 @@ describe('Mark Sold', () => {
   it('turns into Relist on Listing Detail', async () => {
     const user = buildCurrentUser({ id: 'seller-1' });
     await renderScreen('ListingDetail', { listingId: 'listing-1' }, { user });
+    await flushRequests();
 
     await pressControl('Mark Sold');
 

@@ -6,7 +6,7 @@ import {
   buildPurchase,
 } from '../../../../test/factories/selling';
 import { server } from '../../../../test/fakeServer';
-import { pressControl } from '../../../../test/interactions';
+import { flushRequests, pressControl } from '../../../../test/interactions';
 import {
   openMyListings,
   renderMyListing,
@@ -84,6 +84,7 @@ it('offers Retry after a failure, and then shows the empty state', async () => {
   server.onGet('/me/listings').replyOnce(500);
   server.onGet('/me/listings').reply(200, buildMyListingPage([]));
   await openMyListings();
+  await flushRequests();
 
   await pressControl('Retry');
 
