@@ -6,11 +6,20 @@ import {
   listRequestBodies,
   server,
 } from '../../../../test/fakeServer';
-import { enterText, pressControl } from '../../../../test/interactions';
+import {
+  advanceTimers,
+  enterText,
+  pressControl,
+} from '../../../../test/interactions';
 import { renderScreen } from '../../../../test/render';
 import { networkChanged } from '../../../store/connectivitySlice';
 
 const CONFIRM_URL = '/me/email-verification/confirm';
+
+async function resumeSignUp(user = buildUnverifiedUser()) {
+  await renderScreen('Auth', undefined, { user });
+  await advanceTimers();
+}
 
 async function submitSignIn() {
   await renderScreen('Auth', { initialForm: 'signIn' });
@@ -96,7 +105,7 @@ it.each(['482913', '482 913', '４８２９１３', 'Valid for 10 minutes: 48291
     server
       .onPost(CONFIRM_URL)
       .reply(200, buildUnverifiedUser({ emailVerified: true }));
-    await renderScreen('Auth', undefined, { user: buildUnverifiedUser() });
+    await resumeSignUp();
 
     await enterText('6-digit code', text);
 
@@ -110,7 +119,7 @@ it('clears a refused code and shows the reason', async () => {
   server
     .onPost(CONFIRM_URL)
     .reply(422, buildErrorBody('code_incorrect', { code: 'Wrong code' }));
-  await renderScreen('Auth', undefined, { user: buildUnverifiedUser() });
+  await resumeSignUp();
 
   await enterText('6-digit code', '000000');
 
@@ -120,7 +129,7 @@ it('clears a refused code and shows the reason', async () => {
 
 it('keeps the code after a server failure', async () => {
   server.onPost(CONFIRM_URL).reply(500);
-  await renderScreen('Auth', undefined, { user: buildUnverifiedUser() });
+  await resumeSignUp();
 
   await enterText('6-digit code', '482913');
 
@@ -131,7 +140,7 @@ it('offers another code only after the resend delay', async () => {
   server
     .onPost('/me/email-verification')
     .reply(200, { destination: 'kai@example.com', resendAfterSeconds: 3 });
-  await renderScreen('Auth', undefined, { user: buildUnverifiedUser() });
+  await resumeSignUp();
   await pressControl('Send a new code');
   expect(screen.queryByRole('button', { name: 'Send a new code' })).toBeNull();
 
@@ -148,7 +157,7 @@ it('saves the business name and type with the profile', async () => {
     phoneVerified: true,
   });
   server.onPatch('/me').reply(200, user);
-  await renderScreen('Auth', undefined, { user });
+  await resumeSignUp(user);
   await enterText('Display name', 'Kai');
   fireEvent.press(screen.getByRole('switch'));
   await enterText('Business name', 'Harbor Salvage');
