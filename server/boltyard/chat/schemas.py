@@ -39,7 +39,7 @@ class ChatImage(ResponseModel):
         return self.build_url(ImageVariant.THUMBNAIL)
 
     def build_url(self, variant: ImageVariant) -> str:
-        return f"{get_settings().public_url.rstrip('/')}/chat-images/{self.id}/{variant}.jpg"
+        return f"{get_settings().public_url}/chat-images/{self.id}/{variant}.jpg"
 
 
 class OfferDetail(ResponseModel):

@@ -28,6 +28,11 @@ class TimeCursor(BaseModel):
     id: uuid.UUID
 
 
+class InvalidCursorError(InvalidFieldsError):
+    def __init__(self) -> None:
+        super().__init__({"cursor": "Not a nextCursor value of this list"})
+
+
 def encode_cursor(cursor: BaseModel) -> str:
     return base64.urlsafe_b64encode(cursor.model_dump_json().encode()).decode()
 
@@ -36,7 +41,7 @@ def decode_cursor(text: str, cursor_type: type[Cursor]) -> Cursor:
     try:
         return cursor_type.model_validate_json(base64.urlsafe_b64decode(text))
     except ValueError as error:
-        raise InvalidFieldsError({"cursor": "Not a nextCursor value of this list"}) from error
+        raise InvalidCursorError from error
 
 
 def fetch_newest_page(

@@ -13,9 +13,8 @@ from boltyard.listings.models import Listing, ListingStatus
 from boltyard.listings.presentation import format_money, format_price
 from boltyard.listings.service import Price
 from boltyard.listings.signals import listing_updated
-from boltyard.notifications.models import NotificationTargetType, NotificationType
-from boltyard.notifications.schemas import NotificationTarget
-from boltyard.notifications.service import notify_user
+from boltyard.notifications.models import NotificationType
+from boltyard.notifications.service import build_listing_target, notify_user
 
 
 @listing_updated.connect
@@ -29,7 +28,7 @@ def add_pending_price_change(listing: Listing, previous_price: Price) -> None:
 
 
 def notify_price_drop(favorite: Favorite, listing: Listing) -> None:
-    target = NotificationTarget(type=NotificationTargetType.LISTING, id=str(listing.id))
+    target = build_listing_target(listing.id)
     previous_price = format_money(favorite.lowest_price_cents, favorite.currency)
     title = f"Price drop: {format_price(listing)}, was {previous_price}"
     notify_user(favorite.user_id, NotificationType.PRICE_DROP, target, title, listing.title)

@@ -20,9 +20,8 @@ from boltyard.listings.models import Listing, ListingStatus
 from boltyard.listings.signals import listing_published
 from boltyard.listings.visibility import update_visibility
 from boltyard.moderation.models import ReportTargetType
-from boltyard.notifications.models import NotificationTargetType, NotificationType
-from boltyard.notifications.schemas import NotificationTarget
-from boltyard.notifications.service import notify_user
+from boltyard.notifications.models import NotificationType
+from boltyard.notifications.service import build_listing_target, notify_user
 from boltyard.reviews import service as review_service
 
 
@@ -32,7 +31,7 @@ def notify_owner(
     notify_user(
         owner_id,
         NotificationType.MODERATION,
-        NotificationTarget(type=NotificationTargetType.LISTING, id=str(listing.id)),
+        build_listing_target(listing.id),
         f"Your {content_name} was {'hidden' if reason else 'restored'}",
         f"{listing.title}: {reason}" if reason else listing.title,
     )

@@ -13,7 +13,12 @@ from boltyard.core.database import db
 from boltyard.core.errors import NotFoundError
 from boltyard.core.pagination import fetch_newest_page
 from boltyard.core.sockets import emit_after_commit
-from boltyard.notifications.models import GROUP_COLUMN_NAMES, Notification, NotificationType
+from boltyard.notifications.models import (
+    GROUP_COLUMN_NAMES,
+    Notification,
+    NotificationTargetType,
+    NotificationType,
+)
 from boltyard.notifications.preferences import is_muted
 from boltyard.notifications.push import add_pending_pushes
 from boltyard.notifications.schemas import NotificationItem, NotificationTarget
@@ -35,6 +40,10 @@ UPSERT_STATEMENT = (
     .returning(Notification.id, Notification.event_count)
     .execution_options(dml_strategy="raw")
 )
+
+
+def build_listing_target(listing_id: uuid.UUID) -> NotificationTarget:
+    return NotificationTarget(type=NotificationTargetType.LISTING, id=str(listing_id))
 
 
 def truncate_text(text: str) -> str:

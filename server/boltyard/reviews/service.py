@@ -12,9 +12,8 @@ from boltyard.core.pagination import fetch_newest_page
 from boltyard.listings.locking import lock_listing
 from boltyard.listings.models import Listing
 from boltyard.listings.service import load_listing
-from boltyard.notifications.models import NotificationTargetType, NotificationType
-from boltyard.notifications.schemas import NotificationTarget
-from boltyard.notifications.service import notify_user
+from boltyard.notifications.models import NotificationType
+from boltyard.notifications.service import build_listing_target, notify_user
 from boltyard.reviews.models import Review, ReviewStatus
 from boltyard.reviews.schemas import ListingReviewPage, ReviewCreation, ReviewPage
 from boltyard.reviews.signals import review_published
@@ -64,7 +63,7 @@ def notify_seller(review: Review) -> None:
     notify_user(
         review.seller_id,
         NotificationType.REVIEW,
-        NotificationTarget(type=NotificationTargetType.LISTING, id=str(review.listing_id)),
+        build_listing_target(review.listing_id),
         f"New {review.stars}-star review",
         f"Someone reviewed “{review.listing.title}”",
     )

@@ -17,12 +17,11 @@ from sqlalchemy import (
     tuple_,
 )
 
-from boltyard.core.errors import InvalidFieldsError
+from boltyard.core.pagination import InvalidCursorError
 from boltyard.listings.models import Listing
 from boltyard.search.area import DISTANCE_KM
 from boltyard.search.criteria import Condition, Criteria
 
-INVALID_CURSOR_MESSAGE = "Not a nextCursor value of this list"
 EPOCH = datetime.fromtimestamp(0, UTC)
 IS_FEATURED = Listing.featured_until > bindparam("now")
 
@@ -61,7 +60,7 @@ class SortOrder:
     def build_keyset_criteria(self, position: Position) -> Criteria:
         parameters = {f"after_{name}": getattr(position, name) for name in self.keys}
         if None in parameters.values():
-            raise InvalidFieldsError({"cursor": INVALID_CURSOR_MESSAGE})
+            raise InvalidCursorError
         return Criteria((self.is_after_position,), parameters)
 
 

@@ -8,14 +8,13 @@ from pydantic import AwareDatetime, BaseModel, Field
 from sqlalchemy import Row
 
 from boltyard.core.clock import get_current_time
-from boltyard.core.errors import InvalidFieldsError
-from boltyard.core.pagination import PAGE_SIZE, decode_cursor, encode_cursor
+from boltyard.core.pagination import PAGE_SIZE, InvalidCursorError, decode_cursor, encode_cursor
 from boltyard.listings.cards import load_cards
 from boltyard.search.area import build_search_area
 from boltyard.search.criteria import Criteria
 from boltyard.search.filters import build_filter_criteria
 from boltyard.search.matching import KeywordMatch
-from boltyard.search.ordering import INVALID_CURSOR_MESSAGE, Position
+from boltyard.search.ordering import Position
 from boltyard.search.requests import SearchPageQuery, SearchQuery, SearchSort
 from boltyard.search.scans import Scan
 from boltyard.search.schemas import SearchPage
@@ -61,7 +60,7 @@ def parse_cursor(query: SearchPageQuery) -> SearchCursor:
         return SearchCursor(now=get_current_time(), sort=query.sort)
     cursor = decode_cursor(query.cursor, SearchCursor)
     if cursor.sort is not query.sort:
-        raise InvalidFieldsError({"cursor": INVALID_CURSOR_MESSAGE})
+        raise InvalidCursorError
     return cursor
 
 

@@ -70,10 +70,17 @@ def test_fit_filter_keeps_universal_parts_but_not_those_without_fitment(guest_cl
     assert search_ids(guest_client, **FITS_240SX) == list_ids(universal_part)
 
 
-def test_only_the_viewers_selected_vehicle_marks_a_card(client, guest_client):
+def test_another_users_vehicle_marks_no_card(client, guest_client):
+    create_part()
+
+    save_vehicle(client)
+
+    assert "fitsVehicle" not in get_page(guest_client)["items"][0]
+
+
+def test_an_unselected_vehicle_marks_no_card(client):
     create_part()
     save_vehicle(client)
-    assert "fitsVehicle" not in get_page(guest_client)["items"][0]
 
     save_vehicle(client, make="BMW", model="M3")
 
