@@ -24,7 +24,7 @@ export function OfflineBanner({
     <View
       accessible
       role="status"
-      style={tw`mx-margin my-1 min-h-9 flex-row items-center justify-center gap-2 rounded-full bg-surface-elevated px-4`}
+      style={tw`mx-margin my-1 min-h-9 flex-row items-center justify-center gap-2 rounded-full bg-surface-elevated px-4 py-1`}
     >
       <Icon glyph={WifiOff} size={16} color="featured" />
       <Text variant="control">Offline</Text>

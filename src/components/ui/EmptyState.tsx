@@ -1,9 +1,12 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { tw } from '../../constants/theme';
 import { IconCircle, type IconCircleProps } from './IconCircle';
 import { Text } from './Text';
+
+/** On a shorter phone, the icon would push the buttons under the tab bar. */
+const MIN_WINDOW_HEIGHT_FOR_ICON = 640;
 
 export type EmptyStateProps = PropsWithChildren<
   Pick<IconCircleProps, 'icon' | 'tone'> & { title: string; message: string }
@@ -17,9 +20,15 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactElement {
+  const hasIcon = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ICON;
   return (
-    <View style={tw`grow items-center justify-center gap-2.5 px-7 py-8`}>
-      <IconCircle icon={icon} tone={tone} size={88} />
+    <View
+      style={[
+        tw`grow items-center justify-center gap-2.5 px-7`,
+        hasIcon && tw`py-8`,
+      ]}
+    >
+      {hasIcon && <IconCircle icon={icon} tone={tone} size={88} />}
       <Text
         role="heading"
         variant="section"

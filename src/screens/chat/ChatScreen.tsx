@@ -30,7 +30,7 @@ export function ChatScreen({
       ? params.conversationId
       : formatConversationId({ listingId: params.listingId, buyerId: user.id });
   return (
-    <Screen offlineDetail="Messages send when you’re back">
+    <Screen offlineDetail="Messages will send later">
       <ConversationLoader
         key={conversationId}
         conversationId={conversationId}

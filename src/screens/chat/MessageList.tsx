@@ -32,7 +32,7 @@ const SCROLL_ANCHOR = {
 /** Rises with the keyboard, as far as the composer does. */
 function ChatScrollView(props: ScrollViewProps): ReactElement {
   const offset = useActionBarKeyboardOffset();
-  return <KeyboardChatScrollView {...props} offset={offset} />;
+  return <KeyboardChatScrollView {...props} tabIndex={0} offset={offset} />;
 }
 
 export type MessageListProps = ConversationProps & {

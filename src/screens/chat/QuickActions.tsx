@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Chip } from '../../components/ui/Chip';
+import { ChipRow } from '../../components/ui/ChipRow';
 import { Notice } from '../../components/ui/Notice';
 import { tw } from '../../constants/theme';
 import { composerChanged, selectComposerText } from '../../store/composerSlice';
@@ -68,21 +69,23 @@ export function QuickActions({
     return null;
   }
   return (
-    <View style={tw`flex-row flex-wrap gap-2.5 pb-1`}>
-      {SUGGESTED_MESSAGES.map(text => (
-        <Chip
-          key={text}
-          label={text}
-          onPress={() => dispatch(composerChanged({ conversationId, text }))}
-        />
-      ))}
-      {canMakeOffer && (
-        <Chip
-          label="Make an offer"
-          leadingIcon={HandCoins}
-          onPress={onMakeOffer}
-        />
-      )}
+    <View style={tw`-mx-margin -mt-1`}>
+      <ChipRow>
+        {canMakeOffer && (
+          <Chip
+            label="Make an offer"
+            leadingIcon={HandCoins}
+            onPress={onMakeOffer}
+          />
+        )}
+        {SUGGESTED_MESSAGES.map(text => (
+          <Chip
+            key={text}
+            label={text}
+            onPress={() => dispatch(composerChanged({ conversationId, text }))}
+          />
+        ))}
+      </ChipRow>
     </View>
   );
 }

@@ -64,7 +64,7 @@ function ConversationList(): ReactElement {
 export function InboxScreen(): ReactElement {
   const { isVerified } = useCurrentUser();
   return (
-    <Screen offlineDetail="Messages send when you’re back">
+    <Screen offlineDetail="Messages will send later">
       <TabHeader title="Inbox">
         <ProfileButton />
       </TabHeader>
