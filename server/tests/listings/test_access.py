@@ -60,7 +60,9 @@ def test_detail_has_no_contact_data_of_the_seller(guest_client, user):
 
 
 @pytest.mark.parametrize("image_count", [1, 10])
-def test_detail_costs_two_queries_and_two_for_counting_the_view(guest_client, count_queries, image_count):
+def test_detail_costs_two_queries_and_two_for_counting_the_view(
+    guest_client, count_queries, image_count
+):
     url = f"/listings/{ListingFactory(image_count=image_count).id}"
 
     assert count_queries(lambda: guest_client.get(url)) == 4
