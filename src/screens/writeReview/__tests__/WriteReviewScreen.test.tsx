@@ -8,7 +8,11 @@ import {
   listRequestBodies,
   server,
 } from '../../../../test/fakeServer';
-import { enterText, pressControl } from '../../../../test/interactions';
+import {
+  advanceTimers,
+  enterText,
+  pressControl,
+} from '../../../../test/interactions';
 import { renderWithProviders } from '../../../../test/render';
 import { RootNavigator } from '../../../navigation/RootNavigator';
 import { networkChanged } from '../../../store/connectivitySlice';
@@ -17,11 +21,17 @@ const LISTING = buildListing();
 const REVIEWS_URL = `/listings/${LISTING.id}/reviews`;
 const TEXT = 'Exactly as described.';
 
-function renderForm() {
-  return renderWithProviders(<RootNavigator />, { user: buildCurrentUser() }, [
-    { name: 'Profile' },
-    { name: 'WriteReview', params: { listing: LISTING } },
-  ]);
+async function renderForm() {
+  const result = await renderWithProviders(
+    <RootNavigator />,
+    { user: buildCurrentUser() },
+    [
+      { name: 'Profile' },
+      { name: 'WriteReview', params: { listing: LISTING } },
+    ],
+  );
+  await advanceTimers();
+  return result;
 }
 
 async function submitReview(text = TEXT) {
