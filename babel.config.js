@@ -1,5 +1,10 @@
+const { version } = require('@babel/runtime/package.json');
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  // Given the runtime's version, Babel imports its newer helpers instead of copying them into every module.
+  presets: [
+    ['module:@react-native/babel-preset', { enableBabelRuntime: version }],
+  ],
   plugins: [
     [
       'transform-inline-environment-variables',
