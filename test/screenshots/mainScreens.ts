@@ -53,9 +53,7 @@ test('search', async ({ page }) => {
 
   await page.getByRole('radio', { name: 'Map' }).click();
   await pressButton(page, 'Zoom in');
-  await getButton(page, /^Listing, /)
-    .first()
-    .dispatchEvent('click');
+  await getButton(page, 'Listing, $18,500').click();
   await expect(getCards(page)).toBeVisible();
   await captureScreen(page, 'main-map');
 

@@ -48,7 +48,9 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={[
               tw`flex-row items-center justify-center gap-1.5 rounded-full`,
-              isCompact ? tw`min-h-7 px-3` : tw`min-h-9 shrink grow px-0.5`,
+              isCompact
+                ? tw`min-h-7 min-w-11 px-3`
+                : tw`min-h-9 shrink grow px-0.5`,
               isSelected && tw`bg-surface-selected`,
             ]}
           >
