@@ -1,4 +1,4 @@
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.orm import selectinload
 
 from boltyard.accounts.models import User
@@ -16,8 +16,7 @@ def delete_seller_listings(_sender: object, user: User) -> None:
     statement = select(Listing).filter_by(seller_id=user.id).order_by(Listing.id).with_for_update()
     statement = statement.options(selectinload(Listing.listing_images))
     listings = db.session.scalars(statement.execution_options(populate_existing=True)).all()
-    for listing in listings:
-        listing.description = ""
+    db.session.execute(update(Listing).filter_by(seller_id=user.id).values(description=""))
     mark_deleted([listing for listing in listings if listing.status is not ListingStatus.DELETED])
 
 
