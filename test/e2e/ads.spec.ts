@@ -43,7 +43,9 @@ async function measureLargestCardGap(page: Page) {
 test('an ad follows every 8 cards, across pages', async ({ page }) => {
   await openWholeFeed(page, false);
 
-  await expect.poll(() => listCardCountsAboveAds(page)).toEqual([8, 16, 24]);
+  await expect
+    .poll(() => listCardCountsAboveAds(page))
+    .toEqual([8, 16, 24, 32]);
 });
 
 test('a release build shows the operator’s banner', async ({ page }) => {
@@ -55,7 +57,7 @@ test('a release build shows the operator’s banner', async ({ page }) => {
 
   await openWholeFeed(page, true);
 
-  await expect(page.getByText('Dyno day on Saturday')).toHaveCount(3);
+  await expect(page.getByText('Dyno day on Saturday')).toHaveCount(4);
 });
 
 test('a release build leaves no gap without a banner', async ({ page }) => {
