@@ -21,6 +21,7 @@ function getFeaturedEndInOneWeek(page: Page) {
   const date = new Date(Date.now() + WEEK_MS).toLocaleDateString('en-US', {
     month: 'short',
     day: 'numeric',
+    timeZone: test.info().project.use.timezoneId,
   });
   return page.getByText(new RegExp(`^Featured until ${date}\\b`));
 }
