@@ -15,7 +15,8 @@ export function restoreSession(): AppThunk<Promise<void>> {
     if (token !== null && userId !== null) {
       dispatch(sessionStarted({ userId, token }));
     } else if (token !== null) {
-      await platform.tokenStorage.deleteToken();
+      // A failure must not stop the launch. The next sign-in overwrites the token.
+      await platform.tokenStorage.deleteToken().catch(() => undefined);
     }
   };
 }

@@ -47,6 +47,31 @@ it('starts as a guest when only the keychain survived a reinstall', async () => 
   expect(selectToken(store.getState())).toBeNull();
 });
 
+it('starts as a guest when the token left by a reinstall cannot be deleted', async () => {
+  const { platform } = await createSignedInStore();
+  jest
+    .spyOn(platform.tokenStorage, 'deleteToken')
+    .mockRejectedValue(new Error('Keychain is unavailable'));
+
+  const { store } = await createTestStore({
+    ...platform,
+    storage: createMemoryStorage(),
+  });
+
+  expect(selectToken(store.getState())).toBeNull();
+});
+
+it('starts as a guest when the keychain is unreadable', async () => {
+  const { platform } = await createSignedInStore();
+  jest
+    .spyOn(platform.tokenStorage, 'loadToken')
+    .mockRejectedValue(new Error('Keychain is unavailable'));
+
+  const { store } = await createTestStore(platform);
+
+  expect(selectUserId(store.getState())).toBeNull();
+});
+
 it('starts as a guest when the stored session is invalid', async () => {
   const { platform } = await createSignedInStore();
   await platform.storage.setItem(
