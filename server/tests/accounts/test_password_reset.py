@@ -31,10 +31,15 @@ def test_a_reset_replaces_the_password(guest_client, reset_code):
     assert post_sign_in(guest_client, password=OTHER_PASSWORD).status_code == 200
 
 
-def test_a_reset_signs_in_and_ends_earlier_sessions(client, guest_client, reset_code):
+def test_a_reset_signs_in(guest_client, reset_code):
     token = confirm_reset(guest_client, reset_code).json["token"]
 
     assert guest_client.use_token(token).get("/me").status_code == 200
+
+
+def test_a_reset_ends_earlier_sessions(client, guest_client, reset_code):
+    confirm_reset(guest_client, reset_code)
+
     assert client.get("/me").status_code == 401
 
 

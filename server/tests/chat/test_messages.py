@@ -22,15 +22,20 @@ def test_opening_a_chat_creates_no_conversation(buyer, listing):
     assert db.session.query(Conversation).count() == 0
 
 
-def test_first_message_gives_the_seller_an_unread_conversation_and_a_push(buyer, seller, outbox):
+def test_first_message_gives_the_seller_an_unread_conversation(buyer, seller):
+    buyer.send("Is it available?")
+
+    [conversation] = seller.list_inbox()
+    assert conversation["unreadCount"] == 1
+    assert conversation["lastMessage"]["text"] == "Is it available?"
+
+
+def test_first_message_sends_the_seller_a_push(buyer, seller, outbox):
     register_push_token(seller)
 
     buyer.send("Is it available?")
 
-    [conversation] = seller.list_inbox()
     [push] = outbox.list_messages("push")
-    assert conversation["unreadCount"] == 1
-    assert conversation["lastMessage"]["text"] == "Is it available?"
     assert push.body.startswith("Dani R. · Mesh wheels\nIs it available?\n")
     assert f'"targetId": "{buyer.conversation_id}"' in push.body
 

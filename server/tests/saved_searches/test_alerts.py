@@ -97,12 +97,19 @@ def test_listing_sold_during_the_interval_is_omitted(client, run_beat_after_inte
     assert (count_events(client), list_match_counts(client)) == (1, [1])
 
 
-def test_opening_resets_the_count_and_reads_the_alert(client, search_id):
+def test_opening_resets_the_count(client, search_id):
     publish_listing()
 
     client.post(f"{URL}/{search_id}/open")
 
     assert list_match_counts(client) == [0]
+
+
+def test_opening_marks_the_alert_read(client, search_id):
+    publish_listing()
+
+    client.post(f"{URL}/{search_id}/open")
+
     assert list_notifications(client)[0]["isRead"]
 
 

@@ -28,17 +28,27 @@ def test_a_suspended_user_can_delete_the_account(guest_client):
     assert user.deleted_at is not None
 
 
-def test_a_wrong_password_keeps_the_account_and_the_typed_address(guest_client, user):
+def test_a_wrong_password_keeps_the_account(guest_client, user):
     response = submit_form(guest_client, user.email, "wrong password")
 
     assert (response.status_code, user.deleted_at) == (401, None)
+
+
+def test_a_wrong_password_keeps_the_typed_address(guest_client, user):
+    response = submit_form(guest_client, user.email, "wrong password")
+
     assert f'value="{user.email}"' in response.text
 
 
-def test_an_invalid_address_is_explained_and_stays_text(guest_client):
+def test_an_invalid_address_is_explained(guest_client):
     response = submit_form(guest_client, '"><b>')
 
     assert "Enter an e-mail address like" in response.text
+
+
+def test_markup_in_the_address_is_escaped(guest_client):
+    response = submit_form(guest_client, '"><b>')
+
     assert "<b>" not in response.text
 
 

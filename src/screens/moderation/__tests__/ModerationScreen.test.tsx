@@ -79,16 +79,29 @@ it('does not hide without a reason', async () => {
   expect(listDecisions()).toEqual([]);
 });
 
-it('hides with a suggested reason, and restores on Undo', async () => {
-  await renderModeration();
-
+async function hideAsScam() {
   await pressControl('Hide');
   await pressControl('Looks like a scam');
   await pressControl('Hide listing');
-  await pressControl('Undo');
+}
+
+it('hides with a suggested reason', async () => {
+  await renderModeration();
+
+  await hideAsScam();
 
   expect(listDecisions()).toEqual([
     { ...LISTING_KEY, type: 'hide', reason: 'Looks like a scam' },
+  ]);
+});
+
+it('restores a hidden listing on Undo', async () => {
+  await renderModeration();
+  await hideAsScam();
+
+  await pressControl('Undo');
+
+  expect(listDecisions().slice(1)).toEqual([
     { ...LISTING_KEY, type: 'restore', reason: '' },
   ]);
 });
