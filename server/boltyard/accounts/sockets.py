@@ -6,15 +6,19 @@ from functools import partial
 
 from flask import request
 from flask_socketio import join_room
+from limits import parse_many
 from pydantic import Field
 from socketio.exceptions import ConnectionRefusedError
 
 from boltyard.accounts.sessions import find_session, get_current_session
 from boltyard.accounts.signals import sessions_ended
 from boltyard.core.access import Access, require_access
+from boltyard.core.rate_limits import enforce_rate_limits
 from boltyard.core.schemas import RequestModel
 from boltyard.core.sockets import get_user_room, parse_payload, render_event_error, socketio
 from boltyard.core.transactions import call_after_commit
+
+CONNECTION_LIMITS = parse_many("30 per minute")
 
 
 class SocketHandshake(RequestModel):
@@ -32,7 +36,9 @@ def join_session_rooms(token: str) -> None:
     # Every event of this socket reuses the environment, and so authenticates as a request does.
     request.environ["HTTP_AUTHORIZATION"] = f"Bearer {token}"
     require_access(Access.SIGNED_IN)
-    join_room(get_user_room(get_current_session().user_id))
+    user_id = get_current_session().user_id
+    enforce_rate_limits(CONNECTION_LIMITS, "socket_connections", user_id)
+    join_room(get_user_room(user_id))
 
 
 def accept_connection(auth: object = None) -> None:

@@ -180,6 +180,17 @@ def test_invalid_token_is_refused_in_the_handshake(server_ports, token):
     assert socket.receive("connect_error")["data"]["error"]["code"] == "authentication_required"
 
 
+def test_connection_over_the_rate_limit_is_refused(connect_socket, server_ports, client):
+    for _ in range(30):
+        connect_socket(client)
+    socket = ChatSocket()
+
+    with pytest.raises(socketio.exceptions.ConnectionError):
+        socket.connect(server_ports[0], client.token)
+
+    assert socket.receive("connect_error")["data"]["error"]["code"] == "rate_limit_exceeded"
+
+
 def test_sign_out_disconnects_the_session_on_every_process(connect_socket, client):
     sockets = [connect_socket(client, process_index) for process_index in (0, 1)]
 
