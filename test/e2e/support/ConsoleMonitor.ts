@@ -9,6 +9,7 @@ const EXTERNAL_HOST_ERROR = 'net::ERR_NAME_NOT_RESOLVED';
 export class ConsoleMonitor {
   readonly errors: string[] = [];
   private readonly allowedUrlPatterns: RegExp[] = [];
+  private readonly allowedTextPatterns: RegExp[] = [];
 
   watchContext(context: BrowserContext) {
     context.on('weberror', webError => {
@@ -26,10 +27,16 @@ export class ConsoleMonitor {
     this.allowedUrlPatterns.push(urlPattern);
   }
 
+  /** Accepts a logged error that the test causes on purpose. */
+  allowError(textPattern: RegExp) {
+    this.allowedTextPatterns.push(textPattern);
+  }
+
   private isAllowed(message: ConsoleMessage) {
     const { url } = message.location();
     return (
       message.text().includes(EXTERNAL_HOST_ERROR) ||
+      this.allowedTextPatterns.some(pattern => pattern.test(message.text())) ||
       (FAILED_REQUEST_PATTERN.test(message.text()) &&
         this.allowedUrlPatterns.some(pattern => pattern.test(url)))
     );
